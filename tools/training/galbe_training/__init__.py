@@ -1,0 +1,1 @@
+"""Trains the damage recognition model and exports it to ONNX."""
