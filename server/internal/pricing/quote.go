@@ -1,0 +1,123 @@
+package pricing
+
+import (
+	"slices"
+
+	"github.com/samber/lo"
+)
+
+// NoDiscount is the discount index of a quote to which none applies.
+const NoDiscount = -1
+
+// Rates are a repairer's hourly prices before tax, and its markup on parts.
+type Rates struct {
+	BodyCents     int64 `json:"bodyCents"`
+	PaintCents    int64 `json:"paintCents"`
+	GlassCents    int64 `json:"glassCents"`
+	MarkupPercent int64 `json:"markupPercent"`
+}
+
+// LineKind is a value of the contract's QuoteLineKind.
+type LineKind string
+
+// The line kinds, in the order in which a quote lists them.
+const (
+	LineBodywork LineKind = "bodywork"
+	LinePaint    LineKind = "paint"
+	LineGlass    LineKind = "glass"
+	LinePart     LineKind = "part"
+	LineDiscount LineKind = "discount"
+	LineTax      LineKind = "tax"
+	LineRounding LineKind = "rounding"
+)
+
+// Line is one row of a quote. Time and RateCents are set on labour lines, and PartName on part lines.
+type Line struct {
+	Kind        LineKind   `json:"kind"`
+	AmountCents int64      `json:"amountCents"`
+	Time        Centihours `json:"centihours,omitempty"`
+	RateCents   int64      `json:"rateCents,omitempty"`
+	PartName    PartName   `json:"partName,omitempty"`
+}
+
+// Quote is an itemised price. Its lines add up to TotalCents, which is in whole euros with tax.
+type Quote struct {
+	Rates                  Rates  `json:"rates"`
+	Lines                  []Line `json:"lines"`
+	TotalCents             int64  `json:"totalCents"`
+	UndiscountedTotalCents int64  `json:"undiscountedTotalCents"`
+}
+
+// CalculateQuote prices repairs at rates with the largest of discounts, and returns that discount's
+// index, or NoDiscount. The total is rounded once, half up, after tax.
+func CalculateQuote(repairs []Repair, rates Rates, discounts []Discount) (quote Quote, discountIndex int) {
+	lines, subtotal := itemiseRepair(mergeRepairs(selectBillableRepairs(repairs, rates)), rates)
+	discountIndex, discount := selectDiscount(discounts, subtotal)
+	if discountIndex != NoDiscount {
+		lines = append(lines, Line{Kind: LineDiscount, AmountCents: -discount.roundToCent()})
+	}
+	net := subtotal - discount
+	lines = append(lines, Line{Kind: LineTax, AmountCents: net.scaleByHundredths(taxPercent).roundToCent()})
+
+	totalCents := net.addTax().roundToMultiple(centsPerEuro)
+	roundingCents := totalCents - lo.SumBy(lines, func(line Line) int64 { return line.AmountCents })
+	if roundingCents != 0 {
+		lines = append(lines, Line{Kind: LineRounding, AmountCents: roundingCents})
+	}
+	return Quote{
+		Rates:                  rates,
+		Lines:                  lines,
+		TotalCents:             totalCents,
+		UndiscountedTotalCents: subtotal.addTax().roundToMultiple(centsPerEuro),
+	}, discountIndex
+}
+
+// selectBillableRepairs keeps, of the repairs on one unique panel, the most expensive at rates.
+func selectBillableRepairs(repairs []Repair, rates Rates) []Repair {
+	billable := make([]Repair, 0, len(repairs))
+	for _, repair := range repairs {
+		index := slices.IndexFunc(billable, func(other Repair) bool { return other.Panel == repair.Panel })
+		if index < 0 || !repair.Panel.IsUnique() {
+			billable = append(billable, repair)
+			continue
+		}
+		_, cost := itemiseRepair(repair, rates)
+		if _, otherCost := itemiseRepair(billable[index], rates); cost > otherCost {
+			billable[index] = repair
+		}
+	}
+	return billable
+}
+
+func mergeRepairs(repairs []Repair) Repair {
+	var merged Repair
+	for _, repair := range repairs {
+		merged.LaborTime += repair.LaborTime
+		merged.PaintTime += repair.PaintTime
+		merged.GlassTime += repair.GlassTime
+		merged.Parts = append(merged.Parts, repair.Parts...)
+	}
+	return merged
+}
+
+// itemiseRepair returns the labour and part lines, and their sum before any rounding.
+func itemiseRepair(repair Repair, rates Rates) (lines []Line, subtotal microcents) {
+	addLine := func(line Line, amount microcents) {
+		if amount > 0 {
+			line.AmountCents = amount.roundToCent()
+			lines = append(lines, line)
+			subtotal += amount
+		}
+	}
+	for _, line := range []Line{
+		{Kind: LineBodywork, Time: repair.LaborTime, RateCents: rates.BodyCents},
+		{Kind: LinePaint, Time: repair.PaintTime, RateCents: rates.PaintCents},
+		{Kind: LineGlass, Time: repair.GlassTime, RateCents: rates.GlassCents},
+	} {
+		addLine(line, fromCents(line.RateCents).scaleByHundredths(int64(line.Time)))
+	}
+	for _, part := range repair.Parts {
+		addLine(Line{Kind: LinePart, PartName: part.Name}, fromCents(part.PriceCents).scaleByHundredths(100+rates.MarkupPercent))
+	}
+	return lines, subtotal
+}
