@@ -1,0 +1,37 @@
+-- name: UpdateRequestContent :exec
+UPDATE requests SET reason = $2, version = $3, items_revision = $4 WHERE id = $1;
+
+-- name: SetRequestLocation :exec
+UPDATE requests SET postcode = $2, city = $3, lat = $4, lng = $5 WHERE id = $1;
+
+-- name: SetRequestSearch :exec
+UPDATE requests SET search_sort = $2, search_services = $3, search_radius_km = $4
+WHERE id = $1 AND (search_sort <> $2 OR search_services <> $3 OR search_radius_km <> $4);
+
+-- name: ListDamageItems :many
+SELECT * FROM damage_items WHERE request_id = $1 ORDER BY position;
+
+-- name: ListDamageItemPhotos :many
+SELECT damage_item_photos.item_id, sqlc.embed(media)
+FROM damage_item_photos
+JOIN media ON media.key = damage_item_photos.media_key
+WHERE damage_item_photos.request_id = $1
+ORDER BY damage_item_photos.position;
+
+-- name: DeleteDamageItems :exec
+DELETE FROM damage_items WHERE request_id = $1;
+
+-- name: InsertDamageItems :copyfrom
+INSERT INTO damage_items (
+    request_id, id, position, zone, glass_panel, note,
+    detected_type, detected_severity, confidence, corrected_type, corrected_severity
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11);
+
+-- name: InsertDamageItemPhotos :copyfrom
+INSERT INTO damage_item_photos (request_id, item_id, position, media_key) VALUES ($1, $2, $3, $4);
+
+-- name: UpsertQuote :exec
+INSERT INTO quotes (id, request_id, items_revision, repairer_id, distance_km, rank, total_cents, price, created_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+ON CONFLICT (id) DO UPDATE
+SET distance_km = excluded.distance_km, rank = excluded.rank, price = excluded.price;

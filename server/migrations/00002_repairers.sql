@@ -1,0 +1,67 @@
+-- +goose Up
+-- Lock a repairer with FOR NO KEY UPDATE. FOR UPDATE would also block the foreign key check of a
+-- quote, which runs under its request's lock, and so invert the lock order.
+CREATE TABLE repairers (
+    id               uuid PRIMARY KEY,
+    status           text NOT NULL CHECK (status IN ('pending', 'approved', 'suspended', 'rejected')),
+    business_name    text NOT NULL,
+    address          text NOT NULL,
+    postcode         text NOT NULL CHECK (postcode ~ '^[0-9]{5}$'),
+    city             text NOT NULL,
+    lat              double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+    lng              double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    -- Hourly rates before tax. The paint rate includes paint materials.
+    body_rate_cents  bigint NOT NULL CHECK (body_rate_cents BETWEEN 3000 AND 20000),
+    paint_rate_cents bigint NOT NULL CHECK (paint_rate_cents BETWEEN 5000 AND 30000),
+    glass_rate_cents bigint NOT NULL CHECK (glass_rate_cents BETWEEN 3000 AND 20000),
+    markup_percent   bigint NOT NULL CHECK (markup_percent BETWEEN 0 AND 50),
+    services         text[] NOT NULL CHECK (services <@ ARRAY[
+        'bodywork', 'glass', 'appraisal', 'paintless_dent_repair', 'courtesy_car', 'pickup', 'weekend'
+    ]),
+    rating_count     integer NOT NULL DEFAULT 0,
+    rating_sum       integer NOT NULL DEFAULT 0,
+    created_at       timestamptz NOT NULL,
+    CHECK (rating_sum BETWEEN rating_count AND 5 * rating_count)
+);
+
+CREATE INDEX repairers_position_idx ON repairers USING gist (point(lng, lat));
+
+-- The only definition of which repairers drivers can see. Every driver-facing query reads it.
+CREATE VIEW approved_repairers AS
+SELECT id, business_name, address, postcode, city, lat, lng,
+       body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent,
+       services, rating_count, rating_sum
+FROM repairers
+WHERE status = 'approved';
+
+CREATE TABLE repairer_photos (
+    repairer_id uuid NOT NULL REFERENCES repairers ON DELETE CASCADE,
+    position    integer NOT NULL CHECK (position >= 0),
+    media_key   uuid NOT NULL UNIQUE REFERENCES media,
+    PRIMARY KEY (repairer_id, position)
+);
+
+CREATE TABLE offers (
+    id          uuid PRIMARY KEY,
+    repairer_id uuid NOT NULL REFERENCES repairers ON DELETE CASCADE,
+    title       text NOT NULL,
+    body        text NOT NULL,
+    kind        text NOT NULL CHECK (kind IN ('pct', 'fixed')),
+    -- A percentage for 'pct', and cents before tax for 'fixed'.
+    value       bigint NOT NULL CHECK (value > 0),
+    -- Inclusive calendar days in Europe/Paris.
+    starts_on   date NOT NULL,
+    ends_on     date NOT NULL,
+    active      boolean NOT NULL DEFAULT true,
+    created_at  timestamptz NOT NULL,
+    CHECK (kind <> 'pct' OR value <= 50),
+    CHECK (starts_on <= ends_on)
+);
+
+CREATE INDEX offers_repairer_id_idx ON offers (repairer_id, ends_on);
+CREATE INDEX offers_created_at_idx ON offers (created_at DESC, id) WHERE active;
+
+-- +goose Down
+DROP TABLE offers, repairer_photos;
+DROP VIEW approved_repairers;
+DROP TABLE repairers;
