@@ -1,0 +1,51 @@
+package main
+
+import (
+	"context"
+	"log/slog"
+	"os"
+
+	"github.com/spf13/cobra"
+
+	"galbe.fr/server/internal/app"
+	"galbe.fr/server/internal/clock"
+	"galbe.fr/server/internal/config"
+	"galbe.fr/server/internal/media"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Apply the pending migrations, then serve the API until SIGINT or SIGTERM",
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
+	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	model, err := app.LoadModel()
+	if err != nil {
+		return err
+	}
+	defer model.Close()
+	db, err := app.OpenDatabase(ctx, settings.Database)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	store, err := media.NewStore(settings.MediaDirectory)
+	if err != nil {
+		return err
+	}
+	return app.Serve(ctx, settings.HTTPAddress, app.Dependencies{
+		DB:         db,
+		MediaStore: store,
+		Classifier: model,
+		Clock:      clock.System{},
+		Logger:     slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+	})
+}

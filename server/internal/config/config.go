@@ -1,0 +1,49 @@
+// Package config reads the settings from the environment. Each command loads the groups that it needs.
+package config
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Database locates PostgreSQL.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Recognition locates the ONNX Runtime shared library.
+type Recognition struct {
+	ONNXRuntimeLibrary string `env:"ONNXRUNTIME_LIBRARY,notEmpty"`
+}
+
+// Server holds the settings of the HTTP server.
+type Server struct {
+	Database
+
+	HTTPAddress    string `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
+}
+
+// LoadDatabase reads the Database settings.
+func LoadDatabase() (Database, error) {
+	return loadSettings[Database]("the address of a PostgreSQL database is required")
+}
+
+// LoadRecognition reads the Recognition settings.
+func LoadRecognition() (Recognition, error) {
+	return loadSettings[Recognition]("the path of the ONNX Runtime shared library is required")
+}
+
+// LoadServer reads the Server settings.
+func LoadServer() (Server, error) {
+	return loadSettings[Server]("a PostgreSQL database and a directory for photos are required")
+}
+
+func loadSettings[Settings any](prerequisite string) (Settings, error) {
+	settings, err := env.ParseAs[Settings]()
+	if err != nil {
+		return settings, fmt.Errorf("%s: %w", prerequisite, err)
+	}
+	return settings, nil
+}

@@ -1,0 +1,98 @@
+package estimate
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"galbe.fr/server/internal/offer"
+	"galbe.fr/server/internal/pricing"
+	"galbe.fr/server/internal/repaircase"
+	"galbe.fr/server/internal/repairer"
+)
+
+const maxQuoteCount = 3
+
+// Sort is the order of quotes.
+type Sort string
+
+// The sorts.
+const (
+	SortClosest   Sort = "closest"
+	SortCheapest  Sort = "cheapest"
+	SortBestRated Sort = "best_rated"
+)
+
+// Price is the snapshot that a quote stores as JSON.
+type Price struct {
+	pricing.Quote
+
+	// Offer is the offer that the discount line comes from, or nil.
+	Offer *offer.Offer `json:"offer,omitempty"`
+}
+
+// Quote is the price of a request at one repairer.
+type Quote struct {
+	ID         uuid.UUID
+	Repairer   repairer.Repairer
+	DistanceKm float64
+	Price      Price
+}
+
+// CalculatePrice prices repairs at rates with the best of offers.
+func CalculatePrice(repairs []pricing.Repair, rates pricing.Rates, offers []offer.Offer) Price {
+	discounts := lo.Map(offers, func(current offer.Offer, _ int) pricing.Discount { return current.Discount })
+	quote, discountIndex := pricing.CalculateQuote(repairs, rates, discounts)
+	if discountIndex == pricing.NoDiscount {
+		return Price{Quote: quote}
+	}
+	return Price{Quote: quote, Offer: &offers[discountIndex]}
+}
+
+// rankQuotes returns the best quotes under sort. Ties keep the order of matches.
+func rankQuotes(matches []repairer.Match, repairs []pricing.Repair, sort Sort) []Quote {
+	quotes := lo.Map(matches, func(match repairer.Match, _ int) Quote {
+		return Quote{
+			Repairer:   match.Repairer,
+			DistanceKm: match.DistanceKm,
+			Price:      CalculatePrice(repairs, match.Repairer.Rates, match.Offers),
+		}
+	})
+	slices.SortStableFunc(quotes, func(a, b Quote) int {
+		switch sort {
+		case SortCheapest:
+			return cmp.Compare(a.Price.TotalCents, b.Price.TotalCents)
+		case SortBestRated:
+			return cmp.Compare(b.Repairer.Rating.CalculateAverage(), a.Repairer.Rating.CalculateAverage())
+		default:
+			return cmp.Compare(a.DistanceKm, b.DistanceKm)
+		}
+	})
+	return lo.Slice(quotes, 0, maxQuoteCount)
+}
+
+var servicesByReason = map[repaircase.Reason]repairer.ServiceType{
+	repaircase.ReasonImpact:      repairer.Bodywork,
+	repaircase.ReasonLeaseReturn: repairer.Bodywork,
+	repaircase.ReasonRenovation:  repairer.Bodywork,
+	repaircase.ReasonGlass:       repairer.Glass,
+	repaircase.ReasonAppraisal:   repairer.Appraisal,
+}
+
+// listRequiredServices returns what a repairer must offer to cover reason and every repair.
+func listRequiredServices(reason repaircase.Reason, repairs []pricing.Repair) []repairer.ServiceType {
+	services := []repairer.ServiceType{servicesByReason[reason]}
+	for _, repair := range repairs {
+		switch {
+		case repair.GlassTime > 0:
+			services = append(services, repairer.Glass)
+		case repair.IsPaintless:
+			services = append(services, repairer.PaintlessDentRepair)
+		default:
+			services = append(services, repairer.Bodywork)
+		}
+	}
+	return services
+}

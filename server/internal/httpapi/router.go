@@ -1,0 +1,64 @@
+// Package httpapi serves the OpenAPI contract. A handler decodes its input, calls one service
+// method and encodes the result. It returns errors unchanged, and writeError maps them.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+
+	"galbe.fr/server/api"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/estimate"
+	"galbe.fr/server/internal/geo"
+	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/problem"
+	"galbe.fr/server/internal/repairer"
+)
+
+// Server implements the operations of the contract, in one file per resource.
+type Server struct {
+	Logger    *slog.Logger
+	DB        *database.DB
+	Postcodes *geo.Table
+	Media     *media.Service
+	Estimates *estimate.Service
+	Repairers *repairer.Service
+}
+
+// NewRouter returns the handler of the whole API.
+func NewRouter(server *Server) (http.Handler, error) {
+	contractRouter, err := api.NewContractRouter()
+	if err != nil {
+		return nil, fmt.Errorf("create router: %w", err)
+	}
+	router := chi.NewRouter()
+	router.Use(
+		server.logRequests,
+		server.recoverPanics,
+		drainBody,
+		middleware.SetHeader("Cache-Control", "no-store"),
+		middleware.SetHeader("Vary", deviceIDHeader),
+		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
+		identifyCaller,
+		server.validateRequests(contractRouter),
+	)
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
+		server.writeError(w, r, problem.Errorf(problem.NotFound, "no operation has this path"))
+	})
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		server.writeError(w, r, problem.Errorf(problem.MethodNotAllowed, "no operation has this path and method %s", r.Method))
+	})
+
+	writeDecodingError := func(w http.ResponseWriter, r *http.Request, err error) {
+		server.writeError(w, r, problem.Errorf(problem.ValidationFailed, "%v", err))
+	}
+	strictHandler := api.NewStrictHandlerWithOptions(server, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingError,
+		ResponseErrorHandlerFunc: server.writeError,
+	})
+	return api.HandlerWithOptions(strictHandler, api.ChiServerOptions{BaseRouter: router, ErrorHandlerFunc: writeDecodingError}), nil
+}

@@ -1,0 +1,44 @@
+package media
+
+import (
+	"context"
+	"runtime"
+	"time"
+
+	"golang.org/x/sync/semaphore"
+
+	"galbe.fr/server/internal/problem"
+)
+
+// pixelBudget admits three 12-megapixel photos at once.
+const pixelBudget = 37_000_000
+
+// limiter bounds the images in progress by their total area, which bounds memory, and by their
+// number, which is at most one per processor. An image larger than the budget runs alone.
+type limiter struct {
+	semaphore     *semaphore.Weighted
+	minimumWeight int64
+	queueTimeout  time.Duration
+}
+
+func newLimiter(queueTimeout time.Duration) *limiter {
+	return &limiter{
+		semaphore:     semaphore.NewWeighted(pixelBudget),
+		minimumWeight: pixelBudget / int64(runtime.GOMAXPROCS(0)),
+		queueTimeout:  queueTimeout,
+	}
+}
+
+// acquire waits for capacity. Errors: ServerBusy.
+func (l *limiter) acquire(ctx context.Context, pixelCount int64) (release func(), err error) {
+	weight := min(max(pixelCount, l.minimumWeight), pixelBudget)
+	queueCtx, cancel := context.WithTimeout(ctx, l.queueTimeout)
+	defer cancel()
+	if l.semaphore.Acquire(queueCtx, weight) != nil {
+		if ctx.Err() != nil {
+			return nil, ctx.Err()
+		}
+		return nil, problem.Errorf(problem.ServerBusy, "no image processing capacity within %s", l.queueTimeout)
+	}
+	return func() { l.semaphore.Release(weight) }, nil
+}

@@ -1,0 +1,55 @@
+// Package media stores uploaded photos, classifies them and authorises their use.
+package media
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/vision"
+)
+
+// Purpose is what a photo can be attached to.
+type Purpose string
+
+// The purposes.
+const (
+	PurposeDamage   Purpose = "damage"
+	PurposeRepairer Purpose = "repairer"
+)
+
+// Photo is a stored photo.
+type Photo struct {
+	Key    uuid.UUID
+	Width  int
+	Height int
+	// Prediction is nil until a damage photo is classified.
+	Prediction *vision.Prediction
+}
+
+// NewPhoto converts a row.
+func NewPhoto(row dbgen.Media) Photo {
+	return Photo{Key: row.Key, Width: row.Width, Height: row.Height, Prediction: row.Prediction}
+}
+
+// LockAttachablePhotos returns, by key, those of keys that caller uploaded for purpose. They cannot
+// be deleted until tx ends.
+func LockAttachablePhotos(
+	ctx context.Context, tx database.Tx, caller auth.Caller, purpose Purpose, keys []uuid.UUID,
+) (map[uuid.UUID]Photo, error) {
+	rows, err := tx.LockMedia(ctx, dbgen.LockMediaParams{Keys: keys, Purpose: string(purpose)})
+	if err != nil {
+		return nil, fmt.Errorf("lock media: %w", err)
+	}
+	photosByKey := make(map[uuid.UUID]Photo, len(rows))
+	for _, row := range rows {
+		if caller.IsOwner(auth.Owner{DeviceHash: row.DeviceHash}) {
+			photosByKey[row.Key] = NewPhoto(row)
+		}
+	}
+	return photosByKey, nil
+}

@@ -1,0 +1,67 @@
+package media
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/clock"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/problem"
+	"galbe.fr/server/internal/vision"
+)
+
+// Service implements the use cases of photos.
+type Service struct {
+	db         *database.DB
+	store      *Store
+	classifier vision.Classifier
+	clock      clock.Clock
+	logger     *slog.Logger
+	limiter    *limiter
+}
+
+// NewService returns a Service in which a photo waits at most queueTimeout to be processed.
+func NewService(
+	db *database.DB, store *Store, classifier vision.Classifier, clock clock.Clock, logger *slog.Logger,
+	queueTimeout time.Duration,
+) *Service {
+	return &Service{db: db, store: store, classifier: classifier, clock: clock, logger: logger, limiter: newLimiter(queueTimeout)}
+}
+
+// Content is an open JPEG file.
+type Content struct {
+	io.ReadCloser
+
+	ByteCount int64
+	// IsPublic reports that anyone may read the photo.
+	IsPublic bool
+}
+
+// OpenPhoto opens a photo that caller uploaded, or one of an approved repairer's shop.
+// Errors: NotFound.
+func (s *Service) OpenPhoto(ctx context.Context, caller auth.Caller, key uuid.UUID, size Size) (Content, error) {
+	access, err := s.db.GetMediaAccess(ctx, key)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return Content{}, fmt.Errorf("get media access: %w", err)
+	}
+	if !access.IsPublic && !caller.IsOwner(auth.Owner{DeviceHash: access.DeviceHash}) {
+		return Content{}, problem.Errorf(problem.NotFound, "photo %s does not exist", key)
+	}
+	file, err := s.store.Open(key, size)
+	if err != nil {
+		return Content{}, fmt.Errorf("open photo: %w", err)
+	}
+	info, err := file.Stat()
+	if err != nil {
+		return Content{}, errors.Join(fmt.Errorf("read photo size: %w", err), file.Close())
+	}
+	return Content{ReadCloser: file, ByteCount: info.Size(), IsPublic: access.IsPublic}, nil
+}

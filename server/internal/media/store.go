@@ -1,0 +1,97 @@
+package media
+
+import (
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+
+	"github.com/google/renameio/v2"
+	"github.com/google/uuid"
+
+	"galbe.fr/server/internal/photo"
+)
+
+const (
+	directoryMode = 0o750
+	fileMode      = 0o640
+	shardCount    = 256
+)
+
+// Size selects a rendition of a photo.
+type Size string
+
+// The sizes.
+const (
+	SizeFull      Size = "full"
+	SizeThumbnail Size = "thumbnail"
+)
+
+// Store keeps the files of photos in a directory that replicas can share. The first byte of a key
+// names its subdirectory.
+type Store struct {
+	directory string
+}
+
+// NewStore creates directory and its subdirectories when they are missing.
+func NewStore(directory string) (*Store, error) {
+	for shard := range shardCount {
+		if err := os.MkdirAll(filepath.Join(directory, fmt.Sprintf("%02x", shard)), directoryMode); err != nil {
+			return nil, fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
+		}
+	}
+	if err := syncDirectory(directory); err != nil {
+		return nil, fmt.Errorf("sync MEDIA_DIRECTORY: %w", err)
+	}
+	return &Store{directory: directory}, nil
+}
+
+// Save writes both renditions atomically. They are on stable storage when it returns.
+func (s *Store) Save(key uuid.UUID, renditions photo.Renditions) error {
+	directory := s.getShardDirectory(key)
+	writeFile := func(size Size, content []byte) error {
+		return renameio.WriteFile(s.getPath(key, size), content, fileMode, renameio.WithTempDir(directory))
+	}
+	err := errors.Join(writeFile(SizeThumbnail, renditions.Thumbnail), writeFile(SizeFull, renditions.Full))
+	if err == nil {
+		err = syncDirectory(directory)
+	}
+	if err != nil {
+		return errors.Join(fmt.Errorf("save photo %s: %w", key, err), s.Delete(key))
+	}
+	return nil
+}
+
+// Open opens a rendition. The error wraps fs.ErrNotExist when there is none.
+func (s *Store) Open(key uuid.UUID, size Size) (*os.File, error) {
+	return os.Open(s.getPath(key, size))
+}
+
+// Delete removes both renditions. A missing file is not an error.
+func (s *Store) Delete(key uuid.UUID) error {
+	for _, size := range []Size{SizeFull, SizeThumbnail} {
+		if err := os.Remove(s.getPath(key, size)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return fmt.Errorf("delete photo %s: %w", key, err)
+		}
+	}
+	return nil
+}
+
+func (s *Store) getShardDirectory(key uuid.UUID) string {
+	return filepath.Join(s.directory, key.String()[:2])
+}
+
+func (s *Store) getPath(key uuid.UUID, size Size) string {
+	return filepath.Join(s.getShardDirectory(key), fmt.Sprintf("%s-%s.jpg", key, size))
+}
+
+// syncDirectory makes the creation and renaming of the directory's entries durable.
+func syncDirectory(path string) error {
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	defer directory.Close()
+	return directory.Sync()
+}

@@ -1,0 +1,78 @@
+package media
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"image"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/photo"
+	"galbe.fr/server/internal/problem"
+)
+
+// UploadPhoto normalises and stores a photo for caller. A damage photo is classified; when the
+// classifier fails, the photo is stored without a prediction for ClassifyRequestPhotos to retry.
+// Errors: MediaTooLarge, MediaUnsupported, NotAVehicle, ServerBusy.
+func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose Purpose, file photo.File) (Photo, error) {
+	uploaded := Photo{Key: uuid.New()}
+	var renditions photo.Renditions
+	err := s.processImage(ctx, file, func(decoded image.Image) error {
+		uploaded.Width, uploaded.Height = decoded.Bounds().Dx(), decoded.Bounds().Dy()
+		var group errgroup.Group
+		group.Go(func() (err error) {
+			renditions, err = photo.Encode(decoded)
+			return err
+		})
+		if purpose == PurposeDamage {
+			uploaded.Prediction = s.classifyImage(ctx, uploaded.Key, decoded)
+		}
+		return group.Wait()
+	})
+	if err != nil {
+		return Photo{}, err
+	}
+	if uploaded.Prediction != nil && !uploaded.Prediction.IsVehicle {
+		return Photo{}, problem.Errorf(problem.NotAVehicle, "the photo does not show a vehicle")
+	}
+
+	// The files are written first, so that every row has its files.
+	if err := s.store.Save(uploaded.Key, renditions); err != nil {
+		return Photo{}, err
+	}
+	err = s.db.InsertMedia(ctx, dbgen.InsertMediaParams{
+		Key:        uploaded.Key,
+		Purpose:    string(purpose),
+		DeviceHash: caller.DeviceHash,
+		Width:      uploaded.Width,
+		Height:     uploaded.Height,
+		Prediction: uploaded.Prediction,
+		CreatedAt:  s.clock.Now(),
+	})
+	if err != nil {
+		return Photo{}, errors.Join(fmt.Errorf("insert media: %w", err), s.store.Delete(uploaded.Key))
+	}
+	return uploaded, nil
+}
+
+// processImage decodes file and calls process, both within the limiter's capacity.
+func (s *Service) processImage(ctx context.Context, file photo.File, process func(image.Image) error) error {
+	source, err := photo.Inspect(file)
+	if err != nil {
+		return err
+	}
+	release, err := s.limiter.acquire(ctx, source.PixelCount)
+	if err != nil {
+		return err
+	}
+	defer release()
+	decoded, err := source.Decode()
+	if err != nil {
+		return err
+	}
+	return process(decoded)
+}
