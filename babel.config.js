@@ -1,5 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // Metro cannot parse zod's `export * as` without the first plugin. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['GALBE_API_URL'] }],
+    // Metro cannot parse zod's `export * as` without this plugin.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
 };
