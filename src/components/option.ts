@@ -1,0 +1,4 @@
+export interface Option<Value> {
+  readonly value: Value;
+  readonly label: string;
+}

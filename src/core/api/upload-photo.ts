@@ -1,0 +1,36 @@
+import pRetry from 'p-retry';
+import type { Services } from '../services';
+import { unwrapResponse } from './api-client';
+import { ApiError, isTransientError } from './api-error';
+import type { Schemas } from './types';
+
+const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+const RETRY_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 400;
+
+/** Uploads a file of the app's storage, and retries after a network failure or a 5xx. */
+export async function uploadPhoto(
+  { api, platform }: Pick<Services, 'api' | 'platform'>,
+  fileName: string,
+  purpose: Schemas['MediaPurpose'],
+): Promise<Schemas['Photo']> {
+  // A 413 that arrives before the upload has finished looks like a network failure on the phone.
+  const byteSize = await platform.photoFiles.getByteSize(fileName);
+  if (byteSize > MAX_PHOTO_BYTES) {
+    throw new ApiError('media_too_large', {
+      detail: `file size ${byteSize} exceeds maximum ${MAX_PHOTO_BYTES}`,
+    });
+  }
+
+  const form = new FormData();
+  form.append('purpose', purpose);
+  await platform.photoFiles.appendToForm(form, 'file', fileName);
+
+  // `body` only satisfies the generated type. The serializer supplies what is sent.
+  const options = { body: { file: '', purpose }, bodySerializer: (): FormData => form };
+  return pRetry(() => unwrapResponse(api.POST('/media', options)), {
+    retries: RETRY_COUNT,
+    minTimeout: FIRST_RETRY_DELAY_MS,
+    shouldRetry: ({ error }) => isTransientError(error),
+  });
+}

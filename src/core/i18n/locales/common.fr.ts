@@ -1,0 +1,38 @@
+import type { commonEn } from './common.en';
+
+export const commonFr: typeof commonEn = {
+  appName: 'Galbe',
+  actions: {
+    back: 'Retour',
+    cancel: 'Annuler',
+    change: 'Modifier',
+    close: 'Fermer',
+    continue: 'Continuer',
+    remove: 'Supprimer',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+  },
+  loading: 'Chargement',
+  step: 'Étape {{current}} sur {{total}}',
+  errorTitle: 'Cela n’a pas fonctionné',
+  failure: 'Galbe a rencontré un problème. Vos données sont toujours sur ce téléphone.',
+  offline: {
+    banner: 'Vous êtes hors ligne.',
+    bannerWithAge: 'Vous êtes hors ligne. Mis à jour le {{dateTime}}.',
+    title: 'Pas de connexion',
+    message: 'Cette page se chargera dès le retour du réseau.',
+  },
+  refreshFailed: 'Actualisation impossible. Mis à jour le {{dateTime}}.',
+  rating: {
+    new: 'Nouveau',
+    label_one: 'Noté {{rating}} sur 5, {{count}} avis',
+    label_other: 'Noté {{rating}} sur 5, {{count}} avis',
+  },
+  priceScale: {
+    caption: 'Marge d’ajustement du réparateur',
+    label: '{{value}}, dans une fourchette de {{minimum}} à {{maximum}}',
+  },
+
+  inclTax: 'TTC',
+  postcode: { label: 'Code postal', required: 'Saisissez un code postal.' },
+};

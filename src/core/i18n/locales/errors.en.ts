@@ -1,0 +1,41 @@
+import type { ErrorCode } from '../../api/api-error';
+import type { Schemas } from '../../api/types';
+
+export interface ErrorTexts {
+  readonly codes: Record<ErrorCode, string>;
+  readonly fields: Record<Schemas['FieldErrorCode'], string>;
+}
+
+export const errorsEn: ErrorTexts = {
+  codes: {
+    body_too_large: 'This is too long to send. Shorten it and try again.',
+    internal: 'Something went wrong on our side. Try again in a moment.',
+    invalid_transition: 'This request has moved on, so that is no longer possible.',
+    location_outside_coverage: 'Galbe covers mainland France and Corsica. Enter a postcode there.',
+    location_required: 'Tell us where you are to see prices.',
+    media_not_found: 'A photo did not reach us. Try again.',
+    media_too_large: 'This photo is too large. The limit is 10 MB and 64 megapixels.',
+    media_unsupported: 'This file is not a photo we can read. Use JPEG, HEIC or PNG.',
+    method_not_allowed: 'This version of Galbe is out of date. Update the app.',
+    not_a_vehicle: 'No car damage found, retake',
+    not_found: 'This is no longer available.',
+    postcode_invalid: 'A postcode has 5 digits, such as 06000.',
+    postcode_overseas: 'Galbe covers mainland France and Corsica only.',
+    postcode_unknown: 'We do not know this postcode. For a CEDEX, use the town’s own postcode.',
+    server_busy: 'We are very busy. Try again in a few seconds.',
+    timeout: 'The server took too long to answer. Nothing was lost.',
+    unauthenticated: 'We could not identify this phone. Restart the app.',
+    unreachable: 'We could not reach the server. Check your connection.',
+    validation_failed: 'Some details are not valid. Check them and try again.',
+    version_conflict: 'This request was changed in the meantime. Try again.',
+  },
+  fields: {
+    required: 'Fill in this field.',
+    invalid: 'Check this value.',
+    too_short: 'This is too short.',
+    too_long: 'This is too long.',
+    out_of_range: 'This is outside the allowed range.',
+    duplicate: 'This is already in use.',
+    not_found: 'We could not find this.',
+  },
+};

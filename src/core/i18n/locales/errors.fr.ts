@@ -1,0 +1,35 @@
+import type { ErrorTexts } from './errors.en';
+
+export const errorsFr: ErrorTexts = {
+  codes: {
+    body_too_large: 'C’est trop long pour être envoyé. Raccourcissez et réessayez.',
+    internal: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
+    invalid_transition: 'Cette demande a évolué : cette action n’est plus possible.',
+    location_outside_coverage: 'Galbe couvre la France métropolitaine. Saisissez-y un code postal.',
+    location_required: 'Indiquez où vous êtes pour voir les prix.',
+    media_not_found: 'Une photo ne nous est pas parvenue. Réessayez.',
+    media_too_large: 'Cette photo est trop lourde. La limite est de 10 Mo et 64 mégapixels.',
+    media_unsupported: 'Ce fichier n’est pas une photo lisible. Utilisez JPEG, HEIC ou PNG.',
+    method_not_allowed: 'Cette version de Galbe est trop ancienne. Mettez l’application à jour.',
+    not_a_vehicle: 'Aucun dégât de voiture détecté, reprenez la photo',
+    not_found: 'Ce contenu n’est plus disponible.',
+    postcode_invalid: 'Un code postal compte 5 chiffres, par exemple 06000.',
+    postcode_overseas: 'Galbe ne couvre que la France métropolitaine.',
+    postcode_unknown: 'Code postal inconnu. Pour un CEDEX, utilisez celui de la commune.',
+    server_busy: 'Nous sommes très sollicités. Réessayez dans quelques secondes.',
+    timeout: 'Le serveur a mis trop de temps à répondre. Rien n’est perdu.',
+    unauthenticated: 'Nous n’avons pas pu identifier ce téléphone. Relancez l’application.',
+    unreachable: 'Le serveur est injoignable. Vérifiez votre connexion.',
+    validation_failed: 'Certaines informations sont incorrectes. Vérifiez-les et réessayez.',
+    version_conflict: 'Cette demande a été modifiée entre-temps. Réessayez.',
+  },
+  fields: {
+    required: 'Renseignez ce champ.',
+    invalid: 'Vérifiez cette valeur.',
+    too_short: 'C’est trop court.',
+    too_long: 'C’est trop long.',
+    out_of_range: 'Cette valeur sort des limites permises.',
+    duplicate: 'Cette valeur est déjà utilisée.',
+    not_found: 'Nous ne l’avons pas trouvé.',
+  },
+};

@@ -1,0 +1,24 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Platform } from '../../platform/platform';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+export interface Session {
+  /** A guest's only credential. */
+  readonly deviceId: string;
+}
+
+export type SessionStore = StoreApi<Session>;
+
+export async function loadSessionStore(platform: Platform): Promise<SessionStore> {
+  const storedDeviceId = await platform.keystore.getItem(DEVICE_ID_KEY);
+  const deviceId = storedDeviceId ?? platform.createUuid();
+  if (storedDeviceId === null) {
+    await platform.keystore.setItem(DEVICE_ID_KEY, deviceId);
+  }
+  return createStore<Session>(() => ({ deviceId }));
+}
+
+export function getCredentialHeaders(session: Session): Record<string, string> {
+  return { 'X-Device-Id': session.deviceId };
+}

@@ -1,0 +1,28 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Image } from 'react-native';
+import { getLocales } from 'react-native-localize';
+import { v4 as createUuid } from 'uuid';
+import type { Platform } from '../platform';
+import { geolocation } from './geolocation';
+import { imagePicker } from './image-picker';
+import { keystore } from './keystore';
+import { createNetworkStatus } from './network-status';
+import { photoFiles } from './photo-files';
+import { Shimmer } from './shimmer';
+
+export function createNativePlatform(apiUrl: string): Platform {
+  return {
+    apiUrl,
+    storage: createAsyncStorage('galbe'),
+    keystore,
+    imagePicker,
+    photoFiles,
+    geolocation,
+    network: createNetworkStatus(),
+    views: { Image, Shimmer },
+    createUuid,
+    getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
+  };
+}

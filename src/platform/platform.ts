@@ -1,0 +1,76 @@
+import type { JSXElementConstructor, ReactElement } from 'react';
+import type { ImageStyle, StyleProp } from 'react-native';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type PickerResult =
+  | { readonly status: 'picked'; readonly uris: readonly string[] }
+  | { readonly status: 'cancelled' | 'denied' | 'unavailable' | 'failed' };
+
+/** The returned URIs are temporary: copy them with `PhotoFiles.save`. */
+export interface ImagePicker {
+  takePhoto(): Promise<PickerResult>;
+  /** Older Android pickers ignore `selectionLimit` and can return more photos. */
+  choosePhotos(selectionLimit: number): Promise<PickerResult>;
+}
+
+/** Photos in the app's storage, addressed by file name because its directory moves on updates. */
+export interface PhotoFiles {
+  save(sourceUri: string, fileName: string): Promise<void>;
+  remove(fileName: string): Promise<void>;
+  getUri(fileName: string): string;
+  getByteSize(fileName: string): Promise<number>;
+  appendToForm(form: FormData, fieldName: string, fileName: string): Promise<void>;
+}
+
+export type PositionResult =
+  | { readonly status: 'found'; readonly lat: number; readonly lng: number }
+  | { readonly status: 'denied' | 'unavailable' };
+
+export interface Geolocation {
+  /** Asks for the permission when needed. No fix within 10 s gives `unavailable`. */
+  getPosition(): Promise<PositionResult>;
+}
+
+export interface NetworkStatus {
+  /** Calls `listener` with the current state, then at each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface PlatformImageProps {
+  readonly source: { readonly uri: string; readonly headers?: Record<string, string> };
+  readonly style?: StyleProp<ImageStyle>;
+  readonly resizeMode?: 'cover' | 'contain';
+  readonly onError?: () => void;
+}
+
+export interface ShimmerProps {
+  /** Plain nested `View` elements. Each leaf is drawn as a block. */
+  readonly children: ReactElement;
+}
+
+export interface PlatformViews {
+  /** Displays `PhotoFiles` URIs, and remote images that need request headers. */
+  readonly Image: JSXElementConstructor<PlatformImageProps>;
+  readonly Shimmer: JSXElementConstructor<ShimmerProps>;
+}
+
+/** Everything that the app takes from the device. The entry point passes it to `<App>`. */
+export interface Platform {
+  readonly apiUrl: string;
+  readonly storage: KeyValueStorage;
+  readonly keystore: KeyValueStorage;
+  readonly imagePicker: ImagePicker;
+  readonly photoFiles: PhotoFiles;
+  readonly geolocation: Geolocation;
+  readonly network: NetworkStatus;
+  readonly views: PlatformViews;
+  /** Returns a version 4 UUID from a secure random source. */
+  createUuid(): string;
+  /** Returns the user's languages as ISO 639-1 codes, most preferred first. */
+  getLanguageCodes(): readonly string[];
+}
