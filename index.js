@@ -1,0 +1,10 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/app';
+import { resolveApiUrl } from './src/platform/native/api-url';
+import { createNativePlatform } from './src/platform/native/native-platform';
+
+// Babel replaces process.env.GALBE_API_URL with its value at bundle time.
+const platform = createNativePlatform(resolveApiUrl(process.env.GALBE_API_URL, __DEV__));
+
+AppRegistry.registerComponent(appName, () => () => <App platform={platform} />);

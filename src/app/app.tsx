@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { selectLanguage } from '../core/i18n/language';
+import type { Platform } from '../platform/platform';
+import { colors } from '../theme/tokens';
+import { AppStateProvider } from './app-state-provider';
+import { FailureScreen } from './failure-screen';
+import { createI18n } from './i18n';
+import { RootNavigator } from './navigation/root-navigator';
+
+export function App({ platform }: { readonly platform: Platform }): ReactElement {
+  const [i18n] = useState(() => createI18n(selectLanguage(platform.getLanguageCodes())));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ErrorBoundary FallbackComponent={FailureScreen}>
+              <AppStateProvider platform={platform}>
+                <RootNavigator />
+              </AppStateProvider>
+            </ErrorBoundary>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

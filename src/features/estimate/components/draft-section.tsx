@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import CarFront from 'lucide-react-native/icons/car-front';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconTile } from '../../../components/icon-tile';
+import { LinkCard } from '../../../components/link-card';
+import { Photo } from '../../../components/photo';
+import { Section } from '../../../components/section';
+import { listUsablePhotos } from '../domain/draft';
+import { useDraft } from '../store/draft-context';
+
+/** Leads back to the estimate in progress. Renders nothing without one. */
+export function DraftSection(): ReactElement | null {
+  const { t } = useTranslation(['estimate', 'damage']);
+  const navigation = useNavigation();
+  const draft = useDraft();
+  if (!draft || draft.items.length === 0) {
+    return null;
+  }
+
+  const photos = draft.items.flatMap(listUsablePhotos);
+  const areaNames = new Set(draft.items.map((item) => t(`damage:areas.${item.area}`)));
+  return (
+    <Section title={t('draft.title')}>
+      <LinkCard
+        leading={
+          photos[0] ? (
+            <Photo source={photos[0]} style={styles.photo} />
+          ) : (
+            <IconTile icon={CarFront} />
+          )
+        }
+        title={[...areaNames].join(', ')}
+        description={t('draft.description', { count: photos.length })}
+        onPress={() => {
+          // Reason goes under Damages in the stack, so that the back button reaches it.
+          navigation.navigate('Reason');
+          navigation.navigate('Damages');
+        }}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 56, height: 56 },
+});

@@ -1,0 +1,73 @@
+import type { Schemas } from '../../../core/api/types';
+import { convertAreaToZone, type Area } from '../../damage/domain/area';
+import type { PanelId } from './car-panels';
+
+export const MAX_ITEM_COUNT = 6;
+export const MAX_PHOTOS_PER_ITEM = 3;
+export const MAX_NOTE_LENGTH = 500;
+
+export const REJECTION_CODES = [
+  'not_a_vehicle',
+  'media_too_large',
+  'media_unsupported',
+] as const satisfies Schemas['ProblemCode'][];
+
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+export interface DraftPhoto {
+  /** The name of the file in the app's storage. */
+  readonly fileName: string;
+  /** The server's key, once uploaded. */
+  readonly key?: string;
+  /** Why the server refused the photo. It stays on screen, and is not part of the request. */
+  readonly rejection?: RejectionCode;
+}
+
+export interface DraftItem {
+  readonly id: string;
+  readonly area: Area;
+  /** The panel tapped on the diagram, for the areas that have several. */
+  readonly panelId?: PanelId;
+  readonly note: string;
+  readonly photos: readonly DraftPhoto[];
+}
+
+/** This shape is stored on the phone. A change to it needs a migration. */
+export interface Draft {
+  /** Also the id of the request on the server. */
+  readonly id: string;
+  /** Rises at each edit, so that the server can refuse a delayed older copy. */
+  readonly version: number;
+  readonly reason: Schemas['Reason'];
+  readonly items: readonly DraftItem[];
+}
+
+export function listUsablePhotos(item: DraftItem): DraftPhoto[] {
+  return item.photos.filter((photo) => !photo.rejection);
+}
+
+export function listDraftPhotos(draft: Draft | null): DraftPhoto[] {
+  return draft?.items.flatMap((item) => item.photos) ?? [];
+}
+
+export function hasUserContent(item: DraftItem): boolean {
+  return item.photos.length > 0 || item.note.trim() !== '';
+}
+
+export function isReadyForAnalysis(draft: Draft): boolean {
+  return draft.items.length > 0 && draft.items.every((item) => listUsablePhotos(item).length > 0);
+}
+
+export function createRequestInput(draft: Draft): Schemas['RequestInput'] {
+  return {
+    id: draft.id,
+    version: draft.version,
+    reason: draft.reason,
+    items: draft.items.map((item) => ({
+      id: item.id,
+      ...convertAreaToZone(item.area),
+      note: item.note.trim(),
+      photoKeys: item.photos.flatMap((photo) => photo.key ?? []),
+    })),
+  };
+}

@@ -1,0 +1,127 @@
+import type { StoreApi } from 'zustand';
+import type { Schemas } from '../../../core/api/types';
+import { loadPersistedStore } from '../../../core/storage/persisted-store';
+import type { Platform } from '../../../platform/platform';
+import {
+  listDraftPhotos,
+  listUsablePhotos,
+  type Draft,
+  type DraftItem,
+  type DraftPhoto,
+} from '../domain/draft';
+
+interface DraftState {
+  readonly draft: Draft | null;
+}
+
+/** The one estimate in progress. It is stored on the phone at each edit, with its photo files. */
+export class DraftStore {
+  readonly state: StoreApi<DraftState>;
+  private readonly platform: Platform;
+
+  private constructor(state: StoreApi<DraftState>, platform: Platform) {
+    this.state = state;
+    this.platform = platform;
+  }
+
+  static async load(platform: Platform): Promise<DraftStore> {
+    const state = await loadPersistedStore<DraftState>({
+      storage: platform.storage,
+      key: 'draft',
+      initialState: { draft: null },
+    });
+    return new DraftStore(state, platform);
+  }
+
+  getDraft(): Draft | null {
+    return this.state.getState().draft;
+  }
+
+  /** Creates the draft, or changes the reason of the existing one. */
+  selectReason(reason: Schemas['Reason']): void {
+    if (this.getDraft()) {
+      this.updateDraft(() => ({ reason }));
+    } else {
+      this.replaceDraft({ id: this.platform.createUuid(), version: 1, reason, items: [] });
+    }
+  }
+
+  discardDraft(): void {
+    this.replaceDraft(null);
+  }
+
+  /** Makes the draft a new request, for when the server has closed the one with its id. */
+  renewId(): void {
+    this.updateDraft(() => ({ id: this.platform.createUuid() }));
+  }
+
+  addItem(selection: Pick<DraftItem, 'area' | 'panelId'>): void {
+    const item = { ...selection, id: this.platform.createUuid(), note: '', photos: [] };
+    this.updateDraft(({ items }) => ({ items: [...items, item] }));
+  }
+
+  removeItem(itemId: string): void {
+    this.updateDraft(({ items }) => ({ items: items.filter((item) => item.id !== itemId) }));
+  }
+
+  setArea(itemId: string, area: DraftItem['area']): void {
+    this.updateItem(itemId, () => ({ area, panelId: undefined }));
+  }
+
+  setNote(itemId: string, note: string): void {
+    this.updateItem(itemId, () => ({ note }));
+  }
+
+  /** Copies a picked photo into the app's storage. It replaces the item's rejected photos. */
+  async addPhoto(itemId: string, sourceUri: string): Promise<void> {
+    const fileName = `${this.platform.createUuid()}.jpg`;
+    await this.platform.photoFiles.save(sourceUri, fileName);
+    this.updateItem(itemId, (item) => ({ photos: [...listUsablePhotos(item), { fileName }] }));
+  }
+
+  removePhoto(fileName: string): void {
+    this.updatePhotos((photos) => photos.filter((photo) => photo.fileName !== fileName));
+  }
+
+  recordUpload(fileName: string, result: Pick<DraftPhoto, 'key' | 'rejection'>): void {
+    this.updatePhotos((photos) =>
+      photos.map((photo) => (photo.fileName === fileName ? { fileName, ...result } : photo)),
+    );
+  }
+
+  /** Forgets the server's keys, so that the next analysis uploads the photos again. */
+  clearPhotoKeys(): void {
+    this.updatePhotos((photos) => photos.map((photo) => ({ ...photo, key: undefined })));
+  }
+
+  private updatePhotos(update: (photos: readonly DraftPhoto[]) => DraftPhoto[]): void {
+    this.updateDraft(({ items }) => ({
+      items: items.map((item) => ({ ...item, photos: update(item.photos) })),
+    }));
+  }
+
+  private updateItem(itemId: string, getChanges: (item: DraftItem) => Partial<DraftItem>): void {
+    this.updateDraft(({ items }) => ({
+      items: items.map((item) => (item.id === itemId ? { ...item, ...getChanges(item) } : item)),
+    }));
+  }
+
+  private updateDraft(getChanges: (draft: Draft) => Partial<Draft>): void {
+    const draft = this.getDraft();
+    if (draft) {
+      this.replaceDraft({ ...draft, ...getChanges(draft), version: draft.version + 1 });
+    }
+  }
+
+  /** Stores `draft`, and deletes the files of the photos that it no longer has. */
+  private replaceDraft(draft: Draft | null): void {
+    const previousPhotos = listDraftPhotos(this.getDraft());
+    const keptFileNames = new Set(listDraftPhotos(draft).map((photo) => photo.fileName));
+    this.state.setState({ draft });
+    for (const { fileName } of previousPhotos) {
+      if (!keptFileNames.has(fileName)) {
+        void this.platform.photoFiles.remove(fileName);
+      }
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/app-text';
+import { Avatar } from '../../../components/avatar';
+import { Badge } from '../../../components/badge';
+import { Card } from '../../../components/card';
+import { Column, Row } from '../../../components/layout';
+import { Photo } from '../../../components/photo';
+import { Rating } from '../../../components/rating';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { spacing } from '../../../theme/tokens';
+
+// The next photo shows at the edge, which invites a swipe.
+const PHOTO_WIDTH_RATIO = 0.82;
+
+function ShopPhotos({ photos }: { readonly photos: readonly Schemas['Photo'][] }): ReactElement {
+  const { t } = useTranslation('repairers');
+  const [frameWidth, setFrameWidth] = useState(0);
+  const width = photos.length > 1 ? frameWidth * PHOTO_WIDTH_RATIO : frameWidth;
+  return (
+    <View onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.photos}
+      >
+        {photos.map((photo, index) => (
+          <Photo
+            key={photo.key}
+            source={photo}
+            size="full"
+            label={t('shopPhoto', { current: index + 1, total: photos.length })}
+            style={[styles.photo, { width }]}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface RepairerIdentityCardProps {
+  readonly repairer: Schemas['Repairer'];
+  readonly distanceKm: number | undefined;
+}
+
+export function RepairerIdentityCard({
+  repairer,
+  distanceKm,
+}: RepairerIdentityCardProps): ReactElement {
+  const { t } = useTranslation('repairers');
+  const { formatDistance } = useFormatter();
+  const { summary } = repairer;
+  return (
+    <Card flush>
+      {repairer.photos.length > 0 && <ShopPhotos photos={repairer.photos} />}
+      <Column style={styles.body}>
+        <Row gap="md">
+          <Avatar name={summary.businessName} size={52} />
+          <Column gap="none" fill>
+            <Row gap="xs" wrap>
+              <Rating average={summary.ratingAvg} count={summary.ratingCount} />
+              {distanceKm !== undefined && (
+                <AppText variant="secondary">· {formatDistance(distanceKm)}</AppText>
+              )}
+            </Row>
+            <AppText variant="secondary">
+              {repairer.address}, {repairer.postcode} {summary.city}
+            </AppText>
+          </Column>
+        </Row>
+        <Badge tone="success" icon={ShieldCheck} label={t('charterApproved')} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { gap: 2 },
+  photo: { height: 140, borderRadius: 0 },
+  body: { padding: spacing.lg },
+});

@@ -1,0 +1,26 @@
+export const repairersEn = {
+  detailTitle: 'Repairer',
+  charterApproved: 'Charter approved',
+  shopPhoto: 'Shop photo {{current}} of {{total}}',
+  servicesTitle: 'Services',
+  services: {
+    bodywork: 'Bodywork',
+    glass: 'Glass',
+    appraisal: 'Appraisal',
+    paintless_dent_repair: 'Paintless dent repair',
+    courtesy_car: 'Courtesy car',
+    pickup: 'Pickup',
+    weekend: 'Weekend',
+  },
+  serviceHints: {
+    bodywork: 'Panel repair and paint',
+    glass: 'Repairs and replaces windows',
+    appraisal: 'Gives an opinion on damage',
+    paintless_dent_repair: 'Removes small dents without repainting',
+    courtesy_car: 'Lends a car during the repair',
+    pickup: 'Collects and returns the car',
+    weekend: 'Open on Saturday or Sunday',
+  },
+  promotions: 'Current offers',
+  offerUntil: 'Until {{date}}',
+};

@@ -1,0 +1,28 @@
+import type { repairersEn } from './en';
+
+export const repairersFr: typeof repairersEn = {
+  detailTitle: 'Réparateur',
+  charterApproved: 'Charte qualité validée',
+  shopPhoto: 'Photo de l’atelier {{current}} sur {{total}}',
+  servicesTitle: 'Services',
+  services: {
+    bodywork: 'Carrosserie',
+    glass: 'Vitrage',
+    appraisal: 'Expertise',
+    paintless_dent_repair: 'Débosselage sans peinture',
+    courtesy_car: 'Véhicule de prêt',
+    pickup: 'Enlèvement',
+    weekend: 'Week-end',
+  },
+  serviceHints: {
+    bodywork: 'Tôlerie et peinture',
+    glass: 'Répare et remplace les vitrages',
+    appraisal: 'Donne un avis sur les dégâts',
+    paintless_dent_repair: 'Efface les petites bosses sans repeindre',
+    courtesy_car: 'Prête une voiture pendant les travaux',
+    pickup: 'Vient chercher la voiture et la ramène',
+    weekend: 'Ouvert le samedi ou le dimanche',
+  },
+  promotions: 'Offres du moment',
+  offerUntil: 'Jusqu’au {{date}}',
+};

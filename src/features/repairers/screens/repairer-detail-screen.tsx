@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Card } from '../../../components/card';
+import { StackHeader } from '../../../components/header';
+import { Row } from '../../../components/layout';
+import { QueryState } from '../../../components/query-state';
+import { Screen } from '../../../components/screen';
+import { Section } from '../../../components/section';
+import { SkeletonCard } from '../../../components/skeleton-card';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
+import { QuoteBreakdown } from '../../quotes/components/quote-breakdown';
+import { OfferSummary } from '../components/offer-summary';
+import { RepairerIdentityCard } from '../components/repairer-identity-card';
+import { ServiceBadge } from '../components/service-badge';
+import { useRepairer } from '../data/repairer-queries';
+
+export function RepairerDetailScreen({ route }: ScreenProps<'RepairerDetail'>): ReactElement {
+  const { repairerId, estimate } = route.params;
+  const { t } = useTranslation(['repairers', 'quotes']);
+  const repairerQuery = useRepairer(repairerId);
+  const summary = repairerQuery.data?.summary ?? estimate?.quote.repairer;
+
+  return (
+    <Screen
+      query={repairerQuery}
+      header={<StackHeader title={summary?.businessName ?? t('detailTitle')} />}
+      footer={!estimate && <NewEstimateButton />}
+    >
+      <QueryState
+        query={repairerQuery}
+        skeleton={
+          <>
+            <SkeletonCard hasAvatar lineCount={1} />
+            <SkeletonCard hasFigure lineCount={5} />
+          </>
+        }
+      >
+        {(repairer) => (
+          <>
+            <RepairerIdentityCard repairer={repairer} distanceKm={estimate?.quote.distanceKm} />
+            {estimate && <QuoteBreakdown quote={estimate.quote} />}
+            {estimate && (
+              <AppText variant="secondary" align="center">
+                {t('quotes:disclaimer')}
+              </AppText>
+            )}
+            <Section title={t('servicesTitle')}>
+              <Card>
+                <Row wrap>
+                  {repairer.summary.services.map((service) => (
+                    <ServiceBadge key={service} service={service} />
+                  ))}
+                </Row>
+              </Card>
+            </Section>
+            {repairer.offers.length > 0 && (
+              <Section title={t('promotions')}>
+                {repairer.offers.map((offer) => (
+                  <Card key={offer.id}>
+                    <OfferSummary offer={offer} description={offer.body} />
+                  </Card>
+                ))}
+              </Section>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
