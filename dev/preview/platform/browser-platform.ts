@@ -1,0 +1,21 @@
+import type { Platform } from '../../../src/platform/platform';
+import { BrowserImage } from './browser-image';
+import { geolocation } from './geolocation';
+import { imagePicker } from './image-picker';
+import { network } from './network-status';
+import { photoFiles } from './photo-files';
+import { createLocalStorage } from './storage';
+
+export const browserPlatform: Platform = {
+  // The preview's server forwards this path to the API.
+  apiUrl: `${window.location.origin}/api`,
+  storage: createLocalStorage('storage'),
+  keystore: createLocalStorage('keystore'),
+  imagePicker,
+  photoFiles,
+  geolocation,
+  network,
+  views: { Image: BrowserImage, Shimmer: ({ children }) => children },
+  createUuid: () => crypto.randomUUID(),
+  getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+};
