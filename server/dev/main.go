@@ -56,7 +56,7 @@ func runServer(ctx context.Context, options options) error {
 	if dependencies.MediaStore, err = media.NewStore(settings.MediaDirectory); err != nil {
 		return err
 	}
-	if err := seed.SeedDatabase(ctx, dependencies.DB, dependencies.MediaStore, dependencies.Clock.Now()); err != nil {
+	if err := seed.LoadData(ctx, dependencies.DB, dependencies.MediaStore, dependencies.Clock.Now()); err != nil {
 		return err
 	}
 	return app.Serve(ctx, settings.HTTPAddress, dependencies)

@@ -18,9 +18,9 @@ import (
 	"galbe.fr/server/internal/repairer"
 )
 
-// SeedDatabase inserts the data unless the database has repairers. It always restores missing photo
+// LoadData inserts the data unless the database has repairers. It always restores missing photo
 // files, since a database can outlive its media directory.
-func SeedDatabase(ctx context.Context, db *database.DB, store *media.Store, now time.Time) error {
+func LoadData(ctx context.Context, db *database.DB, store *media.Store, now time.Time) error {
 	if err := savePhotoFiles(store); err != nil {
 		return err
 	}

@@ -128,12 +128,12 @@ var lyonShops = []shop{
 	},
 	{
 		name: "Rhône Carrosserie", address: "142 rue Paul-Bert", postcode: "69003",
-		point: geo.Point{Lat: 45.7572, Lng: 4.8641}, rates: newRates(78, 122, 72, 12), rating: newRating(4.9, 203),
+		point: geo.Point{Lat: 45.7572, Lng: 4.8641}, rates: newRates(78, 122, 72, 12), rating: newRating(4.5, 203),
 		services: services{bodywork, glass, paintless, appraisal},
 	},
 	{
 		name: "Garage des Gratte-Ciel", address: "27 rue Anatole-France", postcode: "69100",
-		point: geo.Point{Lat: 45.7702, Lng: 4.8781}, rates: newRates(74, 121, 60, 8), rating: newRating(4.4, 47),
+		point: geo.Point{Lat: 45.7702, Lng: 4.8781}, rates: newRates(74, 121, 60, 8), rating: newRating(4.9, 47),
 		services: services{bodywork, glass, courtesyCar, weekend},
 	},
 	{

@@ -1,0 +1,120 @@
+package testsupport
+
+import (
+	"bytes"
+	"encoding/json"
+	"io"
+	"mime/multipart"
+	"net/http"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+)
+
+// Client calls a Server with fixed headers. It fails the test on a response that breaks the contract.
+type Client struct {
+	Header http.Header
+
+	server *Server
+}
+
+// NewAnonymousClient returns a client without credentials.
+func (s *Server) NewAnonymousClient() *Client {
+	return &Client{Header: http.Header{}, server: s}
+}
+
+// NewGuest returns a client with a new device id.
+func (s *Server) NewGuest() *Client {
+	client := s.NewAnonymousClient()
+	client.Header.Set("X-Device-Id", uuid.NewString())
+	return client
+}
+
+// Get sends a GET request.
+func (c *Client) Get(path string) *Response {
+	c.server.tb.Helper()
+	return c.SendJSON(http.MethodGet, path, nil)
+}
+
+// Post sends body as JSON.
+func (c *Client) Post(path string, body any) *Response {
+	c.server.tb.Helper()
+	return c.SendJSON(http.MethodPost, path, body)
+}
+
+// Put sends body as JSON.
+func (c *Client) Put(path string, body any) *Response {
+	c.server.tb.Helper()
+	return c.SendJSON(http.MethodPut, path, body)
+}
+
+// SendJSON sends body as JSON, or no body when it is nil.
+func (c *Client) SendJSON(method, path string, body any) *Response {
+	c.server.tb.Helper()
+	if body == nil {
+		return c.Send(method, path, "", nil)
+	}
+	content, err := json.Marshal(body)
+	require.NoError(c.server.tb, err)
+	return c.Send(method, path, "application/json", content)
+}
+
+// FormPart is a field of a multipart form. A part with a FileName is a file.
+type FormPart struct {
+	Name     string
+	FileName string
+	Content  []byte
+}
+
+// PostForm sends parts, in order, as a multipart form.
+func (c *Client) PostForm(path string, parts ...FormPart) *Response {
+	tb := c.server.tb
+	tb.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	for _, part := range parts {
+		if part.FileName == "" {
+			require.NoError(tb, form.WriteField(part.Name, string(part.Content)))
+			continue
+		}
+		writer, err := form.CreateFormFile(part.Name, part.FileName)
+		require.NoError(tb, err)
+		_, err = writer.Write(part.Content)
+		require.NoError(tb, err)
+	}
+	require.NoError(tb, form.Close())
+	return c.Send(http.MethodPost, path, form.FormDataContentType(), body.Bytes())
+}
+
+// Send sends content unchanged.
+func (c *Client) Send(method, path, contentType string, content []byte) *Response {
+	tb := c.server.tb
+	tb.Helper()
+	request, err := http.NewRequestWithContext(tb.Context(), method, c.server.httpServer.URL+path, bytes.NewReader(content))
+	require.NoError(tb, err)
+	request.Header = c.Header.Clone()
+	if contentType != "" {
+		request.Header.Set("Content-Type", contentType)
+	}
+	received, err := c.server.httpServer.Client().Do(request)
+	require.NoError(tb, err)
+	defer received.Body.Close()
+	body, err := io.ReadAll(received.Body)
+	require.NoError(tb, err)
+
+	response := &Response{Status: received.StatusCode, Header: received.Header, Body: body, tb: tb}
+	response.requireContract(request)
+	return response
+}
+
+// SendConcurrently calls send from count goroutines at once, and returns the responses by index.
+func SendConcurrently(count int, send func(index int) *Response) []*Response {
+	responses := make([]*Response, count)
+	var group sync.WaitGroup
+	for index := range count {
+		group.Go(func() { responses[index] = send(index) })
+	}
+	group.Wait()
+	return responses
+}
