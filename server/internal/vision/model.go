@@ -90,8 +90,8 @@ func (m *Model) runInference(photo image.Image) ([][]float32, error) {
 		return nil, ErrClosed
 	}
 
-	size := photo.Bounds().Size()
-	input, err := ort.NewTensor(ort.NewShape(1, int64(size.Y), int64(size.X), 3), packRGB(photo))
+	rgb := convertToRGB(photo)
+	input, err := ort.NewTensor(ort.NewShape(1, int64(rgb.height), int64(rgb.width), 3), rgb.pixels)
 	if err != nil {
 		return nil, fmt.Errorf("create input tensor: %w", err)
 	}
