@@ -7,19 +7,23 @@ interface ApiErrorDetails {
   readonly status?: number;
   readonly detail?: string;
   readonly fields?: readonly Schemas['FieldError'][];
+  readonly quote?: Schemas['Quote'];
 }
 
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number | undefined;
   readonly fields: readonly Schemas['FieldError'][];
+  /** The current quote, with the code `quote_changed`. */
+  readonly quote: Schemas['Quote'] | undefined;
 
-  constructor(code: ErrorCode, { status, detail, fields = [] }: ApiErrorDetails = {}) {
+  constructor(code: ErrorCode, { status, detail, fields = [], quote }: ApiErrorDetails = {}) {
     super(detail ? `${code}: ${detail}` : code);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
     this.fields = fields;
+    this.quote = quote;
   }
 }
 

@@ -25,6 +25,12 @@ export interface Formatter {
   formatDayMonth(date: DateInput): string;
   /** `Wed 13 Jan`. */
   formatDate(date: DateInput): string;
+  /** `Wednesday 13 January`. */
+  formatLongDate(date: DateInput): string;
+  /** `Wed`. */
+  formatWeekday(date: DateInput): string;
+  /** `January 2027`. */
+  formatMonthYear(date: DateInput): string;
   /** `08:30`. */
   formatTime(date: DateInput): string;
   /** `Wed 13 Jan, 08:30`. */
@@ -72,6 +78,9 @@ export function createFormatter(language: Language): Formatter {
     formatRating: createNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     formatDayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
     formatDate,
+    formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    formatWeekday: createDateFormat({ weekday: 'short' }),
+    formatMonthYear: createDateFormat({ month: 'long', year: 'numeric' }),
     formatTime,
     formatDateTime: (date) => `${formatDate(date)}, ${formatTime(date)}`,
   };

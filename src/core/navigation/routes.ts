@@ -1,8 +1,21 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Schemas } from '../api/types';
 
-export type RootStackParams = {
+export type DriverTabParams = {
   Home: undefined;
+  Cases: undefined;
+  Account: undefined;
+};
+
+export type RepairerTabParams = {
+  Inbox: undefined;
+  Jobs: undefined;
+  Threads: undefined;
+  Account: undefined;
+};
+
+type EstimateParams = {
   Reason: undefined;
   Damages: undefined;
   Analysis: undefined;
@@ -13,7 +26,41 @@ export type RootStackParams = {
     /** Absent when the screen is opened from an offer. */
     estimate?: { requestId: string; quote: Schemas['Quote'] };
   };
+  Reviews: { repairerId: string };
 };
+
+type CaseParams = {
+  CaseDetail: { requestId: string };
+  /** Books an accepted case, or moves the booking of a booked one. */
+  SlotPicker: { requestId: string };
+  AccountGate: { requestId: string; slotStart: string };
+  Thread: { submissionId: string; title: string; isOpen: boolean };
+};
+
+type AccountParams = {
+  SignIn: undefined;
+  SignUp: { role: 'driver' | 'repairer' };
+  PasswordReset: { email: string };
+  Profile: undefined;
+  PasswordChange: undefined;
+  Vehicles: undefined;
+  AccountDeletion: undefined;
+  Information: { topic: 'ranking' | 'privacy' | 'credits' };
+};
+
+type ShopParams = {
+  ShopCase: { submissionId: string };
+  Acceptance: { submissionId: string };
+  Decline: { submissionId: string };
+};
+
+export type RootStackParams = EstimateParams &
+  CaseParams &
+  AccountParams &
+  ShopParams & {
+    DriverTabs: NavigatorScreenParams<DriverTabParams> | undefined;
+    RepairerTabs: NavigatorScreenParams<RepairerTabParams> | undefined;
+  };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

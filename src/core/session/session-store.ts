@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Platform } from '../../platform/platform';
+import type { Schemas } from '../api/types';
 
 const DEVICE_ID_KEY = 'deviceId';
 
 export interface Session {
   /** A guest's only credential. */
   readonly deviceId: string;
+  /** Absent for a guest. */
+  readonly account?: Schemas['Session'];
 }
 
 export type SessionStore = StoreApi<Session>;
@@ -20,5 +23,8 @@ export async function loadSessionStore(platform: Platform): Promise<SessionStore
 }
 
 export function getCredentialHeaders(session: Session): Record<string, string> {
-  return { 'X-Device-Id': session.deviceId };
+  return {
+    'X-Device-Id': session.deviceId,
+    ...(session.account && { Authorization: `Bearer ${session.account.token}` }),
+  };
 }

@@ -1,5 +1,13 @@
 export const commonEn = {
   appName: 'Galbe',
+  tabs: {
+    home: 'Home',
+    cases: 'My cases',
+    account: 'Account',
+    inbox: 'Inbox',
+    jobs: 'Jobs',
+    threads: 'Messages',
+  },
   actions: {
     back: 'Back',
     cancel: 'Cancel',

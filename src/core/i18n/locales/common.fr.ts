@@ -2,6 +2,14 @@ import type { commonEn } from './common.en';
 
 export const commonFr: typeof commonEn = {
   appName: 'Galbe',
+  tabs: {
+    home: 'Accueil',
+    cases: 'Mes dossiers',
+    account: 'Compte',
+    inbox: 'Demandes',
+    jobs: 'Travaux',
+    threads: 'Messages',
+  },
   actions: {
     back: 'Retour',
     cancel: 'Annuler',
