@@ -8,7 +8,16 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'build', '.dev', 'server', '**/.venv', '**/*.gen.ts']),
+  globalIgnores([
+    'android',
+    'ios',
+    'build',
+    'coverage',
+    '.dev',
+    'server',
+    '**/.venv',
+    '**/*.gen.ts',
+  ]),
   js.configs.recommended,
   typescript.configs.strict,
   { files: ['src/**', 'dev/**'], extends: [reactHooks.configs.flat.recommended] },
@@ -57,6 +66,11 @@ export default defineConfig(
       '@typescript-eslint/no-namespace': 'off',
       '@typescript-eslint/no-empty-object-type': 'off',
     },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even when it has none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   prettier,
 );

@@ -5,13 +5,13 @@ const webpack = require('webpack');
 const rootDirectory = path.resolve(__dirname, '../..');
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 
-module.exports = (_environment, { mode }) => ({
+module.exports = ({ cacheName }, { mode }) => ({
   context: rootDirectory,
   entry: './dev/preview/index.tsx',
   output: { publicPath: '/' },
   cache: {
     type: 'filesystem',
-    name: `${mode}-${port}`,
+    name: cacheName ?? `${mode}-${port}`,
     buildDependencies: { config: [__filename] },
   },
   devtool: mode === 'production' ? false : 'eval-cheap-module-source-map',

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+export { unwrapResponse } from '../../src/core/api/api-client';
+export * from './api';
+export * from './estimate';
+export * from './fixtures';
+export * from './page';
+export * from './photos';
