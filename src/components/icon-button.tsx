@@ -26,7 +26,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        pressed && styles.pressed,
+        pressed && (color === 'textOnDark' ? styles.pressedOnDark : styles.pressed),
         disabled && styles.disabled,
       ]}
     >
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   pressed: { backgroundColor: colors.primaryTint },
+  pressedOnDark: { backgroundColor: colors.surfaceDarkRaised },
   disabled: { opacity: opacities.disabled },
 });

@@ -41,6 +41,28 @@ export interface NetworkStatus {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface Reminder {
+  readonly id: string;
+  /** The case that a press opens. */
+  readonly requestId: string;
+  readonly title: string;
+  readonly body: string;
+  /** Epoch milliseconds. */
+  readonly dueAt: number;
+}
+
+/** Local notifications. The system can delay them, and shows none without the user's permission. */
+export interface Reminders {
+  /** Shows the system's prompt, unless the user has already answered it. */
+  requestPermission(): Promise<void>;
+  /** Replaces the pending reminders. Android's settings list them under `channelName`. */
+  replaceAll(reminders: readonly Reminder[], channelName: string): Promise<void>;
+  /** Removes the pending reminders and those already shown. */
+  cancelAll(): Promise<void>;
+  /** Reports each press, including the one that started the app. Returns the unsubscribe function. */
+  subscribeToPress(listener: (requestId: string) => void): () => void;
+}
+
 export interface PlatformImageProps {
   readonly source: { readonly uri: string; readonly headers?: Record<string, string> };
   readonly style?: StyleProp<ImageStyle>;
@@ -68,6 +90,7 @@ export interface Platform {
   readonly photoFiles: PhotoFiles;
   readonly geolocation: Geolocation;
   readonly network: NetworkStatus;
+  readonly reminders: Reminders;
   readonly views: PlatformViews;
   /** Returns a version 4 UUID from a secure random source. */
   createUuid(): string;

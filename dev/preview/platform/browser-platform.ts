@@ -4,6 +4,7 @@ import { geolocation } from './geolocation';
 import { imagePicker } from './image-picker';
 import { network } from './network-status';
 import { photoFiles } from './photo-files';
+import { reminders } from './reminders';
 import { createLocalStorage } from './storage';
 
 export const browserPlatform: Platform = {
@@ -15,6 +16,7 @@ export const browserPlatform: Platform = {
   photoFiles,
   geolocation,
   network,
+  reminders,
   views: { Image: BrowserImage, Shimmer: ({ children }) => children },
   createUuid: () => crypto.randomUUID(),
   getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),

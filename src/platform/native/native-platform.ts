@@ -10,6 +10,7 @@ import { imagePicker } from './image-picker';
 import { keystore } from './keystore';
 import { createNetworkStatus } from './network-status';
 import { photoFiles } from './photo-files';
+import { createReminders } from './reminders';
 import { Shimmer } from './shimmer';
 
 export function createNativePlatform(apiUrl: string): Platform {
@@ -21,6 +22,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     photoFiles,
     geolocation,
     network: createNetworkStatus(),
+    reminders: createReminders(),
     views: { Image, Shimmer },
     createUuid,
     getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),

@@ -34,6 +34,12 @@ export const commonEn = {
     label_one: 'Rated {{rating}} out of 5, {{count}} review',
     label_other: 'Rated {{rating}} out of 5, {{count}} reviews',
   },
+  photoViewer: {
+    enlarge: 'Enlarge photo {{position}}',
+    position: 'Photo {{current}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
   priceScale: {
     caption: 'Range the repairer can confirm',
     label: '{{value}}, in a range from {{minimum}} to {{maximum}}',

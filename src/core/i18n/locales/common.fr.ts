@@ -36,6 +36,12 @@ export const commonFr: typeof commonEn = {
     label_one: 'Noté {{rating}} sur 5, {{count}} avis',
     label_other: 'Noté {{rating}} sur 5, {{count}} avis',
   },
+  photoViewer: {
+    enlarge: 'Agrandir la photo {{position}}',
+    position: 'Photo {{current}} sur {{total}}',
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+  },
   priceScale: {
     caption: 'Marge d’ajustement du réparateur',
     label: '{{value}}, dans une fourchette de {{minimum}} à {{maximum}}',

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { Image } from 'react-native';
+import type {
+  Geolocation,
+  Platform,
+  PlatformViews,
+  PositionResult,
+} from '../../src/platform/platform';
+import { FakeImagePicker } from './fake-image-picker';
+import { FakeNetwork } from './fake-network';
+import { FakePhotoFiles } from './fake-photo-files';
+import { FakeReminders } from './fake-reminders';
+import { MemoryStorage } from './memory-storage';
+
+class FakeGeolocation implements Geolocation {
+  result: PositionResult = { status: 'found', lat: 45.76, lng: 4.86 };
+
+  getPosition(): Promise<PositionResult> {
+    return Promise.resolve(this.result);
+  }
+}
+
+export class FakePlatform implements Platform {
+  readonly apiUrl = 'https://api.galbe.test';
+  readonly storage = new MemoryStorage();
+  readonly keystore = new MemoryStorage();
+  readonly photoFiles = new FakePhotoFiles();
+  readonly imagePicker = new FakeImagePicker(this.photoFiles);
+  readonly geolocation = new FakeGeolocation();
+  readonly network = new FakeNetwork();
+  readonly reminders = new FakeReminders();
+  readonly views: PlatformViews = { Image, Shimmer: ({ children }) => children };
+  languageCodes: readonly string[] = ['en'];
+
+  createUuid(): string {
+    return randomUUID();
+  }
+
+  getLanguageCodes(): readonly string[] {
+    return this.languageCodes;
+  }
+}

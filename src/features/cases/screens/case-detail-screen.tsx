@@ -1,0 +1,3 @@
+export function CaseDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,21 @@
+export const messagesEn = {
+  title: 'Messages',
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
+  write: 'Write a message',
+  open: 'Read the conversation',
+  send: 'Send',
+  retry: 'Send again',
+  notSent: 'Not sent',
+  offline: 'Your text is kept. Send it when you are back online.',
+  lengthLimit: 'A message has at most {{limit}} characters.',
+  closed: 'This conversation is closed.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  read: '{{time}} · Read',
+  ownMessage: 'You: {{text}}, {{status}}',
+  empty: {
+    title: 'No message yet',
+    message: 'Ask a question or add a detail about the repair.',
+  },
+};

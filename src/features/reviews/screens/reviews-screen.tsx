@@ -1,0 +1,3 @@
+export function ReviewsScreen(): null {
+  return null;
+}
