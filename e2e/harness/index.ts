@@ -5,3 +5,4 @@ export * from './estimate';
 export * from './fixtures';
 export * from './page';
 export * from './photos';
+export * from './repairer';

@@ -1,0 +1,46 @@
+import { unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
+import type { Schemas } from '../../src/core/api/types';
+
+// In this file, `api` is a client with the session of the submission's repairer.
+
+type ShopCase = Schemas['ShopCase'];
+
+export function acceptSubmission(
+  api: ApiClient,
+  submissionId: string,
+  body: Schemas['AcceptanceInput'] = { repairDays: 2 },
+): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/accept', { params, body }));
+}
+
+export function declineSubmission(
+  api: ApiClient,
+  submissionId: string,
+  body: Schemas['DeclineInput'] = { reason: 'no_capacity' },
+): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/decline', { params, body }));
+}
+
+export function releaseBooking(
+  api: ApiClient,
+  submissionId: string,
+  reason: string,
+): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(
+    api.POST('/submissions/{submissionId}/release', { params, body: { reason } }),
+  );
+}
+
+/** The server allows this from the slot's day on. */
+export function receiveVehicle(api: ApiClient, submissionId: string): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/receive', { params }));
+}
+
+export function finishRepair(api: ApiClient, submissionId: string): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/finish', { params }));
+}
