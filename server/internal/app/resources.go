@@ -17,7 +17,7 @@ func LoadModel() (*vision.Model, error) {
 	}
 	model, err := vision.NewModel(settings.ONNXRuntimeLibrary)
 	if err != nil {
-		return nil, fmt.Errorf("load ONNX Runtime from ONNXRUNTIME_LIBRARY: %w", err)
+		return nil, fmt.Errorf("load the model with ONNXRUNTIME_LIBRARY: %w", err)
 	}
 	return model, nil
 }

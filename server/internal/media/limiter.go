@@ -10,8 +10,8 @@ import (
 	"galbe.fr/server/internal/problem"
 )
 
-// pixelBudget admits three 12-megapixel photos at once.
-const pixelBudget = 37_000_000
+// pixelBudget admits two 12-megapixel photos at once.
+const pixelBudget = 25_000_000
 
 // limiter bounds the images in progress by their total area, which bounds memory, and by their
 // number, which is at most one per processor. An image larger than the budget runs alone.

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/renameio/v2"
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"galbe.fr/server/internal/photo"
 )
@@ -50,10 +51,13 @@ func NewStore(directory string) (*Store, error) {
 // Save writes both renditions atomically. They are on stable storage when it returns.
 func (s *Store) Save(key uuid.UUID, renditions photo.Renditions) error {
 	directory := s.getShardDirectory(key)
-	writeFile := func(size Size, content []byte) error {
-		return renameio.WriteFile(s.getPath(key, size), content, fileMode, renameio.WithTempDir(directory))
+	var group errgroup.Group
+	for size, content := range map[Size][]byte{SizeFull: renditions.Full, SizeThumbnail: renditions.Thumbnail} {
+		group.Go(func() error {
+			return renameio.WriteFile(s.getPath(key, size), content, fileMode, renameio.WithTempDir(directory))
+		})
 	}
-	err := errors.Join(writeFile(SizeThumbnail, renditions.Thumbnail), writeFile(SizeFull, renditions.Full))
+	err := group.Wait()
 	if err == nil {
 		err = syncDirectory(directory)
 	}
