@@ -39,6 +39,9 @@ linters:
       default-signifies-exhaustive: true
     gocognit:
       min-complexity: 20
+    gosec:
+      # G115 reports every narrowing conversion, including those of bounded pixel values.
+      excludes: [G115]
     nolintlint:
       require-explanation: true
       require-specific: true
