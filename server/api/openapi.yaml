@@ -7,6 +7,7 @@ info:
     RFC 3339; dates are calendar days in Europe/Paris. Every error is `application/problem+json` with
     a stable `code`. A resource that belongs to another caller answers 404, like one that does not exist.
 security:
+  - bearer: []
   - deviceId: []
 paths:
   /healthz:
@@ -58,6 +59,7 @@ paths:
       description: The photos of an approved repairer's shop are public. Any other photo needs credentials.
       security:
         - {}
+        - bearer: []
         - deviceId: []
       parameters:
         - { name: key, in: path, required: true, schema: { type: string, format: uuid } }
@@ -226,8 +228,627 @@ paths:
                     items: { $ref: '#/components/schemas/Promotion' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /auth/sign-up:
+    post:
+      operationId: signUp
+      summary: Create an account
+      description: 'Errors: 409 `email_in_use`.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignUpInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      summary: Open a session
+      description: 'Errors: 401 `invalid_credentials`, 429 `rate_limited`.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the current session
+      security:
+        - bearer: []
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a six-digit reset code
+      description: |
+        The answer is the same whether or not the account exists. Errors: 429 `rate_limited`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a new password with the emailed code
+      description: |
+        A code lasts 30 minutes and 5 attempts. Every earlier session is revoked. Errors: 422
+        `reset_code_invalid`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetConfirmation' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /me:
+    get:
+      operationId: getUser
+      summary: Read the profile
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateUser
+      summary: Change the profile
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the password and revoke the other sessions
+      description: 'A wrong `currentPassword` is 422 with that field `invalid`.'
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the account
+      description: |
+        Cancels open cases with notice, erases personal data and anonymises completed cases. A wrong
+        `password` is 422 with that field `invalid`.
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountDeletion' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/vehicles:
+    get:
+      operationId: listVehicles
+      summary: List the driver's vehicles, last used first
+      security:
+        - bearer: []
+      responses:
+        '200':
+          description: At most 20 vehicles.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehicleList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/vehicles/{vehicleId}:
+    parameters:
+      - $ref: '#/components/parameters/VehicleId'
+    put:
+      operationId: saveVehicle
+      summary: Create or replace a vehicle under the client's id
+      description: 'A plate that the driver already has is 422 with that field `duplicate`.'
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VehicleInput' }
+      responses:
+        '200':
+          description: The stored vehicle.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Vehicle' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteVehicle
+      summary: Remove a vehicle
+      description: 'Bookings keep their own copy.'
+      security:
+        - bearer: []
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /badges:
+    get:
+      operationId: getBadges
+      summary: Count what awaits the caller
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Badges' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /device/requests:
+    delete:
+      operationId: deleteDeviceRequests
+      summary: Erase a guest's requests, photos and messages
+      security:
+        - deviceId: []
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /requests/attach:
+    post:
+      operationId: attachRequests
+      summary: Move a guest's requests and photos to the signed-in driver
+      description: "Idempotent. It ends the device's access and clears its notification emails."
+      security:
+        - { bearer: [], deviceId: [] }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{requestId}/submit:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    post:
+      operationId: submitRequest
+      summary: Ask one repairer to validate its quote
+      description: |
+        Errors: 409 `quote_changed`, 409 `repairer_unavailable`, 409 `invalid_transition`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SubmissionInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{requestId}/notification-email:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    put:
+      operationId: setNotificationEmail
+      summary: Tell a guest of the repairer's reply by email
+      description: 'The repairer never sees the address. Errors: 429 `rate_limited`.'
+      security:
+        - deviceId: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationEmailInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{requestId}/withdraw:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    post:
+      operationId: withdrawSubmission
+      summary: Withdraw from the current repairer to choose another
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{requestId}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    post:
+      operationId: cancelRequest
+      summary: Cancel the case and its booking
+      description: 'Errors: 409 `cancellation_too_late` within 24 hours of the slot.'
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{requestId}/close:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    post:
+      operationId: closeRequest
+      summary: Record the outcome that the repairer left open
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClosureInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /cases:
+    get:
+      operationId: listCases
+      summary: List the caller's submitted requests
+      description: 'Open cases come first, then the most recently changed.'
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CasePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /cases/{requestId}:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    get:
+      operationId: getCase
+      summary: Read a submitted request with its timeline
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /repairers/{repairerId}/slots:
+    parameters:
+      - $ref: '#/components/parameters/RepairerId'
+    get:
+      operationId: listSlots
+      summary: List the free drop-off slots of the next 21 days
+      security: []
+      responses:
+        '200':
+          description: Today and the next 20 days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SlotCalendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /repairers/{repairerId}/reviews:
+    parameters:
+      - $ref: '#/components/parameters/RepairerId'
+    get:
+      operationId: listReviews
+      summary: List a repairer's reviews, newest first
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /bookings:
+    post:
+      operationId: createBooking
+      summary: Book a slot for an accepted request
+      description: |
+        Atomic. The vehicle is saved to the driver's account, by plate. Errors: 409 `slot_taken` when
+        the slot is full, 409 `slot_unavailable` when it is no longer offered, 409
+        `invalid_transition`.
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingInput' }
+      responses:
+        '201':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/reschedule:
+    parameters:
+      - $ref: '#/components/parameters/BookingId'
+    post:
+      operationId: rescheduleBooking
+      summary: Move a booking to another slot
+      description: 'Atomic. Errors: those of `createBooking`, and 409 `cancellation_too_late`.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RescheduleInput' }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{bookingId}/review:
+    parameters:
+      - $ref: '#/components/parameters/BookingId'
+    post:
+      operationId: createReview
+      summary: Review a completed booking
+      description: |
+        Repeating the same review returns it. Errors: 409 `review_exists`, 409 `invalid_transition`.
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReviewInput' }
+      responses:
+        '201':
+          description: The review.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Review' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /messages:
+    post:
+      operationId: sendMessage
+      summary: Write in a submission's thread
+      description: 'Errors: 409 `thread_closed`.'
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageInput' }
+      responses:
+        '201':
+          description: The message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /submissions/{submissionId}/messages:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    get:
+      operationId: listMessages
+      summary: List a thread, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/messages/read:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: markMessagesRead
+      summary: Mark the other party's messages as read
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageReadInput' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    get:
+      operationId: getShopCase
+      summary: Read a submission as its repairer
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/accept:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: acceptSubmission
+      summary: Accept a request
+      description: 'Errors: 422 `adjustment_out_of_range`, with the field `adjustedTotalCents`.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AcceptanceInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/decline:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: declineSubmission
+      summary: Decline a request, or withdraw an acceptance
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeclineInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/release:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: releaseBooking
+      summary: Release the slot, so that the driver picks another
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReasonInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/receive:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: receiveVehicle
+      summary: Record that the vehicle has arrived
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/finish:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: finishRepair
+      summary: Record that the repair is finished
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/no-show:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: recordNoShow
+      summary: Record that the driver did not come
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+  /submissions/{submissionId}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: cancelRepair
+      summary: Cancel a repair in progress
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReasonInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /shop/cases:
+    get:
+      operationId: listShopCases
+      summary: List the signed-in repairer's cases
+      description: |
+        Every `/shop` operation answers 409 `shop_required` to a repairer that has not registered its
+        shop.
+      security:
+        - bearer: []
+      parameters:
+        - {
+            name: view,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/ShopCaseView' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShopCasePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/threads:
+    get:
+      operationId: listThreads
+      summary: List the repairer's threads, latest message first
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
+    bearer:
+      type: http
+      scheme: bearer
+      description: |
+        A session token. It takes precedence over `X-Device-Id`. An unknown or expired one is 401
+        `unauthenticated`, and an operation of another role is 403 `forbidden`.
     deviceId:
       type: apiKey
       in: header
@@ -238,6 +859,25 @@ components:
     RequestId: { name: requestId, in: path, required: true, schema: { type: string, format: uuid } }
     RepairerId:
       { name: repairerId, in: path, required: true, schema: { type: string, format: uuid } }
+    SubmissionId:
+      { name: submissionId, in: path, required: true, schema: { type: string, format: uuid } }
+    BookingId: { name: bookingId, in: path, required: true, schema: { type: string, format: uuid } }
+    VehicleId: { name: vehicleId, in: path, required: true, schema: { type: string, format: uuid } }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: |
+        A retry with the same caller, operation, key and body returns the first result. Only successes are stored.
+      schema: { type: string, minLength: 1, maxLength: 100 }
+    Cursor:
+      {
+        name: cursor,
+        in: query,
+        description: The previous page's `nextCursor`.,
+        schema: { type: string, maxLength: 200 },
+      }
+    Limit:
+      { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
 
   responses:
     Problem:
@@ -250,10 +890,31 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/RepairRequest' }
+    Session:
+      description: A new session.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Session' }
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Case:
+      description: The case, as its driver sees it.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Case' }
+    ShopCase:
+      description: The case, as its repairer sees it.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ShopCase' }
 
   schemas:
     Problem:
       type: object
+      description: '`quote` is the current quote, with the code `quote_changed` only.'
       required: [status, title, code]
       properties:
         status: { type: integer }
@@ -263,11 +924,17 @@ components:
         fields:
           type: array
           items: { $ref: '#/components/schemas/FieldError' }
+        quote: { $ref: '#/components/schemas/Quote' }
     ProblemCode:
       type: string
       enum:
+        - adjustment_out_of_range
         - body_too_large
+        - cancellation_too_late
+        - email_in_use
+        - forbidden
         - internal
+        - invalid_credentials
         - invalid_transition
         - location_outside_coverage
         - location_required
@@ -280,7 +947,16 @@ components:
         - postcode_invalid
         - postcode_overseas
         - postcode_unknown
+        - quote_changed
+        - rate_limited
+        - repairer_unavailable
+        - reset_code_invalid
+        - review_exists
         - server_busy
+        - shop_required
+        - slot_taken
+        - slot_unavailable
+        - thread_closed
         - unauthenticated
         - validation_failed
         - version_conflict
@@ -605,3 +1281,564 @@ components:
           { type: number, format: double, description: 'On `bodywork`, `paint` and `glass` lines.' }
         rateCents: { type: integer, format: int64, description: The hourly rate before tax. }
         partName: { $ref: '#/components/schemas/PartName' }
+
+    Language:
+      type: string
+      enum: [en, fr]
+    Role:
+      type: string
+      enum: [driver, repairer, curator]
+    Email:
+      type: string
+      maxLength: 254
+      description: Surrounding spaces and case are ignored.
+    Password:
+      type: string
+      minLength: 10
+      maxLength: 128
+    PersonName:
+      type: string
+      minLength: 1
+      maxLength: 100
+      description: One line.
+    Phone:
+      type: string
+      maxLength: 30
+      description: Accepted as people type it, and returned in E.164.
+    User:
+      type: object
+      required: [id, role, email, name, phone, language, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: '#/components/schemas/Role' }
+        email: { type: string }
+        name: { type: string }
+        phone: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        createdAt: { type: string, format: date-time }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    SignUpInput:
+      type: object
+      description: 'The language of emails is French when omitted.'
+      required: [email, password, name, phone]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+        name: { $ref: '#/components/schemas/PersonName' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        role: { type: string, enum: [driver, repairer], default: driver }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { type: string, maxLength: 128 }
+    PasswordResetRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    PasswordResetConfirmation:
+      type: object
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { type: string, maxLength: 20 }
+        password: { $ref: '#/components/schemas/Password' }
+    UserUpdate:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/PersonName' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        language: { $ref: '#/components/schemas/Language' }
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string, maxLength: 128 }
+        newPassword: { $ref: '#/components/schemas/Password' }
+    AccountDeletion:
+      type: object
+      required: [password]
+      properties:
+        password: { type: string, maxLength: 128 }
+    VehicleInput:
+      type: object
+      required: [plate, make, model, year]
+      properties:
+        plate: { type: string, maxLength: 20, description: 'A French plate, as people type it.' }
+        make: { type: string, minLength: 1, maxLength: 50 }
+        model: { type: string, minLength: 1, maxLength: 50 }
+        year: { type: integer, minimum: 1900, maximum: 2100, description: 'At most next year.' }
+    Vehicle:
+      type: object
+      required: [id, plate, make, model, year]
+      properties:
+        id: { type: string, format: uuid }
+        plate: { type: string, description: 'Normalised, such as `AB-123-CD`.' }
+        make: { type: string }
+        model: { type: string }
+        year: { type: integer }
+    VehicleList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Vehicle' }
+    Badges:
+      type: object
+      required: [unreadMessageCount, pendingCount]
+      properties:
+        unreadMessageCount: { type: integer }
+        pendingCount:
+          {
+            type: integer,
+            description: "A driver's cases that await a slot or another repairer, or a repairer's inbox.",
+          }
+
+    SubmissionInput:
+      type: object
+      required: [quoteId]
+      properties:
+        quoteId: { type: string, format: uuid }
+    NotificationEmailInput:
+      type: object
+      required: [email, language]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        language: { $ref: '#/components/schemas/Language' }
+    ClosureInput:
+      type: object
+      required: [outcome]
+      properties:
+        outcome: { type: string, enum: [completed, cancelled] }
+    SubmissionStatus:
+      type: string
+      enum:
+        [awaiting, accepted, declined, withdrawn, booked, in_repair, completed, cancelled, expired]
+    DeclineReason:
+      type: string
+      description: 'Only the server uses `timeout` and `suspended`.'
+      enum:
+        [
+          no_capacity,
+          out_of_scope,
+          photos_unusable,
+          damage_underestimated,
+          other,
+          timeout,
+          suspended,
+        ]
+    DamageProposal:
+      type: object
+      required: [itemId, damageType, severity]
+      properties:
+        itemId: { type: string, format: uuid }
+        damageType: { $ref: '#/components/schemas/DamageType' }
+        severity: { $ref: '#/components/schemas/Severity' }
+    Decline:
+      type: object
+      required: [reason, text, proposals]
+      properties:
+        reason: { $ref: '#/components/schemas/DeclineReason' }
+        text: { type: string }
+        proposals:
+          type: array
+          items: { $ref: '#/components/schemas/DamageProposal' }
+    Submission:
+      type: object
+      description: 'One attempt with one repairer. Its quote is frozen.'
+      required: [id, status, quote, submittedAt, responseDeadline, isThreadOpen, unreadMessageCount]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/SubmissionStatus' }
+        quote: { $ref: '#/components/schemas/Quote' }
+        submittedAt: { type: string, format: date-time }
+        responseDeadline: { type: string, format: date-time }
+        agreedTotalCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'The accepted price with tax, adjusted or not.',
+          }
+        adjustmentReason:
+          { type: string, description: 'Present when the agreed price differs from the quote.' }
+        repairDays: { type: integer, description: 'Working days, stated on acceptance.' }
+        decline: { $ref: '#/components/schemas/Decline' }
+        isThreadOpen: { type: boolean, description: 'Whether a message can be sent.' }
+        unreadMessageCount: { type: integer, description: 'For the caller.' }
+    BookingStatus:
+      type: string
+      enum: [booked, done, cancelled, no_show]
+    Booking:
+      type: object
+      description: '`vehicle` is absent once the driver has deleted its account.'
+      required:
+        [id, requestId, quoteId, status, slotStart, slotEnd, changeDeadline, expectedReadyDate]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        quoteId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/BookingStatus' }
+        slotStart: { type: string, format: date-time }
+        slotEnd: { type: string, format: date-time }
+        changeDeadline:
+          {
+            type: string,
+            format: date-time,
+            description: 'The driver can move or cancel the booking until then.',
+          }
+        expectedReadyDate: { type: string, format: date }
+        vehicle: { $ref: '#/components/schemas/VehicleInput' }
+    CaseEventKind:
+      type: string
+      enum:
+        [
+          submitted,
+          accepted,
+          declined,
+          withdrawn,
+          booked,
+          rescheduled,
+          released,
+          vehicle_received,
+          completed,
+          cancelled,
+          no_show,
+          expired,
+        ]
+    Actor:
+      type: string
+      enum: [driver, repairer, system]
+    CaseEvent:
+      type: object
+      required: [kind, actor, occurredAt]
+      properties:
+        kind: { $ref: '#/components/schemas/CaseEventKind' }
+        actor: { $ref: '#/components/schemas/Actor' }
+        occurredAt: { type: string, format: date-time }
+        repairerName: { type: string }
+        totalCents: { type: integer, format: int64, description: 'On `submitted` and `accepted`.' }
+        slotStart:
+          {
+            type: string,
+            format: date-time,
+            description: 'On `booked`, `rescheduled` and `released`.',
+          }
+        declineReason: { $ref: '#/components/schemas/DeclineReason' }
+        text: { type: string, description: 'The reason that the repairer typed.' }
+    CaseAction:
+      type: string
+      description: 'What the driver can do now. A guest that has `book` signs in first.'
+      enum: [edit_items, choose_repairer, withdraw, book, reschedule, cancel, close, review]
+    ShopContact:
+      type: object
+      required: [address, postcode, city, phone]
+      properties:
+        address: { type: string }
+        postcode: { type: string }
+        city: { type: string }
+        phone: { type: string }
+    Case:
+      type: object
+      description: |
+        `submission` is the latest one, and `booking` its latest booking unless that was released.
+        `shopContact` is present from acceptance on. `nextQuote` is the best remaining quote of a
+        declined request, under its saved search.
+      required: [reference, request, submission, events, actions]
+      properties:
+        reference: { type: string, description: 'A short code to quote, such as `G-4F7K2M`.' }
+        request: { $ref: '#/components/schemas/RepairRequest' }
+        submission: { $ref: '#/components/schemas/Submission' }
+        shopContact: { $ref: '#/components/schemas/ShopContact' }
+        booking: { $ref: '#/components/schemas/Booking' }
+        nextQuote: { $ref: '#/components/schemas/Quote' }
+        review: { $ref: '#/components/schemas/Review' }
+        notificationEmail: { type: string }
+        events:
+          type: array
+          description: 'Oldest first.'
+          items: { $ref: '#/components/schemas/CaseEvent' }
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/CaseAction' }
+    CaseSummary:
+      type: object
+      required:
+        [
+          id,
+          reference,
+          status,
+          zones,
+          repairerName,
+          totalCents,
+          submittedAt,
+          unreadMessageCount,
+          updatedAt,
+        ]
+      properties:
+        id: { type: string, format: uuid, description: "The request's id." }
+        reference: { type: string }
+        status: { $ref: '#/components/schemas/RequestStatus' }
+        zones:
+          type: array
+          items: { $ref: '#/components/schemas/ZoneSelection' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        repairerName: { type: string }
+        totalCents:
+          { type: integer, format: int64, description: 'The agreed price, or else the quote.' }
+        submittedAt: { type: string, format: date-time }
+        slotStart: { type: string, format: date-time }
+        unreadMessageCount: { type: integer }
+        updatedAt: { type: string, format: date-time }
+    ZoneSelection:
+      type: object
+      required: [zone]
+      properties:
+        zone: { $ref: '#/components/schemas/Zone' }
+        glassPanel: { $ref: '#/components/schemas/GlassPanel' }
+    CasePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/CaseSummary' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+
+    Slot:
+      type: object
+      required: [start, end, remainingCapacity]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        remainingCapacity: { type: integer }
+    SlotDay:
+      type: object
+      required: [date, isFull, slots]
+      properties:
+        date: { type: string, format: date }
+        isFull:
+          { type: boolean, description: 'The day has bookable hours, and every slot is taken.' }
+        slots:
+          type: array
+          description: 'Free slots at least 24 hours ahead.'
+          items: { $ref: '#/components/schemas/Slot' }
+    SlotCalendar:
+      type: object
+      required: [days]
+      properties:
+        days:
+          type: array
+          items: { $ref: '#/components/schemas/SlotDay' }
+    BookingInput:
+      type: object
+      required: [requestId, slotStart, vehicle]
+      properties:
+        requestId: { type: string, format: uuid }
+        slotStart: { type: string, format: date-time }
+        vehicle: { $ref: '#/components/schemas/VehicleInput' }
+    RescheduleInput:
+      type: object
+      required: [slotStart]
+      properties:
+        slotStart: { type: string, format: date-time }
+    ReviewInput:
+      type: object
+      required: [stars]
+      properties:
+        stars: { type: integer, minimum: 1, maximum: 5 }
+        text: { type: string, maxLength: 1000 }
+    Review:
+      type: object
+      required: [id, stars, text, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        stars: { type: integer }
+        text: { type: string }
+        authorName:
+          {
+            type: string,
+            description: 'A first name and an initial. Absent once the account is deleted.',
+          }
+        createdAt: { type: string, format: date-time }
+    ReviewPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Review' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+
+    MessageInput:
+      type: object
+      required: [submissionId, text]
+      properties:
+        submissionId: { type: string, format: uuid }
+        text: { type: string, minLength: 1, maxLength: 2000 }
+    MessageReadInput:
+      type: object
+      required: [messageId]
+      properties:
+        messageId:
+          {
+            type: string,
+            format: uuid,
+            description: 'The newest message that the caller has seen.',
+          }
+    Message:
+      type: object
+      required: [id, submissionId, isOwn, text, sentAt, read]
+      properties:
+        id: { type: string, format: uuid }
+        submissionId: { type: string, format: uuid }
+        isOwn: { type: boolean, description: 'The caller sent it.' }
+        text: { type: string }
+        sentAt: { type: string, format: date-time }
+        read: { type: boolean }
+    MessagePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Message' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+    Thread:
+      type: object
+      required: [case, lastMessage]
+      properties:
+        case: { $ref: '#/components/schemas/ShopCaseSummary' }
+        lastMessage: { $ref: '#/components/schemas/Message' }
+    ThreadPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Thread' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+
+    AcceptanceInput:
+      type: object
+      required: [repairDays]
+      properties:
+        repairDays: { type: integer, minimum: 1, maximum: 30, description: 'Working days.' }
+        adjustedTotalCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'With tax, within 30% of the quote, bounds included.',
+          }
+        adjustmentReason:
+          { type: string, maxLength: 500, description: 'Required when the price changes.' }
+    DeclineInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/DeclineReason' }
+        text: { type: string, maxLength: 500, description: 'Required with `other`.' }
+        proposals:
+          type: array
+          description: 'Required with `damage_underestimated`.'
+          maxItems: 6
+          items: { $ref: '#/components/schemas/DamageProposal' }
+    ReasonInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 500 }
+    ShopCaseView:
+      type: string
+      description: |
+        `inbox`: awaiting a reply, earliest deadline first. `accepted`: awaiting the driver's slot,
+        newest first. `jobs`: booked or in repair, earliest slot first. `past`: every other, latest
+        change first.
+      enum: [inbox, accepted, jobs, past]
+    ShopCaseAction:
+      type: string
+      description: 'What the repairer can do now.'
+      enum: [accept, decline, release, receive, finish, no_show, cancel]
+    Customer:
+      type: object
+      required: [name, phone, email]
+      properties:
+        name: { type: string }
+        phone: { type: string }
+        email: { type: string }
+    ShopCase:
+      type: object
+      description: '`customer` is shared only by a booking on this submission.'
+      required: [reference, submission, reason, city, items, events, actions]
+      properties:
+        reference: { type: string }
+        submission: { $ref: '#/components/schemas/Submission' }
+        reason: { $ref: '#/components/schemas/Reason' }
+        city: { type: string, description: "The driver's town." }
+        items:
+          type: array
+          description: 'As they were submitted.'
+          items: { $ref: '#/components/schemas/DamageItem' }
+        customer: { $ref: '#/components/schemas/Customer' }
+        booking: { $ref: '#/components/schemas/Booking' }
+        review: { $ref: '#/components/schemas/Review' }
+        events:
+          type: array
+          description: 'Of this submission only, oldest first.'
+          items: { $ref: '#/components/schemas/CaseEvent' }
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/ShopCaseAction' }
+    ShopCaseSummary:
+      type: object
+      required:
+        [
+          id,
+          reference,
+          status,
+          reason,
+          zones,
+          city,
+          distanceKm,
+          totalCents,
+          needsCheck,
+          responseDeadline,
+          unreadMessageCount,
+          updatedAt,
+        ]
+      properties:
+        id: { type: string, format: uuid, description: "The submission's id." }
+        reference: { type: string }
+        status: { $ref: '#/components/schemas/SubmissionStatus' }
+        reason: { $ref: '#/components/schemas/Reason' }
+        zones:
+          type: array
+          items: { $ref: '#/components/schemas/ZoneSelection' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        city: { type: string }
+        distanceKm: { type: number, format: double }
+        totalCents:
+          { type: integer, format: int64, description: 'The agreed price, or else the quote.' }
+        needsCheck: { type: boolean }
+        responseDeadline: { type: string, format: date-time }
+        customerName: { type: string }
+        vehicle: { $ref: '#/components/schemas/VehicleInput' }
+        slotStart: { type: string, format: date-time }
+        unreadMessageCount: { type: integer }
+        updatedAt: { type: string, format: date-time }
+    ShopCasePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ShopCaseSummary' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
