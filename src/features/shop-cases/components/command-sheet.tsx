@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AppText } from '../../../components/app-text';
+import { Sheet } from '../../../components/sheet';
+import type { Schemas } from '../../../core/api/types';
+import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useShopCaseCommand } from '../data/use-shop-case-command';
+import { reasonTextSchema } from '../domain/reason';
+import { CommandButton } from './command-button';
+import { ReasonField } from './reason-field';
+
+interface CommandTarget {
+  readonly submissionId: string;
+  /** Accepting and declining have screens of their own. */
+  readonly action: Exclude<Schemas['ShopCaseAction'], 'accept' | 'decline'>;
+}
+
+interface CommandSheetProps extends CommandTarget {
+  readonly visible: boolean;
+  readonly onClose: () => void;
+}
+
+function CommandSheet({ submissionId, action, visible, onClose }: CommandSheetProps): ReactElement {
+  const { t } = useTranslation('shopCases');
+  const sendCommand = useShopCaseCommand(submissionId);
+  const needsReason = action === 'release' || action === 'cancel';
+  const isDestructive = needsReason || action === 'no_show';
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ reason: needsReason ? reasonTextSchema.min(1, 'required') : reasonTextSchema }),
+    ),
+    defaultValues: { reason: '' },
+  });
+  const mutation = useFormMutation({
+    form,
+    mutationFn: (body) => sendCommand(needsReason ? { action, body } : { action }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <Sheet visible={visible} title={t(`confirmations.${action}.title`)} onClose={onClose}>
+      <AppText>{t(`confirmations.${action}.message`)}</AppText>
+      {needsReason && (
+        <ReasonField control={form.control} name="reason" label={t('reason.label')} />
+      )}
+      <CommandButton
+        submissionId={submissionId}
+        action={action}
+        mutation={mutation}
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={t(`confirmations.${action}.confirm`)}
+        onClose={onClose}
+      />
+    </Sheet>
+  );
+}
+
+interface CommandSheetControls {
+  readonly openSheet: (target: CommandTarget) => void;
+  /** Render it outside the content that a change of status removes. */
+  readonly sheet: ReactElement | undefined;
+}
+
+/** Confirms an action on a booking. A typed reason is kept until another action is opened. */
+export function useCommandSheet(): CommandSheetControls {
+  const [target, setTarget] = useState<CommandTarget>();
+  const [isVisible, setIsVisible] = useState(false);
+  return {
+    openSheet(nextTarget) {
+      setTarget(nextTarget);
+      setIsVisible(true);
+    },
+    sheet: target && (
+      <CommandSheet
+        key={`${target.submissionId} ${target.action}`}
+        {...target}
+        visible={isVisible}
+        onClose={() => setIsVisible(false)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,57 @@
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/app-text';
+import { Badge } from '../../../components/badge';
+import { Card } from '../../../components/card';
+import { Column, Row } from '../../../components/layout';
+import { Photo } from '../../../components/photo';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { spacing } from '../../../theme/tokens';
+import { UnreadBadge } from '../../messages/components/unread-badge';
+import { useCaseTexts } from '../data/use-case-texts';
+import { CountdownBadge } from './countdown-badge';
+
+interface RequestCardProps {
+  readonly summary: Schemas['ShopCaseSummary'];
+  readonly onPress: () => void;
+}
+
+/** A request that awaits the repairer's reply. */
+export function RequestCard({ summary, onPress }: RequestCardProps): ReactElement {
+  const { t } = useTranslation(['common', 'damage']);
+  const { formatDistance, formatPrice } = useFormatter();
+  const { formatAreas } = useCaseTexts();
+  return (
+    <Card flush onPress={onPress}>
+      {summary.photo && <Photo source={summary.photo} size="full" style={styles.photo} />}
+      <Column style={styles.body}>
+        <Row gap="md" align="flex-start">
+          <Column gap="none" fill>
+            <AppText variant="heading">{formatAreas(summary.zones)}</AppText>
+            <AppText variant="secondary">
+              {summary.city} · {formatDistance(summary.distanceKm)}
+            </AppText>
+          </Column>
+          <Column gap="none" align="flex-end">
+            <AppText variant="display">{formatPrice(summary.totalCents)}</AppText>
+            <AppText variant="secondary">{t('inclTax')}</AppText>
+          </Column>
+        </Row>
+        <Row wrap>
+          <CountdownBadge deadline={summary.responseDeadline} />
+          <Badge label={t(`damage:reasons.${summary.reason}`)} />
+          {summary.needsCheck && <Badge tone="warning" icon={Eye} label={t('damage:needsCheck')} />}
+          <UnreadBadge count={summary.unreadMessageCount} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 140, borderRadius: 0 },
+  body: { padding: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const UPDATE_INTERVAL_MS = 10_000;
+
+/** Returns epoch milliseconds, and renders again often enough for a display in minutes. */
+export function useCurrentTime(): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return nowMs;
+}

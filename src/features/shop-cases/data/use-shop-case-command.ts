@@ -1,0 +1,75 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { unwrapResponse, type ApiClient } from '../../../core/api/api-client';
+import { hasErrorCode } from '../../../core/api/api-error';
+import type { Schemas } from '../../../core/api/types';
+import { BADGES_QUERY_KEY } from '../../../core/api/use-badges';
+import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
+import { useServices } from '../../../core/services';
+import { getShopCaseQueryKey, SHOP_QUERY_KEY } from './shop-case-queries';
+
+export type ShopCaseCommand =
+  | { readonly action: 'accept'; readonly body: Schemas['AcceptanceInput'] }
+  | { readonly action: 'decline'; readonly body: Schemas['DeclineInput'] }
+  | { readonly action: 'release' | 'cancel'; readonly body: Schemas['ReasonInput'] }
+  | { readonly action: 'receive' | 'finish' | 'no_show' };
+
+interface CommandParams {
+  readonly path: { readonly submissionId: string };
+  readonly header: { readonly 'Idempotency-Key': string };
+}
+
+function postCommand(
+  api: ApiClient,
+  params: CommandParams,
+  command: ShopCaseCommand,
+): Promise<Schemas['ShopCase']> {
+  const path = '/submissions/{submissionId}';
+  switch (command.action) {
+    case 'accept':
+      return unwrapResponse(api.POST(`${path}/accept`, { params, body: command.body }));
+    case 'decline':
+      return unwrapResponse(api.POST(`${path}/decline`, { params, body: command.body }));
+    case 'release':
+    case 'cancel':
+      return unwrapResponse(api.POST(`${path}/${command.action}`, { params, body: command.body }));
+    case 'receive':
+    case 'finish':
+      return unwrapResponse(api.POST(`${path}/${command.action}`, { params }));
+    case 'no_show':
+      return unwrapResponse(api.POST(`${path}/no-show`, { params }));
+  }
+}
+
+/**
+ * Returns a function that sends a command and refreshes the shop's lists. On `invalid_transition`
+ * it rejects after the refresh, so that the caller can show the state that caused the conflict.
+ */
+export function useShopCaseCommand(
+  submissionId: string,
+): (command: ShopCaseCommand) => Promise<void> {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const callIdempotently = useIdempotentCall();
+
+  async function refreshShop(): Promise<void> {
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: SHOP_QUERY_KEY }),
+      queryClient.invalidateQueries({ queryKey: BADGES_QUERY_KEY }),
+    ]);
+  }
+
+  return async (command) => {
+    try {
+      const shopCase = await callIdempotently((header) =>
+        postCommand(api, { path: { submissionId }, header }, command),
+      );
+      queryClient.setQueryData(getShopCaseQueryKey(submissionId), shopCase);
+      void refreshShop();
+    } catch (error) {
+      if (hasErrorCode(error, 'invalid_transition')) {
+        await refreshShop();
+      }
+      throw error;
+    }
+  };
+}

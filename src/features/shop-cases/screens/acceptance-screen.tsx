@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/card';
+import { FormTextField } from '../../../components/form-text-field';
+import { StackHeader } from '../../../components/header';
+import { Screen } from '../../../components/screen';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { parseEuroAmount } from '../../../core/forms/euro-amount';
+import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useLanguage } from '../../../core/i18n/use-language';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { CommandButton } from '../components/command-button';
+import { PriceAdjustmentCard } from '../components/price-adjustment-card';
+import { ShopCaseLoader } from '../components/shop-case-loader';
+import { StepButtons } from '../components/step-buttons';
+import { useShopCaseCommand } from '../data/use-shop-case-command';
+import {
+  clampRepairDays,
+  createAcceptanceSchema,
+  estimateRepairDays,
+  formatPriceInput,
+  MAX_REPAIR_DAYS,
+} from '../domain/acceptance';
+
+function AcceptanceForm({ id, quote }: Pick<Schemas['Submission'], 'id' | 'quote'>): ReactElement {
+  const { t } = useTranslation('shopCases');
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { formatPrice } = useFormatter();
+  const sendCommand = useShopCaseCommand(id);
+  const form = useForm({
+    resolver: zodResolver(createAcceptanceSchema(quote)),
+    defaultValues: {
+      repairDays: String(estimateRepairDays(quote)),
+      price: formatPriceInput(quote.totalCents, language),
+      adjustmentReason: '',
+    },
+  });
+  const mutation = useFormMutation({
+    form,
+    mutationFn: (body) => sendCommand({ action: 'accept', body }),
+    onSuccess: navigation.goBack,
+    fieldNames: { adjustedTotalCents: 'price' },
+  });
+  const priceCents = parseEuroAmount(useWatch({ control: form.control, name: 'price' }));
+  const repairDaysError = t('acceptance.repairDaysInvalid', { limit: MAX_REPAIR_DAYS });
+
+  function stepRepairDays(direction: -1 | 1): void {
+    const repairDays = Number.parseInt(form.getValues('repairDays'), 10) || 0;
+    form.setValue('repairDays', String(clampRepairDays(repairDays + direction)), {
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('acceptance.title')} />}
+      footer={
+        <CommandButton
+          submissionId={id}
+          action="accept"
+          mutation={mutation}
+          label={
+            priceCents === undefined
+              ? t('actions.accept')
+              : t('acceptance.submit', { price: formatPrice(priceCents) })
+          }
+          onClose={navigation.goBack}
+        />
+      }
+    >
+      <PriceAdjustmentCard form={form} quote={quote} />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="repairDays"
+          label={t('acceptance.repairDays')}
+          hint={t('acceptance.repairDaysHint')}
+          inputMode="numeric"
+          selectTextOnFocus
+          errorMessages={{
+            required: repairDaysError,
+            invalid: repairDaysError,
+            out_of_range: repairDaysError,
+          }}
+          trailing={
+            <StepButtons
+              decrementLabel={t('acceptance.fewerDays')}
+              incrementLabel={t('acceptance.moreDays')}
+              onStep={stepRepairDays}
+            />
+          }
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function AcceptanceScreen({ route }: ScreenProps<'Acceptance'>): ReactElement {
+  const { t } = useTranslation('shopCases');
+  return (
+    <ShopCaseLoader submissionId={route.params.submissionId} title={t('acceptance.title')}>
+      {({ submission }) => <AcceptanceForm id={submission.id} quote={submission.quote} />}
+    </ShopCaseLoader>
+  );
+}

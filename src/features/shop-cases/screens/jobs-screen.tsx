@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListRenderItemInfo } from 'react-native';
+import { Button } from '../../../components/button';
+import { EmptyState } from '../../../components/empty-state';
+import { TabHeader } from '../../../components/header';
+import { ListScreen } from '../../../components/list-screen';
+import { Section } from '../../../components/section';
+import { SegmentedControl } from '../../../components/segmented-control';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { useIsOnline } from '../../../core/query/use-is-online';
+import { useCommandSheet } from '../components/command-sheet';
+import { InboxButton } from '../components/inbox-button';
+import { JobCard } from '../components/job-card';
+import { useShopCases } from '../data/shop-case-queries';
+import { useCurrentTime } from '../data/use-current-time';
+import { getNextAction, isSameDay } from '../domain/jobs';
+
+const VIEWS = ['jobs', 'accepted', 'past'] as const;
+
+export function JobsScreen(): ReactElement {
+  const { t } = useTranslation(['shopCases', 'common']);
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const isOnline = useIsOnline();
+  const nowMs = useCurrentTime();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('jobs');
+  const casesQuery = useShopCases(view);
+  const { openSheet, sheet } = useCommandSheet();
+
+  /** Returns the heading of a day's first job, and undefined for the others. */
+  function getDayHeading(index: number): string | undefined {
+    const slotStart = casesQuery.data?.[index]?.slotStart;
+    const previousSlotStart = casesQuery.data?.[index - 1]?.slotStart;
+    if (!slotStart || (previousSlotStart && isSameDay(slotStart, previousSlotStart, formatter))) {
+      return undefined;
+    }
+    return isSameDay(slotStart, nowMs, formatter)
+      ? t('jobs.today', { date: formatter.formatDayMonth(slotStart) })
+      : formatter.formatLongDate(slotStart);
+  }
+
+  function renderJob({
+    item,
+    index,
+  }: ListRenderItemInfo<Schemas['ShopCaseSummary']>): ReactElement {
+    const action = getNextAction(item, nowMs, formatter);
+    const dayHeading = view === 'jobs' && getDayHeading(index);
+    const card = (
+      <JobCard
+        summary={item}
+        onPress={() => navigation.navigate('ShopCase', { submissionId: item.id })}
+        action={
+          action && (
+            <Button
+              compact
+              variant="secondary"
+              label={t(`actions.${action}`)}
+              disabled={!isOnline}
+              onPress={() => openSheet({ submissionId: item.id, action })}
+            />
+          )
+        }
+      />
+    );
+    return dayHeading ? <Section title={dayHeading}>{card}</Section> : card;
+  }
+
+  return (
+    <>
+      <ListScreen
+        query={casesQuery}
+        header={<TabHeader title={t('common:tabs.jobs')} />}
+        listHeader={
+          <SegmentedControl
+            label={t('jobs.viewLabel')}
+            options={VIEWS.map((value) => ({ value, label: t(`jobs.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        }
+        keyExtractor={({ id }) => id}
+        renderItem={renderJob}
+        empty={
+          <EmptyState
+            icon={Wrench}
+            title={t(`jobs.empty.${view}.title`)}
+            message={t(`jobs.empty.${view}.message`)}
+          >
+            <InboxButton />
+          </EmptyState>
+        }
+      />
+      {sheet}
+    </>
+  );
+}

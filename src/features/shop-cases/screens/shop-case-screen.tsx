@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../../components/button';
+import { StackHeader } from '../../../components/header';
+import { Row } from '../../../components/layout';
+import { QueryState } from '../../../components/query-state';
+import { Screen } from '../../../components/screen';
+import { SkeletonCard } from '../../../components/skeleton-card';
+import type { Schemas } from '../../../core/api/types';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { useIsOnline } from '../../../core/query/use-is-online';
+import { CaseTimeline } from '../../cases/components/case-timeline';
+import { ThreadPreview } from '../../messages/components/thread-preview';
+import { ReviewCard } from '../../reviews/components/review-card';
+import { BookingCard } from '../components/booking-card';
+import { useCommandSheet } from '../components/command-sheet';
+import { PriceCard } from '../components/price-card';
+import { StatusCard } from '../components/status-card';
+import { SubmittedItemCard } from '../components/submitted-item-card';
+import { useShopCase } from '../data/shop-case-queries';
+import { useCaseTexts } from '../data/use-case-texts';
+import { groupActions } from '../domain/actions';
+
+const SKELETON = [1, 4, 3].map((lineCount) => (
+  <SkeletonCard key={lineCount} lineCount={lineCount} />
+));
+
+function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
+  const { formatDriver } = useCaseTexts();
+  const { submission, items, customer, city, review, events } = shopCase;
+  return (
+    <>
+      <StatusCard shopCase={shopCase} />
+      {review && <ReviewCard review={review} />}
+      <BookingCard shopCase={shopCase} />
+      {items.map((item, index) => (
+        <SubmittedItemCard
+          key={item.id}
+          item={item}
+          position={index + 1}
+          proposal={submission.decline?.proposals.find(({ itemId }) => itemId === item.id)}
+        />
+      ))}
+      <PriceCard submission={submission} />
+      <ThreadPreview submission={submission} title={formatDriver(customer?.name, city)} />
+      <CaseTimeline events={events} viewer="repairer" />
+    </>
+  );
+}
+
+export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): ReactElement {
+  const { submissionId } = route.params;
+  const { t } = useTranslation('shopCases');
+  const isOnline = useIsOnline();
+  const caseQuery = useShopCase(submissionId);
+  const shopCase = caseQuery.data;
+  const { openSheet, sheet } = useCommandSheet();
+  const { primaryAction, alternativeAction, otherActions } = groupActions(shopCase?.actions ?? []);
+
+  function startAction(action: Schemas['ShopCaseAction']): void {
+    if (action === 'accept') {
+      navigation.navigate('Acceptance', { submissionId });
+    } else if (action === 'decline') {
+      navigation.navigate('Decline', { submissionId });
+    } else {
+      openSheet({ submissionId, action });
+    }
+  }
+
+  function renderButton(
+    action: Schemas['ShopCaseAction'],
+    buttonProps: Pick<ButtonProps, 'variant' | 'style'>,
+  ): ReactElement {
+    const isWithdrawal = action === 'decline' && shopCase?.submission.status === 'accepted';
+    return (
+      <Button
+        key={action}
+        {...buttonProps}
+        label={t(`actions.${isWithdrawal ? 'withdraw' : action}`)}
+        disabled={!isOnline}
+        onPress={() => startAction(action)}
+      />
+    );
+  }
+
+  const title = shopCase
+    ? t('detail.title', { reference: shopCase.reference })
+    : t('detail.pendingTitle');
+
+  return (
+    <Screen
+      query={caseQuery}
+      header={<StackHeader title={title} />}
+      footer={
+        primaryAction && (
+          <Row wrap>
+            {alternativeAction &&
+              renderButton(alternativeAction, { variant: 'secondary', style: styles.alternative })}
+            {renderButton(primaryAction, { style: styles.primary })}
+          </Row>
+        )
+      }
+    >
+      <QueryState query={caseQuery} skeleton={SKELETON}>
+        {(loadedCase) => <CaseContent shopCase={loadedCase} />}
+      </QueryState>
+      {otherActions.map((action) => renderButton(action, { variant: 'danger' }))}
+      {sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  alternative: { flexGrow: 1 },
+  primary: { flexGrow: 3, flexShrink: 1 },
+});
