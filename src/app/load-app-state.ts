@@ -1,8 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { Persister } from '@tanstack/react-query-persist-client';
 import { createApiClient } from '../core/api/api-client';
 import { loadPreferencesStore } from '../core/preferences/preferences-store';
-import { createQueryClient } from '../core/query/query-client';
+import {
+  createQueryClient,
+  createQueryPersister,
+  eraseQueryCache,
+} from '../core/query/query-client';
 import type { Services } from '../core/services';
+import { SessionManager } from '../core/session/session-manager';
+import { createSessionMiddleware } from '../core/session/session-middleware';
 import { getCredentialHeaders, loadSessionStore } from '../core/session/session-store';
 import { DraftStore } from '../features/estimate/store/draft-store';
 import type { Platform } from '../platform/platform';
@@ -11,6 +18,7 @@ export interface AppState {
   readonly services: Services;
   readonly draftStore: DraftStore;
   readonly queryClient: QueryClient;
+  readonly queryPersister: Persister;
 }
 
 /** Reads what the phone has stored, and builds the objects that live as long as the app. */
@@ -20,10 +28,32 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
     loadPreferencesStore(platform.storage),
     DraftStore.load(platform),
   ]);
+  const queryClient = createQueryClient();
+  const queryPersister = createQueryPersister(platform.storage);
+
+  const sessionManager = new SessionManager(platform, sessionStore, {
+    refreshServerData() {
+      void queryClient.invalidateQueries();
+    },
+    async eraseServerData() {
+      await Promise.all([
+        eraseQueryCache(queryClient, queryPersister),
+        platform.reminders.cancelAll(),
+      ]);
+    },
+    eraseUserInput() {
+      draftStore.discardDraft();
+      preferencesStore.setState({ postcode: undefined });
+    },
+  });
+
   const api = createApiClient(platform.apiUrl, () => getCredentialHeaders(sessionStore.getState()));
+  api.use(createSessionMiddleware(sessionStore, sessionManager));
+
   return {
-    services: { platform, api, sessionStore, preferencesStore },
+    services: { platform, api, sessionStore, sessionManager, preferencesStore },
     draftStore,
-    queryClient: createQueryClient(),
+    queryClient,
+    queryPersister,
   };
 }

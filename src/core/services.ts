@@ -2,12 +2,14 @@ import { createContext, useContext } from 'react';
 import type { Platform } from '../platform/platform';
 import type { ApiClient } from './api/api-client';
 import type { PreferencesStore } from './preferences/preferences-store';
+import type { SessionManager } from './session/session-manager';
 import type { SessionStore } from './session/session-store';
 
 export interface Services {
   readonly platform: Platform;
   readonly api: ApiClient;
   readonly sessionStore: SessionStore;
+  readonly sessionManager: SessionManager;
   readonly preferencesStore: PreferencesStore;
 }
 

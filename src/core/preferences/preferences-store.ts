@@ -1,10 +1,13 @@
 import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../../platform/platform';
+import type { Language } from '../i18n/language';
 import { loadPersistedStore } from '../storage/persisted-store';
 
 export interface Preferences {
   /** The postcode of the latest search, which selects the offers on Home. */
   readonly postcode?: string;
+  /** Absent while the app follows the phone's language. */
+  readonly language?: Language;
 }
 
 export type PreferencesStore = StoreApi<Preferences>;

@@ -1,0 +1,40 @@
+import type { Schemas } from '../../src/core/api/types';
+import { saveSession } from '../../src/core/session/session-store';
+import { createSession, DRIVER, PASSWORD } from '../fake-api/resources/accounts';
+import { createTestEnvironment, type TestEnvironment } from './test-environment';
+import { fillField, pressButton } from './user-actions';
+
+/** Creates a phone on which `user` is already signed in, to pass to `renderApp`. */
+export async function createSignedInEnvironment(
+  user: Schemas['User'] = DRIVER,
+): Promise<TestEnvironment> {
+  const environment = createTestEnvironment();
+  const { platform } = environment;
+  await saveSession(platform, { deviceId: platform.createUuid(), account: createSession(user) });
+  return environment;
+}
+
+export function openAccount(): Promise<void> {
+  return pressButton(/^Account\b/);
+}
+
+/** Fills in and sends the sign-in form that is on screen. */
+export async function submitSignIn(user = DRIVER, password = PASSWORD): Promise<void> {
+  await fillField('Email', user.email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+/** Signs in from any tab. */
+export async function signIn(user = DRIVER, password = PASSWORD): Promise<void> {
+  await openAccount();
+  await pressButton('Sign in');
+  await submitSignIn(user, password);
+}
+
+/** Signs out from any tab. */
+export async function signOut(): Promise<void> {
+  await openAccount();
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+}

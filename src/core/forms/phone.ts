@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+// A French number with or without its prefix, or a foreign number with its country code.
+const PHONE_PATTERN = /^(?:(?:\+33|0033|33)?0?[1-9]\d{8}|(?:\+|00)(?!33)[1-9]\d{6,14})$/;
+
+/** Accepts a phone number with any separators, and outputs it without them. */
+export const phoneSchema = z
+  .string()
+  // A number pasted from Contacts carries non-breaking hyphens and direction marks.
+  .transform((text) => text.replace(/[\s.()/\u2010-\u2015\u200E\u200F\u202A-\u202E-]/g, ''))
+  .pipe(z.string().min(1, 'required').regex(PHONE_PATTERN, 'invalid'));

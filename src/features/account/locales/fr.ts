@@ -1,0 +1,133 @@
+import type { accountEn } from './en';
+import { informationFr } from './information.fr';
+
+export const accountFr: typeof accountEn = {
+  fields: {
+    email: 'E-mail',
+    emailInvalid: 'Saisissez un e-mail comme nom@exemple.fr.',
+    name: 'Prénom et nom',
+    phone: 'Numéro de mobile',
+    phoneInvalid: 'Saisissez un numéro comme 06 12 34 56 78.',
+    password: 'Mot de passe',
+    currentPassword: 'Mot de passe actuel',
+    newPassword: 'Nouveau mot de passe',
+    passwordHint: '{{minimum}} caractères au moins.',
+    passwordTooShort: 'Utilisez au moins {{minimum}} caractères.',
+    passwordTooLong: 'Utilisez au plus {{maximum}} caractères.',
+    passwordWrong: 'Ce mot de passe est incorrect.',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    plate: 'Immatriculation',
+    plateInvalid:
+      'Saisissez une plaque comme AB-123-CD ou 1234 AB 56. Les plaques récentes n’ont ni I, ni O, ni U.',
+    plateDuplicate: 'Vous avez déjà un véhicule avec cette plaque.',
+    make: 'Marque',
+    model: 'Modèle',
+    year: 'Année',
+    yearInvalid: 'Saisissez une année entre {{minimum}} et {{maximum}}.',
+  },
+  guest: {
+    title: 'Gardez vos dossiers',
+    message:
+      'L’estimation se fait sans compte. Avec un compte, vous réservez et suivez vos réparations sur tout téléphone.',
+  },
+  roles: { repairer: 'Réparateur', curator: 'Modérateur' },
+  menus: { settings: 'Réglages', information: 'À propos de Galbe', data: 'Vos données' },
+  language: { title: 'Langue', automatic: 'Celle du téléphone' },
+  endReasons: {
+    signed_out: 'Déconnexion effectuée.',
+    account_deleted: 'Votre compte a été supprimé.',
+    requests_removed: 'Vos demandes ont été supprimées.',
+  },
+  discard: {
+    title: 'Quitter ce formulaire ?',
+    message: 'Votre saisie sera perdue.',
+    confirm: 'Quitter',
+    cancel: 'Continuer la saisie',
+  },
+  signIn: {
+    title: 'Se connecter',
+    heading: 'Bon retour',
+    message: 'Retrouvez vos dossiers, vos rendez-vous et vos messages.',
+    forgotPassword: 'Mot de passe oublié ?',
+    noAccount: 'Vous découvrez Galbe ?',
+  },
+  signUp: {
+    title: 'Créer un compte',
+    heading: 'Bienvenue sur Galbe',
+    messages: {
+      driver: 'Les demandes de ce téléphone rejoignent votre compte.',
+      repairer: 'Créez d’abord votre compte, puis enregistrez votre atelier.',
+    },
+    submit: 'Créer mon compte',
+    hasAccount: 'J’ai déjà un compte',
+  },
+  signOut: {
+    label: 'Se déconnecter',
+    title: 'Se déconnecter ?',
+    message:
+      'Vos dossiers restent dans votre compte. Ce téléphone les oublie, ainsi que toute estimation non envoyée.',
+    unattachedMessage:
+      'Les demandes faites sans compte n’ont pas encore rejoint le vôtre. Si vous vous déconnectez sans réseau, elles seront perdues.',
+    confirm: 'Oui, me déconnecter',
+  },
+  passwordReset: {
+    title: 'Mot de passe oublié',
+    emailHeading: 'Recevoir un code',
+    emailMessage:
+      'Nous vous envoyons par e-mail un code à six chiffres pour choisir un nouveau mot de passe.',
+    send: 'Envoyer le code',
+    codeHeading: 'Consultez vos e-mails',
+    codeMessage: 'Si {{email}} a un compte, un code est en route. Il est valable 30 minutes.',
+    code: 'Code à six chiffres',
+    resend: 'Envoyer un nouveau code',
+    resent: 'Un nouveau code est en route.',
+    changeEmail: 'Utiliser un autre e-mail',
+    submit: 'Valider et me connecter',
+  },
+  profile: {
+    title: 'Profil',
+    emailLabel: 'Vous vous connectez avec',
+    message: 'Votre nom et votre numéro ne sont transmis que pour une réparation réservée.',
+  },
+  passwordChange: {
+    title: 'Changer de mot de passe',
+    message: 'Vos autres téléphones seront déconnectés.',
+    doneTitle: 'Mot de passe changé',
+    doneMessage: 'Votre session reste ouverte ici. Vos autres téléphones ont été déconnectés.',
+  },
+  vehicles: {
+    title: 'Véhicules',
+    add: 'Ajouter un véhicule',
+    editTitle: 'Modifier le véhicule',
+    edit: 'Modifier {{name}}',
+    remove: 'Supprimer {{name}}',
+    removeTitle: 'Supprimer ce véhicule ?',
+    removeMessage:
+      'Votre {{name}} n’apparaîtra plus à la réservation. Vos rendez-vous ne changent pas.',
+    emptyTitle: 'Aucun véhicule',
+    emptyMessage: 'Ajoutez votre voiture pour réserver une réparation en un geste.',
+  },
+  deletion: {
+    title: 'Supprimer mon compte',
+    heading: 'C’est définitif',
+    message: 'Voici ce qu’entraîne la suppression de votre compte.',
+    consequences: {
+      cases:
+        'Les dossiers ouverts et les rendez-vous à venir sont annulés, et l’autre partie est prévenue.',
+      data: 'Vos coordonnées, vos photos et vos messages sont effacés.',
+      statistics: 'Les réparations terminées restent dans les statistiques, sans votre nom.',
+      shop: 'Votre atelier quitte les résultats, et ses offres prennent fin.',
+    },
+    passwordMessage: 'Saisissez votre mot de passe pour confirmer.',
+    submit: 'Supprimer définitivement',
+  },
+  removeRequests: {
+    label: 'Supprimer mes demandes de cet appareil',
+    title: 'Supprimer vos demandes ?',
+    message:
+      'Les demandes faites sur ce téléphone sont effacées de celui-ci et de notre serveur, avec leurs photos et leurs messages. C’est définitif.',
+    confirm: 'Supprimer mes demandes',
+  },
+  information: informationFr,
+};

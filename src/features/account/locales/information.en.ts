@@ -1,0 +1,77 @@
+export const informationEn = {
+  ranking: {
+    title: 'How results are ranked',
+    sections: [
+      {
+        title: 'Which shops appear',
+        body: 'Only shops that we have approved against our quality charter. They are within 30 km of you, or 60 km if you widen the search, and their services cover your reason, every damage and all your filters.',
+      },
+      {
+        title: 'In which order',
+        body: 'You choose: closest (the default), cheapest or best rated. We show the first three. A tie goes to the closer shop, and shops without a review come last under best rated.',
+      },
+      {
+        title: 'No paid placement',
+        body: 'A shop cannot pay to appear or to rank higher. An offer counts only through the price that it lowers.',
+      },
+      {
+        title: 'Where prices come from',
+        body: 'We apply each shop’s own hourly rates and parts markup to the work estimated from your photos, deduct its best current offer, and add 20% tax. The estimate is indicative: the shop confirms the price, within ±30%, before you book.',
+      },
+      {
+        title: 'Where ratings come from',
+        body: 'Only a driver whose repair was booked on Galbe and completed can leave a review. A driver’s latest review of a shop is the one that counts.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy',
+    sections: [
+      {
+        title: 'Without an account',
+        body: 'Your requests are linked to this phone by a random identifier. They expire after 7 days, and their photos are then deleted. You can remove them earlier from the Account tab.',
+      },
+      {
+        title: 'Your photos',
+        body: 'Photos stay on your phone until you tap Analyse. Our own server analyses them, and stores them without their metadata, such as the position where they were taken.',
+      },
+      {
+        title: 'Your position',
+        body: 'We use your position or postcode to find shops near you. A shop sees your town and the distance, never your position.',
+      },
+      {
+        title: 'What a shop receives',
+        body: 'Only the shop that you request sees your photos, notes and messages. It receives your name, mobile number, email and number plate only when you book a slot there.',
+      },
+      {
+        title: 'No tracking',
+        body: 'Galbe has no advertising and no third-party trackers.',
+      },
+      {
+        title: 'Leaving',
+        body: 'Signing out removes your cases, draft and reminders from this phone. Deleting your account erases your contact details, photos and messages. Completed repairs remain in the shops’ statistics, without your name.',
+      },
+    ],
+  },
+  credits: {
+    title: 'Data credits',
+    sections: [
+      {
+        title: 'Postcodes and towns',
+        body: 'Insee, La Poste and DGCL, via Etalab, under the Licence Ouverte. We filtered and joined these data.',
+      },
+      {
+        title: 'Positions of towns',
+        body: 'GeoNames (geonames.org) and SimpleMaps (simplemaps.com), under the Creative Commons Attribution 4.0 licence. We averaged their positions by postcode.',
+      },
+      {
+        title: 'Typefaces',
+        body: 'Lexend, © 2019 The Lexend Project Authors, and Source Sans 3, © 2010–2024 Adobe, under the SIL Open Font License 1.1.',
+      },
+      {
+        title: 'Icons',
+        body: 'Lucide (lucide.dev), under the ISC licence.',
+      },
+    ],
+  },
+};

@@ -1,0 +1,79 @@
+import type { informationEn } from './information.en';
+
+export const informationFr: typeof informationEn = {
+  ranking: {
+    title: 'Classement des résultats',
+    sections: [
+      {
+        title: 'Quels ateliers apparaissent',
+        body: 'Uniquement des ateliers que nous avons agréés selon notre charte qualité. Ils sont à moins de 30 km de vous, ou 60 km si vous élargissez la recherche, et leurs services couvrent votre motif, chaque dégât et tous vos filtres.',
+      },
+      {
+        title: 'Dans quel ordre',
+        body: 'Vous choisissez : le plus proche (par défaut), le moins cher ou le mieux noté. Nous affichons les trois premiers. À égalité, le plus proche passe devant, et les ateliers sans avis viennent en dernier dans le tri par note.',
+      },
+      {
+        title: 'Aucune mise en avant payante',
+        body: 'Un atelier ne peut pas payer pour apparaître ni pour être mieux classé. Une offre ne compte que par la baisse de prix qu’elle apporte.',
+      },
+      {
+        title: 'D’où viennent les prix',
+        body: 'Nous appliquons les taux horaires et la marge sur pièces de chaque atelier aux travaux estimés d’après vos photos, déduisons sa meilleure offre en cours et ajoutons 20 % de TVA. L’estimation est indicative : l’atelier confirme le prix, à ±30 %, avant votre réservation.',
+      },
+      {
+        title: 'D’où viennent les notes',
+        body: 'Seul un automobiliste dont la réparation a été réservée sur Galbe puis terminée peut laisser un avis. Seul son dernier avis sur un atelier compte dans la note.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Confidentialité',
+    sections: [
+      {
+        title: 'Sans compte',
+        body: 'Vos demandes sont liées à ce téléphone par un identifiant aléatoire. Elles expirent après 7 jours, et leurs photos sont alors supprimées. Vous pouvez les supprimer plus tôt depuis l’onglet Compte.',
+      },
+      {
+        title: 'Vos photos',
+        body: 'Les photos restent sur votre téléphone jusqu’au lancement de l’analyse. Notre propre serveur les analyse et les conserve sans leurs métadonnées, comme le lieu de la prise de vue.',
+      },
+      {
+        title: 'Votre position',
+        body: 'Votre position ou votre code postal sert à trouver des ateliers près de vous. Un atelier voit votre commune et la distance, jamais votre position.',
+      },
+      {
+        title: 'Ce que reçoit un atelier',
+        body: 'Seul l’atelier que vous sollicitez voit vos photos, vos notes et vos messages. Il ne reçoit vos nom, numéro de mobile, e-mail et immatriculation que si vous y réservez un créneau.',
+      },
+      {
+        title: 'Aucun pistage',
+        body: 'Galbe ne contient ni publicité ni traceur tiers.',
+      },
+      {
+        title: 'Si vous partez',
+        body: 'La déconnexion retire de ce téléphone vos dossiers, votre brouillon et vos rappels. La suppression du compte efface vos coordonnées, vos photos et vos messages. Les réparations terminées restent dans les statistiques des ateliers, sans votre nom.',
+      },
+    ],
+  },
+  credits: {
+    title: 'Sources des données',
+    sections: [
+      {
+        title: 'Codes postaux et communes',
+        body: 'Insee, La Poste et DGCL, via Etalab, sous Licence Ouverte. Nous avons filtré et croisé ces données.',
+      },
+      {
+        title: 'Position des communes',
+        body: 'GeoNames (geonames.org) et SimpleMaps (simplemaps.com), sous licence Creative Commons Attribution 4.0. Nous avons moyenné leurs positions par code postal.',
+      },
+      {
+        title: 'Polices de caractères',
+        body: 'Lexend, © 2019 The Lexend Project Authors, et Source Sans 3, © 2010–2024 Adobe, sous licence SIL Open Font License 1.1.',
+      },
+      {
+        title: 'Icônes',
+        body: 'Lucide (lucide.dev), sous licence ISC.',
+      },
+    ],
+  },
+};

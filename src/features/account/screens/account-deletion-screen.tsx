@@ -1,0 +1,3 @@
+export function AccountDeletionScreen(): null {
+  return null;
+}

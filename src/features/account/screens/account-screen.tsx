@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import Car from 'lucide-react-native/icons/car';
+import Database from 'lucide-react-native/icons/database';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../../components/header';
+import { Notice } from '../../../components/notice';
+import { Screen } from '../../../components/screen';
+import { useSession } from '../../../core/session/use-session';
+import { GuestCard, UserCard } from '../components/identity-card';
+import { LanguageRow } from '../components/language-row';
+import { Menu, MenuRow } from '../components/menu';
+import { RemoveRequestsRow } from '../components/remove-requests-row';
+import { SignOutButton } from '../components/sign-out-button';
+import { useUserRefresh } from '../data/use-user-refresh';
+
+const TOPICS = [
+  { topic: 'ranking', icon: ListOrdered },
+  { topic: 'privacy', icon: ShieldCheck },
+  { topic: 'credits', icon: Database },
+] as const;
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useNavigation();
+  const { account, endReason } = useSession();
+  const user = account?.user;
+  useUserRefresh();
+
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.account')} />}>
+      {endReason && endReason !== 'expired' && (
+        <Notice tone="success" message={t(`endReasons.${endReason}`)} />
+      )}
+      {user ? <UserCard user={user} /> : <GuestCard />}
+      <Menu title={t('menus.settings')}>
+        {user && (
+          <MenuRow
+            icon={UserRound}
+            label={t('profile.title')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        )}
+        {user?.role === 'driver' && (
+          <MenuRow
+            icon={Car}
+            label={t('vehicles.title')}
+            onPress={() => navigation.navigate('Vehicles')}
+          />
+        )}
+        {user && (
+          <MenuRow
+            icon={KeyRound}
+            label={t('passwordChange.title')}
+            onPress={() => navigation.navigate('PasswordChange')}
+          />
+        )}
+        <LanguageRow />
+      </Menu>
+      <Menu title={t('menus.information')}>
+        {TOPICS.map(({ topic, icon }) => (
+          <MenuRow
+            key={topic}
+            icon={icon}
+            label={t(`information.${topic}.title`)}
+            onPress={() => navigation.navigate('Information', { topic })}
+          />
+        ))}
+      </Menu>
+      <Menu title={t('menus.data')}>
+        {user ? (
+          <MenuRow
+            destructive
+            icon={Trash}
+            label={t('deletion.title')}
+            onPress={() => navigation.navigate('AccountDeletion')}
+          />
+        ) : (
+          <RemoveRequestsRow />
+        )}
+      </Menu>
+      {user && <SignOutButton />}
+    </Screen>
+  );
+}

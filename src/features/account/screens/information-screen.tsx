@@ -1,0 +1,3 @@
+export function InformationScreen(): null {
+  return null;
+}

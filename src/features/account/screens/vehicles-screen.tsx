@@ -1,0 +1,3 @@
+export function VehiclesScreen(): null {
+  return null;
+}
