@@ -1,0 +1,42 @@
+import type { Schemas } from '../../src/core/api/types';
+import { REPAIRER_USER } from '../fake-api/resources/accounts';
+import { createShopCaseTable } from '../fake-api/resources/shop-cases';
+import { createSignedInEnvironment } from './account-flow';
+import { renderApp, type TestApp } from './render-app';
+import type { TestEnvironment } from './test-environment';
+import { pressButton, pressControl } from './user-actions';
+
+type ShopCase = Schemas['ShopCase'];
+
+/** Creates the phone of a signed-in repairer whose shop has exactly `shopCases`. */
+export async function createShopEnvironment(
+  shopCases: readonly ShopCase[],
+): Promise<TestEnvironment> {
+  const environment = await createSignedInEnvironment(REPAIRER_USER);
+  const table = environment.api.database.getTable(createShopCaseTable);
+  table.clear();
+  shopCases.forEach((shopCase) => table.set(shopCase.submission.id, shopCase));
+  return environment;
+}
+
+export async function renderShop(shopCases: readonly ShopCase[]): Promise<TestApp> {
+  return renderApp(await createShopEnvironment(shopCases));
+}
+
+export async function openJobs(view: 'Booked' | 'Accepted' | 'Past' = 'Booked'): Promise<void> {
+  await pressButton(/^Jobs\b/);
+  await pressControl('radio', view);
+}
+
+/** Renders a shop with one case, and opens it from the list that holds its status. */
+export async function openShopCase(shopCase: ShopCase): Promise<TestApp> {
+  const app = await renderShop([shopCase]);
+  const { status } = shopCase.submission;
+  if (status === 'booked' || status === 'in_repair') {
+    await openJobs();
+  } else if (status !== 'awaiting') {
+    await openJobs(status === 'accepted' ? 'Accepted' : 'Past');
+  }
+  await pressButton(/Left door/);
+  return app;
+}

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { createShopCase, summariseShopCase } from '../../../../dev/fake-api/resources/shop-cases';
+import { renderShop } from '../../../../dev/testing/shop-flow';
+import { pressButton } from '../../../../dev/testing/user-actions';
+
+async function openThreads(shopCase, { isOwn }) {
+  const { api } = await renderShop([]);
+  const lastMessage = {
+    id: 'message',
+    submissionId: shopCase.submission.id,
+    isOwn,
+    text: 'Is Friday possible?',
+    sentAt: '2026-12-01T09:00:00Z',
+    read: false,
+  };
+  api.setResponse('GET /shop/threads', {
+    items: [{ case: summariseShopCase(shopCase), lastMessage }],
+  });
+  await pressButton(/^Messages\b/);
+}
+
+test('a thread shows its case, its latest message and its unread count', async () => {
+  await openThreads(createShopCase({ unreadMessageCount: 2 }), { isOwn: false });
+
+  expect(await screen.findByRole('button', { name: /Driver in Lyon/ })).toHaveTextContent(
+    'Driver in Lyon1 DecG-4F7K2M · Left doorIs Friday possible?2 unread',
+  );
+});
+
+test('the repairer’s own message is marked as theirs', async () => {
+  await openThreads(createShopCase(), { isOwn: true });
+
+  expect(await screen.findByText('You: Is Friday possible?')).toBeOnTheScreen();
+});
+
+test('a thread opens under the driver’s title', async () => {
+  await openThreads(createShopCase(), { isOwn: false });
+
+  await pressButton(/Driver in Lyon/);
+
+  expect(await screen.findByRole('heading', { name: 'Driver in Lyon' })).toBeOnTheScreen();
+});
+
+test('without any thread, the list says how to start one', async () => {
+  await renderShop([]);
+
+  await pressButton(/^Messages\b/);
+
+  expect(await screen.findByText(/^Open a request to ask the driver/)).toBeOnTheScreen();
+});
