@@ -23,6 +23,7 @@ const PALETTES = {
   danger: { text: 'danger', fill: 'surface', pressed: 'dangerTint', border: 'danger' },
   ghost: { text: 'primary', fill: 'transparent', pressed: 'primaryTint' },
   onDark: { text: 'surfaceDark', fill: 'accent', pressed: 'accentPressed' },
+  onDarkSecondary: { text: 'textOnDark', fill: 'surfaceDarkRaised', pressed: 'primaryPressed' },
 } as const satisfies Record<string, Palette>;
 
 export interface ButtonProps {

@@ -49,7 +49,7 @@ export function createReminders(): Reminders {
     }
   }
 
-  /** Runs writes in call order, so that a sign-out cancels what an earlier call is scheduling. */
+  /** Keeps the call order: scheduling waits for the permission prompt, and cancelling for both. */
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
     const result = lastWrite.then(write, write);
     lastWrite = result;
@@ -60,9 +60,10 @@ export function createReminders(): Reminders {
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
 
   return {
-    async requestPermission() {
-      await notifee.requestPermission();
-    },
+    requestPermission: () =>
+      enqueueWrite(async () => {
+        await notifee.requestPermission();
+      }),
     replaceAll: (reminders, channelName) =>
       enqueueWrite(async () => {
         await notifee.cancelTriggerNotifications();

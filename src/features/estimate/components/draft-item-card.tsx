@@ -63,9 +63,9 @@ export const DraftItemCard = memo(function DraftItemCard({
         photos={item.photos}
         isPicking={picker.isPicking}
         onAdd={(origin) => void picker.pickPhotos(origin)}
-        onRemove={(fileName) => {
+        onRemove={(photoId) => {
           picker.clearProblem();
-          draftStore.removePhoto(fileName);
+          draftStore.removePhoto(photoId);
         }}
       />
       {[...rejections].map((rejection) => (

@@ -9,7 +9,7 @@ import { Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
 import { colors, opacities, radii, sizes, spacing } from '../../../theme/tokens';
 import type { PhotoOrigin } from '../data/use-photo-picker';
-import type { DraftPhoto } from '../domain/draft';
+import { getPhotoId, type DraftPhoto } from '../domain/draft';
 
 const ORIGIN_ICONS = { camera: Camera, gallery: Images } as const;
 const ORIGINS = ['camera', 'gallery'] as const;
@@ -50,7 +50,7 @@ interface PhotoGridProps {
   readonly photos: readonly DraftPhoto[];
   readonly isPicking: boolean;
   readonly onAdd: (origin: PhotoOrigin) => void;
-  readonly onRemove: (fileName: string) => void;
+  readonly onRemove: (photoId: string) => void;
 }
 
 export function PhotoGrid({ photos, isPicking, onAdd, onRemove }: PhotoGridProps): ReactElement {
@@ -85,10 +85,10 @@ export function PhotoGrid({ photos, isPicking, onAdd, onRemove }: PhotoGridProps
       <Row align="stretch">
         {photos.map((photo, index) => (
           <PhotoTile
-            key={photo.fileName}
+            key={getPhotoId(photo)}
             photo={photo}
             position={index + 1}
-            onRemove={() => onRemove(photo.fileName)}
+            onRemove={() => onRemove(getPhotoId(photo))}
           />
         ))}
         {areButtonsTiles && buttons}

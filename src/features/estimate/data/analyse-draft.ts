@@ -7,7 +7,7 @@ import type { Services } from '../../../core/services';
 import {
   createRequestInput,
   isReadyForAnalysis,
-  listDraftPhotos,
+  listLocalPhotos,
   REJECTION_CODES,
 } from '../domain/draft';
 import type { DraftStore } from '../store/draft-store';
@@ -46,7 +46,7 @@ async function uploadDraftPhoto(dependencies: Dependencies, fileName: string): P
 /** Uploads the photos that have no key, then stores the request. Returns null if photos are needed. */
 async function sendDraft(dependencies: Dependencies): Promise<Schemas['RepairRequest'] | null> {
   const { api, draftStore } = dependencies;
-  const pendingPhotos = listDraftPhotos(draftStore.getDraft()).filter(
+  const pendingPhotos = listLocalPhotos(draftStore.getDraft()).filter(
     (photo) => !photo.key && !photo.rejection,
   );
   const acceptances = await pMap(

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../core/api/types';
-import { convertAreaToZone, type Area } from '../../damage/domain/area';
+import { convertAreaToZone, convertZoneToArea, type Area } from '../../damage/domain/area';
 import type { PanelId } from './car-panels';
 
 export const MAX_ITEM_COUNT = 6;
@@ -14,7 +14,7 @@ export const REJECTION_CODES = [
 
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
-export interface DraftPhoto {
+export interface LocalPhoto {
   /** The name of the file in the app's storage. */
   readonly fileName: string;
   /** The server's key, once uploaded. */
@@ -22,6 +22,15 @@ export interface DraftPhoto {
   /** Why the server refused the photo. It stays on screen, and is not part of the request. */
   readonly rejection?: RejectionCode;
 }
+
+/** A photo of a request that was loaded back from the server. The phone has no file for it. */
+export interface ServerPhoto {
+  readonly key: string;
+  readonly url: string;
+  readonly rejection?: undefined;
+}
+
+export type DraftPhoto = LocalPhoto | ServerPhoto;
 
 export interface DraftItem {
   readonly id: string;
@@ -42,12 +51,20 @@ export interface Draft {
   readonly items: readonly DraftItem[];
 }
 
+export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
+  return 'fileName' in photo;
+}
+
+export function getPhotoId(photo: DraftPhoto): string {
+  return isLocalPhoto(photo) ? photo.fileName : photo.key;
+}
+
 export function listUsablePhotos(item: DraftItem): DraftPhoto[] {
   return item.photos.filter((photo) => !photo.rejection);
 }
 
-export function listDraftPhotos(draft: Draft | null): DraftPhoto[] {
-  return draft?.items.flatMap((item) => item.photos) ?? [];
+export function listLocalPhotos(draft: Draft | null): LocalPhoto[] {
+  return draft?.items.flatMap((item) => item.photos).filter(isLocalPhoto) ?? [];
 }
 
 export function hasUserContent(item: DraftItem): boolean {
@@ -56,6 +73,20 @@ export function hasUserContent(item: DraftItem): boolean {
 
 export function isReadyForAnalysis(draft: Draft): boolean {
   return draft.items.length > 0 && draft.items.every((item) => listUsablePhotos(item).length > 0);
+}
+
+export function convertRequestToDraft(request: Schemas['RepairRequest']): Draft {
+  return {
+    id: request.id,
+    version: request.version,
+    reason: request.reason,
+    items: request.items.map((item) => ({
+      id: item.id,
+      area: convertZoneToArea(item),
+      note: item.note,
+      photos: item.photos.map(({ key, url }) => ({ key, url })),
+    })),
+  };
 }
 
 export function createRequestInput(draft: Draft): Schemas['RequestInput'] {

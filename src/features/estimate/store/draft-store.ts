@@ -3,11 +3,15 @@ import type { Schemas } from '../../../core/api/types';
 import { loadPersistedStore } from '../../../core/storage/persisted-store';
 import type { Platform } from '../../../platform/platform';
 import {
-  listDraftPhotos,
+  convertRequestToDraft,
+  getPhotoId,
+  isLocalPhoto,
+  listLocalPhotos,
   listUsablePhotos,
   type Draft,
   type DraftItem,
   type DraftPhoto,
+  type LocalPhoto,
 } from '../domain/draft';
 
 interface DraftState {
@@ -50,8 +54,27 @@ export class DraftStore {
     this.replaceDraft(null);
   }
 
-  /** Makes the draft a new request, for when the server has closed the one with its id. */
+  /** Discards the draft unless it is another estimate than the request `requestId`. */
+  discardDraftOf(requestId: string): void {
+    if (this.getDraft()?.id === requestId) {
+      this.discardDraft();
+    }
+  }
+
+  /** Makes `request` the draft. A draft of the same request with newer edits is kept. */
+  loadRequest(request: Schemas['RepairRequest']): void {
+    const draft = this.getDraft();
+    if (draft?.id !== request.id || draft.version < request.version) {
+      this.replaceDraft(convertRequestToDraft(request));
+    }
+  }
+
+  /**
+   * Makes the draft a new request, for when the server has closed the one with its id. The photos
+   * that have no file stay with the closed request.
+   */
   renewId(): void {
+    this.updatePhotos((photos) => photos.filter(isLocalPhoto));
     this.updateDraft(() => ({ id: this.platform.createUuid() }));
   }
 
@@ -76,22 +99,29 @@ export class DraftStore {
   async addPhoto(itemId: string, sourceUri: string): Promise<void> {
     const fileName = `${this.platform.createUuid()}.jpg`;
     await this.platform.photoFiles.save(sourceUri, fileName);
-    this.updateItem(itemId, (item) => ({ photos: [...listUsablePhotos(item), { fileName }] }));
+    if (this.getDraft()?.items.some((item) => item.id === itemId)) {
+      this.updateItem(itemId, (item) => ({ photos: [...listUsablePhotos(item), { fileName }] }));
+    } else {
+      // The item was removed during the copy.
+      await this.platform.photoFiles.remove(fileName);
+    }
   }
 
-  removePhoto(fileName: string): void {
-    this.updatePhotos((photos) => photos.filter((photo) => photo.fileName !== fileName));
+  removePhoto(photoId: string): void {
+    this.updatePhotos((photos) => photos.filter((photo) => getPhotoId(photo) !== photoId));
   }
 
-  recordUpload(fileName: string, result: Pick<DraftPhoto, 'key' | 'rejection'>): void {
+  recordUpload(fileName: string, result: Pick<LocalPhoto, 'key' | 'rejection'>): void {
     this.updatePhotos((photos) =>
-      photos.map((photo) => (photo.fileName === fileName ? { fileName, ...result } : photo)),
+      photos.map((photo) => (getPhotoId(photo) === fileName ? { fileName, ...result } : photo)),
     );
   }
 
-  /** Forgets the server's keys, so that the next analysis uploads the photos again. */
+  /** Forgets the server's keys, so that the next analysis uploads the files again. */
   clearPhotoKeys(): void {
-    this.updatePhotos((photos) => photos.map((photo) => ({ ...photo, key: undefined })));
+    this.updatePhotos((photos) =>
+      photos.map((photo) => (isLocalPhoto(photo) ? { ...photo, key: undefined } : photo)),
+    );
   }
 
   private updatePhotos(update: (photos: readonly DraftPhoto[]) => DraftPhoto[]): void {
@@ -115,8 +145,8 @@ export class DraftStore {
 
   /** Stores `draft`, and deletes the files of the photos that it no longer has. */
   private replaceDraft(draft: Draft | null): void {
-    const previousPhotos = listDraftPhotos(this.getDraft());
-    const keptFileNames = new Set(listDraftPhotos(draft).map((photo) => photo.fileName));
+    const previousPhotos = listLocalPhotos(this.getDraft());
+    const keptFileNames = new Set(listLocalPhotos(draft).map((photo) => photo.fileName));
     this.state.setState({ draft });
     for (const { fileName } of previousPhotos) {
       if (!keptFileNames.has(fileName)) {

@@ -1,5 +1,4 @@
 export const homeEn = {
-  tab: 'Home',
   hero: {
     title: 'Scratch or dent?\nGet a price from a photo.',
     message: 'Vetted body shops near you. No account needed.',

@@ -1,7 +1,6 @@
 import type { homeEn } from './en';
 
 export const homeFr: typeof homeEn = {
-  tab: 'Accueil',
   hero: {
     title: 'Rayure ou bosse ?\nUne photo, un prix.',
     message: 'Des carrossiers agréés près de chez vous. Sans créer de compte.',

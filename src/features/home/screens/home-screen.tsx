@@ -7,6 +7,8 @@ import { Column } from '../../../components/layout';
 import { Logo } from '../../../components/logo';
 import { Screen } from '../../../components/screen';
 import { colors, radii, spacing } from '../../../theme/tokens';
+import { ActiveCaseSection } from '../../cases/components/active-case-section';
+import { useCases } from '../../cases/data/case-queries';
 import { DraftSection } from '../../estimate/components/draft-section';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { PromotionSection } from '../../repairers/components/promotion-section';
@@ -16,9 +18,14 @@ import { HowItWorks } from '../components/how-it-works';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const promotionsQuery = usePromotions();
+  const casesQuery = useCases();
   return (
     <Screen
-      query={promotionsQuery}
+      query={{
+        dataUpdatedAt: promotionsQuery.dataUpdatedAt,
+        isRefetchError: promotionsQuery.isRefetchError || casesQuery.isRefetchError,
+        refetch: () => Promise.all([promotionsQuery.refetch(), casesQuery.refetch()]),
+      }}
       header={<TabHeader title={t('common:appName')} leading={<Logo size={32} />} />}
     >
       <Column gap="lg" style={styles.hero}>
@@ -30,6 +37,7 @@ export function HomeScreen(): ReactElement {
         </Column>
         <NewEstimateButton variant="onDark" />
       </Column>
+      <ActiveCaseSection cases={casesQuery.data ?? []} />
       <DraftSection />
       <PromotionSection query={promotionsQuery} />
       <HowItWorks />

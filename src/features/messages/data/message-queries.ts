@@ -54,7 +54,11 @@ function prependMessage(page: Page<Message>, message: Message): Page<Message> {
   return isPresent ? page : { ...page, items: [message, ...page.items] };
 }
 
-export function useSendMessage(submissionId: string): UseMutationResult<Message, Error, string> {
+/** `onSent` runs even when the screen was closed during the send. */
+export function useSendMessage(
+  submissionId: string,
+  onSent: (text: string) => void,
+): UseMutationResult<Message, Error, string> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const callIdempotently = useIdempotentCall();
@@ -63,7 +67,8 @@ export function useSendMessage(submissionId: string): UseMutationResult<Message,
       callIdempotently((header) =>
         unwrapResponse(api.POST('/messages', { params: { header }, body: { submissionId, text } })),
       ),
-    onSuccess: (message) => {
+    onSuccess: (message, text) => {
+      onSent(text);
       queryClient.setQueryData<InfiniteData<Page<Message>>>(
         getMessagesKey(submissionId),
         (data) =>

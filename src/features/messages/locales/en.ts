@@ -5,6 +5,7 @@ export const messagesEn = {
   write: 'Write a message',
   open: 'Read the conversation',
   send: 'Send',
+  sending: 'Sending',
   retry: 'Send again',
   notSent: 'Not sent',
   offline: 'Your text is kept. Send it when you are back online.',

@@ -7,6 +7,7 @@ export const messagesFr: typeof messagesEn = {
   write: 'Écrire un message',
   open: 'Lire la conversation',
   send: 'Envoyer',
+  sending: 'Envoi en cours',
   retry: 'Renvoyer',
   notSent: 'Non envoyé',
   offline: 'Votre texte est conservé. Envoyez-le au retour de la connexion.',

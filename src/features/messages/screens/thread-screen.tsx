@@ -1,3 +1,72 @@
-export function ThreadScreen(): null {
-  return null;
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type FlatList } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../../components/empty-state';
+import { StackHeader } from '../../../components/header';
+import { Notice } from '../../../components/notice';
+import { QueryState } from '../../../components/query-state';
+import { SCREEN_CONTENT_STYLE, ScreenFrame } from '../../../components/screen-frame';
+import { SkeletonCard } from '../../../components/skeleton-card';
+import type { Schemas } from '../../../core/api/types';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { MessageComposer } from '../components/message-composer';
+import { MessageList } from '../components/message-list';
+import { useMessages, useReadReceipt } from '../data/message-queries';
+
+const THREAD_POLL_INTERVAL_MS = 10_000;
+
+const SKELETON = [1, 2, 3].map((row) => <SkeletonCard key={row} />);
+
+/** Takes the height by which the keyboard lifts the footer, which would cover the newest messages. */
+function KeyboardSpacer(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(0, -keyboardOffset.value - bottom) }));
+  return <Animated.View style={style} />;
+}
+
+export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
+  const { submissionId, title, isOpen } = route.params;
+  const { t } = useTranslation('messages');
+  const listRef = useRef<FlatList<Schemas['Message']>>(null);
+  const messagesQuery = useMessages(submissionId, THREAD_POLL_INTERVAL_MS);
+  useReadReceipt(submissionId, messagesQuery);
+
+  return (
+    <ScreenFrame
+      query={messagesQuery}
+      header={<StackHeader title={title} />}
+      footer={
+        isOpen ? (
+          <MessageComposer
+            submissionId={submissionId}
+            onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        ) : (
+          <Notice tone="neutral" message={t('closed')} />
+        )
+      }
+    >
+      {messagesQuery.data?.length ? (
+        <MessageList ref={listRef} query={messagesQuery} />
+      ) : (
+        <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+          <QueryState query={messagesQuery} skeleton={SKELETON}>
+            {() => (
+              <EmptyState
+                icon={MessageCircle}
+                title={t('empty.title')}
+                message={t('empty.message')}
+              />
+            )}
+          </QueryState>
+        </ScrollView>
+      )}
+      <KeyboardSpacer />
+    </ScreenFrame>
+  );
 }

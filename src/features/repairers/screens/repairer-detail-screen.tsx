@@ -9,14 +9,19 @@ import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
+import { RequestRepairerAction } from '../../cases/components/request-repairer-action';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { QuoteBreakdown } from '../../quotes/components/quote-breakdown';
+import { LatestReviews } from '../../reviews/components/latest-reviews';
 import { OfferSummary } from '../components/offer-summary';
 import { RepairerIdentityCard } from '../components/repairer-identity-card';
 import { ServiceBadge } from '../components/service-badge';
 import { useRepairer } from '../data/repairer-queries';
 
-export function RepairerDetailScreen({ route }: ScreenProps<'RepairerDetail'>): ReactElement {
+export function RepairerDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'RepairerDetail'>): ReactElement {
   const { repairerId, estimate } = route.params;
   const { t } = useTranslation(['repairers', 'quotes']);
   const repairerQuery = useRepairer(repairerId);
@@ -26,7 +31,16 @@ export function RepairerDetailScreen({ route }: ScreenProps<'RepairerDetail'>): 
     <Screen
       query={repairerQuery}
       header={<StackHeader title={summary?.businessName ?? t('detailTitle')} />}
-      footer={!estimate && <NewEstimateButton />}
+      footer={
+        estimate ? (
+          <RequestRepairerAction
+            {...estimate}
+            onQuoteChange={(quote) => navigation.setParams({ estimate: { ...estimate, quote } })}
+          />
+        ) : (
+          <NewEstimateButton />
+        )
+      }
     >
       <QueryState
         query={repairerQuery}
@@ -64,6 +78,7 @@ export function RepairerDetailScreen({ route }: ScreenProps<'RepairerDetail'>): 
                 ))}
               </Section>
             )}
+            {repairer.summary.ratingCount > 0 && <LatestReviews repairerId={repairerId} />}
           </>
         )}
       </QueryState>

@@ -1,3 +1,45 @@
-export function ReviewsScreen(): null {
-  return null;
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Avatar } from '../../../components/avatar';
+import { Card } from '../../../components/card';
+import { EmptyState } from '../../../components/empty-state';
+import { StackHeader } from '../../../components/header';
+import { Column, Row } from '../../../components/layout';
+import { ListScreen } from '../../../components/list-screen';
+import { Rating } from '../../../components/rating';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { useRepairer } from '../../repairers/data/repairer-queries';
+import { ReviewCard } from '../components/review-card';
+import { useReviews } from '../data/review-queries';
+
+export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
+  const { repairerId } = route.params;
+  const { t } = useTranslation('reviews');
+  const reviewsQuery = useReviews(repairerId);
+  const summary = useRepairer(repairerId).data?.summary;
+  return (
+    <ListScreen
+      header={<StackHeader title={t('title')} />}
+      query={reviewsQuery}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ReviewCard review={item} />}
+      listHeader={
+        summary && (
+          <Card>
+            <Row gap="md">
+              <Avatar name={summary.businessName} />
+              <Column gap="none" fill>
+                <AppText variant="heading">{summary.businessName}</AppText>
+                <Rating average={summary.ratingAvg} count={summary.ratingCount} />
+              </Column>
+            </Row>
+            <AppText variant="secondary">{t('verified')}</AppText>
+          </Card>
+        )
+      }
+      empty={<EmptyState icon={Star} title={t('empty.title')} message={t('empty.message')} />}
+    />
+  );
 }

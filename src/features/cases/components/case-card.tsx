@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/app-text';
+import { Card } from '../../../components/card';
+import { IconTile } from '../../../components/icon-tile';
+import { Column, Divider, Row } from '../../../components/layout';
+import { Photo } from '../../../components/photo';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { colors, sizes } from '../../../theme/tokens';
+import { convertZoneToArea } from '../../damage/domain/area';
+import { UnreadBadge } from '../../messages/components/unread-badge';
+import { useCasePrefetch } from '../data/case-queries';
+import { getCaseStage, type CaseStage } from '../domain/case-status';
+import { CaseStatusBadge } from './case-status-badge';
+
+const PROMPTS: Partial<Record<CaseStage, 'chooseSlot' | 'seeOptions' | 'chooseRepairer'>> = {
+  accepted: 'chooseSlot',
+  declined: 'seeOptions',
+  unassigned: 'chooseRepairer',
+};
+
+export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary'] }): ReactElement {
+  const { t } = useTranslation(['cases', 'damage']);
+  const { formatDate, formatDateTime, formatPrice } = useFormatter();
+  const navigation = useNavigation();
+  useCasePrefetch(summary);
+
+  const stage = getCaseStage(summary.status);
+  const prompt = PROMPTS[stage];
+  const areaNames = new Set(
+    summary.zones.map((zone) => t(`damage:areas.${convertZoneToArea(zone)}`)),
+  );
+  const date =
+    stage === 'booked' && summary.slotStart
+      ? formatDateTime(summary.slotStart)
+      : formatDate(summary.updatedAt);
+
+  return (
+    <Card onPress={() => navigation.navigate('CaseDetail', { requestId: summary.id })}>
+      <Row gap="md">
+        {summary.photo ? (
+          <Photo source={summary.photo} style={styles.photo} />
+        ) : (
+          <IconTile icon={CarFront} />
+        )}
+        <Column gap="none" fill>
+          <AppText variant="heading">{[...areaNames].join(', ')}</AppText>
+          <AppText variant="secondary">
+            {stage === 'unassigned'
+              ? t('title', { reference: summary.reference })
+              : `${summary.repairerName} · ${formatPrice(summary.totalCents)}`}
+          </AppText>
+        </Column>
+      </Row>
+      <UnreadBadge count={summary.unreadMessageCount} />
+      <Divider />
+      <Row wrap justify="space-between">
+        <CaseStatusBadge stage={stage} />
+        <Row gap="none">
+          <AppText variant="secondaryStrong" color={prompt ? 'primary' : 'textSecondary'}>
+            {prompt ? t(`actions.${prompt}`) : date}
+          </AppText>
+          <ChevronRight size={sizes.icon} color={prompt ? colors.primary : colors.textSecondary} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 56, height: 56 },
+});

@@ -1,0 +1,5 @@
+import type { Schemas } from '../../../core/api/types';
+
+export interface CaseProps {
+  readonly repairCase: Schemas['Case'];
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { AppText } from '../../../components/app-text';
+import { Column } from '../../../components/layout';
+import { loadNextPage, NextPageState } from '../../../components/list-screen';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import type { PagedQuery } from '../../../core/query/use-paged-query';
+import { colors, spacing } from '../../../theme/tokens';
+import { MessageBubble } from './message-bubble';
+
+type Message = Schemas['Message'];
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+interface MessageListProps {
+  readonly query: PagedQuery<Message>;
+  readonly ref: Ref<FlatList<Message>>;
+}
+
+/** A thread with its newest message at the bottom. Scrolling up loads older pages. */
+export function MessageList({ query, ref }: MessageListProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const { formatLongDate } = useFormatter();
+  const [openedAt] = useState(Date.now);
+  const now = Math.max(openedAt, query.dataUpdatedAt);
+  const messages = query.data ?? [];
+
+  function getDayLabel({ sentAt }: Message): string {
+    const day = formatLongDate(sentAt);
+    if (day === formatLongDate(now)) {
+      return t('today');
+    }
+    return day === formatLongDate(now - DAY_MS) ? t('yesterday') : day;
+  }
+
+  function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {
+    const olderMessage = messages[index + 1];
+    const dayLabel = getDayLabel(item);
+    const isFirstOfDay = !olderMessage || getDayLabel(olderMessage) !== dayLabel;
+    return (
+      <Column gap="sm">
+        {isFirstOfDay && (
+          <AppText variant="overline" role="heading" align="center" style={styles.day}>
+            {dayLabel}
+          </AppText>
+        )}
+        <MessageBubble message={item} />
+      </Column>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={ref}
+      inverted
+      data={messages}
+      keyExtractor={({ id }) => id}
+      renderItem={renderMessage}
+      onEndReached={() => loadNextPage(query)}
+      ListFooterComponent={<NextPageState query={query} />}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, backgroundColor: colors.surface },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  day: { paddingVertical: spacing.sm },
+});
