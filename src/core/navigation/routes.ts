@@ -44,6 +44,7 @@ type AccountParams = {
   Profile: undefined;
   PasswordChange: undefined;
   Vehicles: undefined;
+  VehicleForm: { vehicle?: Schemas['Vehicle'] };
   AccountDeletion: undefined;
   Information: { topic: 'ranking' | 'privacy' | 'credits' };
 };

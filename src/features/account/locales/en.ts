@@ -58,6 +58,7 @@ export const accountEn = {
     },
     submit: 'Create my account',
     hasAccount: 'I already have an account',
+    privacy: 'How we use your data',
   },
   signOut: {
     label: 'Sign out',
@@ -83,6 +84,7 @@ export const accountEn = {
   profile: {
     title: 'Profile',
     emailLabel: 'You sign in with',
+    saved: 'Your profile is saved.',
     message: 'Your name and number are shared only for a booked repair.',
   },
   passwordChange: {

@@ -61,6 +61,7 @@ export const accountFr: typeof accountEn = {
     },
     submit: 'Créer mon compte',
     hasAccount: 'J’ai déjà un compte',
+    privacy: 'L’usage de vos données',
   },
   signOut: {
     label: 'Se déconnecter',
@@ -88,6 +89,7 @@ export const accountFr: typeof accountEn = {
   profile: {
     title: 'Profil',
     emailLabel: 'Vous vous connectez avec',
+    saved: 'Votre profil est enregistré.',
     message: 'Votre nom et votre numéro ne sont transmis que pour une réparation réservée.',
   },
   passwordChange: {

@@ -1,3 +1,80 @@
-export function AccountDeletionScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Store from 'lucide-react-native/icons/store';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AppText } from '../../../components/app-text';
+import { Card } from '../../../components/card';
+import { StackHeader } from '../../../components/header';
+import { IconTile } from '../../../components/icon-tile';
+import { Column, Row } from '../../../components/layout';
+import { Screen } from '../../../components/screen';
+import { unwrapResponse } from '../../../core/api/api-client';
+import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useServices } from '../../../core/services';
+import { useUser } from '../../../core/session/use-user';
+import { colors, sizes } from '../../../theme/tokens';
+import { FormIntroduction } from '../components/form-introduction';
+import { PasswordField } from '../components/password-field';
+import { SubmitButton } from '../components/submit-button';
+import { currentPasswordSchema } from '../domain/credentials';
+
+const formSchema = z.object({ password: currentPasswordSchema });
+
+const CONSEQUENCES = [
+  { name: 'cases', Icon: CalendarX },
+  { name: 'data', Icon: Eraser },
+  { name: 'statistics', Icon: ChartColumn },
+  { name: 'shop', Icon: Store },
+] as const;
+
+export function AccountDeletionScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const { api, sessionManager } = useServices();
+  const isRepairer = useUser()?.role === 'repairer';
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: '' } });
+  const mutation = useFormMutation({
+    form,
+    mutationFn: async (body) => {
+      await unwrapResponse(api.POST('/me/deletion', { body }));
+      await sessionManager.resetIdentity('account_deleted');
+    },
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('deletion.title')} />}
+      footer={<SubmitButton variant="danger" label={t('deletion.submit')} mutation={mutation} />}
+    >
+      <FormIntroduction
+        leading={<IconTile icon={TriangleAlert} tone="danger" />}
+        title={t('deletion.heading')}
+        message={t('deletion.message')}
+      />
+      <Card>
+        {CONSEQUENCES.filter(({ name }) => name !== 'shop' || isRepairer).map(({ name, Icon }) => (
+          <Row key={name} gap="md" align="flex-start">
+            <Icon size={sizes.icon} color={colors.textSecondary} />
+            <Column fill>
+              <AppText>{t(`deletion.consequences.${name}`)}</AppText>
+            </Column>
+          </Row>
+        ))}
+      </Card>
+      <Card>
+        <AppText>{t('deletion.passwordMessage')}</AppText>
+        <PasswordField
+          control={form.control}
+          name="password"
+          purpose="current"
+          returnKeyType="done"
+        />
+      </Card>
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
+import { Notice } from '../../../components/notice';
+import { ValueRow } from '../../../components/value-row';
+import { useErrorMessage } from '../../../core/api/use-error-message';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { useCase } from '../../cases/data/case-queries';
+import { useSlotDays } from '../data/booking-queries';
+import { findDayOfSlot } from '../domain/slots';
+import { SlotCalendar } from './slot-calendar';
+import { SlotSummary } from './slot-summary';
+
+interface GateSlotSectionProps {
+  readonly requestId: string;
+  /** Absent while the driver chooses another slot. */
+  readonly slotStart: string | undefined;
+  /** Why the server refused the previous slot. */
+  readonly slotError: unknown;
+  readonly onChange: (slotStart: string | undefined) => void;
+}
+
+/** The slot to book, or the calendar to choose another one without leaving the form. */
+export function GateSlotSection({
+  requestId,
+  slotStart,
+  slotError,
+  onChange,
+}: GateSlotSectionProps): ReactElement {
+  const { t } = useTranslation('booking');
+  const { formatPrice } = useFormatter();
+  const getErrorMessage = useErrorMessage();
+  const { data: repairCase } = useCase(requestId);
+  const daysQuery = useSlotDays(repairCase);
+
+  // The calendar opens on the day of the previous slot, which may have left the list by then.
+  const slotDate = findDayOfSlot(daysQuery.data ?? [], slotStart)?.date;
+  const [previousDate, setPreviousDate] = useState(slotDate);
+  if (slotDate && slotDate !== previousDate) {
+    setPreviousDate(slotDate);
+  }
+
+  if (!slotStart) {
+    return (
+      <>
+        {slotError !== undefined && (
+          <Notice tone="warning" title={getErrorMessage(slotError)} message={t('gate.pickAgain')} />
+        )}
+        <SlotCalendar
+          query={daysQuery}
+          initialDate={previousDate}
+          selectedStart={undefined}
+          onSelect={onChange}
+        />
+      </>
+    );
+  }
+  const submission = repairCase?.submission;
+  return (
+    <SlotSummary slotStart={slotStart}>
+      {submission && (
+        <ValueRow
+          label={submission.quote.repairer.businessName}
+          value={formatPrice(submission.agreedTotalCents ?? submission.quote.totalCents)}
+        />
+      )}
+      <Button
+        compact
+        variant="secondary"
+        label={t('gate.changeSlot')}
+        onPress={() => onChange(undefined)}
+      />
+    </SlotSummary>
+  );
+}

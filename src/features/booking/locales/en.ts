@@ -1,0 +1,50 @@
+export const bookingEn = {
+  picker: {
+    title: 'Choose a drop-off',
+    rescheduleTitle: 'Move the drop-off',
+    reschedule: 'Move my booking',
+    current: 'Booked for {{dateTime}}',
+    currentMessage: 'You keep this slot until the new one is confirmed.',
+    timeZone: 'Times are those of the shop, in mainland France.',
+  },
+  price: {
+    accepted: 'Accepted at {{price}}',
+    duration_one: 'The repair takes {{count}} working day.',
+    duration_other: 'The repair takes {{count}} working days.',
+    previous: 'Initial estimate',
+    adjusted: 'Adjusted price',
+    reason: 'The shop’s reason: “{{reason}}”',
+  },
+  days: {
+    label: 'Day',
+    free_one: '{{count}} free',
+    free_other: '{{count}} free',
+    full: 'Full',
+    tooSoon: 'Too soon',
+    closed: 'Closed',
+  },
+  periods: { morning: 'Morning', afternoon: 'Afternoon' },
+  summary: { label: 'Summary', dropOff: 'Drop-off', cancellation: 'Free cancellation until' },
+  empty: {
+    title: 'No free slot',
+    message: 'The shop has none in the next 21 days. Message it from your case, or check later.',
+    refresh: 'Check again',
+  },
+  closed: {
+    title: 'No slot to choose',
+    message: 'This case has moved on. Open it to see where it stands.',
+    action: 'Open the case',
+  },
+  gate: {
+    title: 'Confirm your booking',
+    changeSlot: 'Change the slot',
+    pickAgain: 'Choose another time below. Your details are kept.',
+    account: 'Your account',
+    modes: { signUp: 'I am new', signIn: 'I have an account' },
+    vehicle: 'Your vehicle',
+    anotherVehicle: 'Another vehicle',
+    disclosure:
+      'Booking shares your name, mobile number, email and vehicle with the shop. You pay there, after the repair.',
+    confirm: 'Confirm booking',
+  },
+};

@@ -1,0 +1,57 @@
+import type { bookingEn } from './en';
+
+export const bookingFr: typeof bookingEn = {
+  picker: {
+    title: 'Choisir un créneau',
+    rescheduleTitle: 'Déplacer le dépôt',
+    reschedule: 'Déplacer mon rendez-vous',
+    current: 'Réservé le {{dateTime}}',
+    currentMessage: 'Vous gardez ce créneau tant que le nouveau n’est pas confirmé.',
+    timeZone: 'Les horaires sont ceux de l’atelier, en métropole.',
+  },
+  price: {
+    accepted: 'Accepté à {{price}}',
+    duration_one: 'La réparation dure {{count}} jour ouvré.',
+    duration_other: 'La réparation dure {{count}} jours ouvrés.',
+    previous: 'Estimation initiale',
+    adjusted: 'Prix ajusté',
+    reason: 'Motif de l’atelier : « {{reason}} »',
+  },
+  days: {
+    label: 'Jour',
+    free_one: '{{count}} libre',
+    free_other: '{{count}} libres',
+    full: 'Complet',
+    tooSoon: 'Trop tôt',
+    closed: 'Fermé',
+  },
+  periods: { morning: 'Matin', afternoon: 'Après-midi' },
+  summary: {
+    label: 'Récapitulatif',
+    dropOff: 'Dépôt',
+    cancellation: 'Annulation gratuite jusqu’au',
+  },
+  empty: {
+    title: 'Aucun créneau libre',
+    message:
+      'L’atelier n’en a aucun dans les 21 prochains jours. Écrivez-lui depuis votre dossier, ou revenez plus tard.',
+    refresh: 'Actualiser',
+  },
+  closed: {
+    title: 'Aucun créneau à choisir',
+    message: 'Ce dossier a évolué. Ouvrez-le pour voir où il en est.',
+    action: 'Ouvrir le dossier',
+  },
+  gate: {
+    title: 'Confirmer le rendez-vous',
+    changeSlot: 'Changer de créneau',
+    pickAgain: 'Choisissez un autre horaire ci-dessous. Vos informations sont conservées.',
+    account: 'Votre compte',
+    modes: { signUp: 'Créer un compte', signIn: 'J’ai un compte' },
+    vehicle: 'Votre véhicule',
+    anotherVehicle: 'Un autre véhicule',
+    disclosure:
+      'La réservation transmet vos nom, numéro de mobile, e-mail et véhicule à l’atelier. Vous payez sur place, après la réparation.',
+    confirm: 'Réserver ce créneau',
+  },
+};
