@@ -38,8 +38,8 @@ export function createApiClient(
 
 interface ApiResult<Data> {
   readonly data?: Data;
-  // A proxy in front of the server answers with text instead of a problem document.
-  readonly error?: Schemas['Problem'] | string;
+  // A proxy in front of the server can answer with text or other JSON instead of a problem document.
+  readonly error?: Partial<Schemas['Problem']> | string | null;
   readonly response: Response;
 }
 
@@ -49,7 +49,7 @@ export async function unwrapResponse<Data>(call: Promise<ApiResult<Data>>): Prom
   if (response.ok) {
     return data as Data;
   }
-  if (typeof error === 'object') {
+  if (typeof error === 'object' && error?.code) {
     throw new ApiError(error.code, { ...error, status: response.status });
   }
   throw new ApiError('internal', { status: response.status });

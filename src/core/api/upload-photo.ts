@@ -32,5 +32,9 @@ export async function uploadPhoto(
     retries: RETRY_COUNT,
     minTimeout: FIRST_RETRY_DELAY_MS,
     shouldRetry: ({ error }) => isTransientError(error),
+  }).catch((error: unknown) => {
+    // The 413 of a proxy has no problem code.
+    const isTooLarge = error instanceof ApiError && error.status === 413;
+    throw isTooLarge ? new ApiError('media_too_large', { status: 413 }) : error;
   });
 }
