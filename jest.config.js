@@ -1,5 +1,6 @@
 // These packages ship ES modules, JSX or Flow.
 const UNCOMPILED_PACKAGES = [
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   'is-network-error',
