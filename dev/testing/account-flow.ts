@@ -38,3 +38,19 @@ export async function signOut(): Promise<void> {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
 }
+
+/** Types a valid new account in the sign-up fields on screen. */
+export async function fillSignUp(email = 'ines@example.com'): Promise<void> {
+  await fillField('Email', email);
+  await fillField('Password', PASSWORD);
+  await fillField('Full name', 'Inès Roux');
+  await fillField('Mobile number', '06 12 34 56 78');
+}
+
+/** Types a Peugeot 208 in the vehicle fields on screen. */
+export async function fillVehicle(plate = 'ef 456 gh'): Promise<void> {
+  await fillField('Number plate', plate);
+  await fillField('Make', 'Peugeot');
+  await fillField('Model', '208');
+  await fillField('Year', '2021');
+}

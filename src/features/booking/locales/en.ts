@@ -7,14 +7,6 @@ export const bookingEn = {
     currentMessage: 'You keep this slot until the new one is confirmed.',
     timeZone: 'Times are those of the shop, in mainland France.',
   },
-  price: {
-    accepted: 'Accepted at {{price}}',
-    duration_one: 'The repair takes {{count}} working day.',
-    duration_other: 'The repair takes {{count}} working days.',
-    previous: 'Initial estimate',
-    adjusted: 'Adjusted price',
-    reason: 'The shop’s reason: “{{reason}}”',
-  },
   days: {
     label: 'Day',
     free_one: '{{count}} free',

@@ -9,14 +9,6 @@ export const bookingFr: typeof bookingEn = {
     currentMessage: 'Vous gardez ce créneau tant que le nouveau n’est pas confirmé.',
     timeZone: 'Les horaires sont ceux de l’atelier, en métropole.',
   },
-  price: {
-    accepted: 'Accepté à {{price}}',
-    duration_one: 'La réparation dure {{count}} jour ouvré.',
-    duration_other: 'La réparation dure {{count}} jours ouvrés.',
-    previous: 'Estimation initiale',
-    adjusted: 'Prix ajusté',
-    reason: 'Motif de l’atelier : « {{reason}} »',
-  },
   days: {
     label: 'Jour',
     free_one: '{{count}} libre',

@@ -66,7 +66,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
       }
     >
       <QueryState query={caseQuery} skeleton={<CalendarSkeleton />}>
-        {({ submission }) =>
+        {(repairCase) =>
           canPickSlot ? (
             <>
               {booking ? (
@@ -75,7 +75,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
                   message={t('picker.currentMessage')}
                 />
               ) : (
-                <AcceptedPrice submission={submission} />
+                <AcceptedPrice repairCase={repairCase} />
               )}
               <SlotCalendar
                 query={daysQuery}
