@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { textAlignVertical: 'top' },
+  // A longer text scrolls inside the field, so that the field fits above the keyboard.
+  multiline: { maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -12,7 +12,7 @@ import { Photo } from '../../../components/photo';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { colors, sizes } from '../../../theme/tokens';
-import { convertZoneToArea } from '../../damage/domain/area';
+import { useDamageTexts } from '../../damage/data/use-damage-texts';
 import { UnreadBadge } from '../../messages/components/unread-badge';
 import { useCasePrefetch } from '../data/case-queries';
 import { getCaseStage, type CaseStage } from '../domain/case-status';
@@ -25,16 +25,14 @@ const PROMPTS: Partial<Record<CaseStage, 'chooseSlot' | 'seeOptions' | 'chooseRe
 };
 
 export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary'] }): ReactElement {
-  const { t } = useTranslation(['cases', 'damage']);
+  const { t } = useTranslation('cases');
+  const { formatAreas } = useDamageTexts();
   const { formatDate, formatDateTime, formatPrice } = useFormatter();
   const navigation = useNavigation();
   useCasePrefetch(summary);
 
   const stage = getCaseStage(summary.status);
   const prompt = PROMPTS[stage];
-  const areaNames = new Set(
-    summary.zones.map((zone) => t(`damage:areas.${convertZoneToArea(zone)}`)),
-  );
   const date =
     stage === 'booked' && summary.slotStart
       ? formatDateTime(summary.slotStart)
@@ -49,7 +47,7 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
           <IconTile icon={CarFront} />
         )}
         <Column gap="none" fill>
-          <AppText variant="heading">{[...areaNames].join(', ')}</AppText>
+          <AppText variant="heading">{formatAreas(summary.zones)}</AppText>
           <AppText variant="secondary">
             {stage === 'unassigned'
               ? t('title', { reference: summary.reference })

@@ -6,31 +6,22 @@ import { Card } from '../../../components/card';
 import { Column } from '../../../components/layout';
 import { PhotoStrip } from '../../../components/photo-strip';
 import { Section } from '../../../components/section';
-import type { Schemas } from '../../../core/api/types';
-import { convertZoneToArea } from '../../damage/domain/area';
-import { getSeverityName } from '../../damage/domain/damage';
+import { useDamageTexts } from '../../damage/data/use-damage-texts';
 import type { CaseProps } from './case-props';
-
-/** Returns a function that gives a text such as "Dent · Moderate". */
-export function useDamageLabel(): (damage: Schemas['Damage']) => string {
-  const { t } = useTranslation('damage');
-  return ({ damageType, severity }) =>
-    `${t(`types.${damageType}`)} · ${t(`severities.${getSeverityName(severity)}`)}`;
-}
 
 export function CaseDamages({ repairCase }: CaseProps): ReactElement {
   const { t } = useTranslation(['cases', 'damage']);
-  const getDamageLabel = useDamageLabel();
+  const { formatAreas, formatDamage } = useDamageTexts();
   return (
     <Section title={t('damagesTitle')}>
       {repairCase.request.items.map((item) => {
-        const areaName = t(`damage:areas.${convertZoneToArea(item)}`);
+        const areaName = formatAreas([item]);
         return (
           <Card key={item.id} label={areaName}>
             <Column gap="none">
               <AppText variant="heading">{areaName}</AppText>
               {item.assessment && (
-                <AppText variant="secondary">{getDamageLabel(item.assessment)}</AppText>
+                <AppText variant="secondary">{formatDamage(item.assessment)}</AppText>
               )}
             </Column>
             <PhotoStrip photos={item.photos} />

@@ -8,17 +8,16 @@ import { Notice } from '../../../components/notice';
 import { Section } from '../../../components/section';
 import { ValueRow } from '../../../components/value-row';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { convertZoneToArea } from '../../damage/domain/area';
+import { useDamageTexts } from '../../damage/data/use-damage-texts';
 import { QuoteCard } from '../../quotes/components/quote-card';
 import { useOpenResults } from '../data/use-open-results';
 import { getPrimaryAction, listPendingProposals } from '../domain/case-actions';
-import { useDamageLabel } from './case-damages';
 import type { CaseProps } from './case-props';
 import { EditItemsButton } from './edit-items-button';
 
 function ProposalCard({ repairCase }: CaseProps): ReactElement {
-  const { t } = useTranslation(['cases', 'damage']);
-  const getDamageLabel = useDamageLabel();
+  const { t } = useTranslation('cases');
+  const { formatAreas, formatDamage } = useDamageTexts();
   const proposals = listPendingProposals(repairCase);
   return (
     <Card highlighted label={t('proposal.title')}>
@@ -29,11 +28,7 @@ function ProposalCard({ repairCase }: CaseProps): ReactElement {
         const proposal = proposals.find(({ itemId }) => itemId === item.id);
         return (
           proposal && (
-            <ValueRow
-              key={item.id}
-              label={t(`damage:areas.${convertZoneToArea(item)}`)}
-              value={getDamageLabel(proposal)}
-            />
+            <ValueRow key={item.id} label={formatAreas([item])} value={formatDamage(proposal)} />
           )
         );
       })}

@@ -30,11 +30,11 @@ export const casesEn = {
   },
   headlines: {
     unassigned: 'Choose a repairer',
-    awaiting_repairer: 'Reply by {{deadline}}',
+    awaiting_repairer: 'Reply by\n{{deadline}}',
     accepted: 'Accepted at {{price}}',
     declined: '{{reason}}',
     booked: '{{dropOff}}',
-    in_repair: 'Likely ready {{readyDate}}',
+    in_repair: 'Likely ready\n{{readyDate}}',
     completed: 'Repair finished',
     cancelled: 'This case was cancelled',
     expired: 'This request has expired',

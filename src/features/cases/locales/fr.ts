@@ -21,7 +21,7 @@ export const casesFr: typeof casesEn = {
   status: 'Statut',
   stages: {
     unassigned: 'Non envoyé',
-    awaiting_repairer: 'En attente de réponse',
+    awaiting_repairer: 'En attente',
     accepted: 'Accepté',
     declined: 'Refusé',
     booked: 'Réservé',
@@ -32,11 +32,11 @@ export const casesFr: typeof casesEn = {
   },
   headlines: {
     unassigned: 'Choisissez un réparateur',
-    awaiting_repairer: 'Réponse d’ici {{deadline}}',
+    awaiting_repairer: 'Réponse d’ici\n{{deadline}}',
     accepted: 'Accepté à {{price}}',
     declined: '{{reason}}',
     booked: '{{dropOff}}',
-    in_repair: 'Fin prévue {{readyDate}}',
+    in_repair: 'Fin prévue\n{{readyDate}}',
     completed: 'Réparation terminée',
     cancelled: 'Ce dossier a été annulé',
     expired: 'Cette demande a expiré',
@@ -105,12 +105,12 @@ export const casesFr: typeof casesEn = {
     title: 'Votre rendez-vous',
     dropOff: 'Dépôt',
     ready: 'Fin prévue',
-    changeDeadline: 'Annulation gratuite jusqu’au',
+    changeDeadline: 'Annulable jusqu’au',
     vehicle: 'Véhicule',
     address: 'Adresse',
   },
   nextQuote: {
-    title: 'Meilleure estimation suivante',
+    title: 'Estimation suivante',
     none: 'Aucun autre atelier ne correspond à votre dernière recherche. Élargissez-la depuis les résultats.',
   },
   proposal: {

@@ -7,12 +7,15 @@ import { IconTile } from '../../../components/icon-tile';
 import { LinkCard } from '../../../components/link-card';
 import { Photo } from '../../../components/photo';
 import { Section } from '../../../components/section';
+import { useDamageTexts } from '../../damage/data/use-damage-texts';
+import { convertAreaToZone } from '../../damage/domain/area';
 import { listUsablePhotos } from '../domain/draft';
 import { useDraft } from '../store/draft-context';
 
 /** Leads back to the estimate in progress. Renders nothing without one. */
 export function DraftSection(): ReactElement | null {
-  const { t } = useTranslation(['estimate', 'damage']);
+  const { t } = useTranslation('estimate');
+  const { formatAreas } = useDamageTexts();
   const navigation = useNavigation();
   const draft = useDraft();
   if (!draft || draft.items.length === 0) {
@@ -20,7 +23,6 @@ export function DraftSection(): ReactElement | null {
   }
 
   const photos = draft.items.flatMap(listUsablePhotos);
-  const areaNames = new Set(draft.items.map((item) => t(`damage:areas.${item.area}`)));
   return (
     <Section title={t('draft.title')}>
       <LinkCard
@@ -31,7 +33,7 @@ export function DraftSection(): ReactElement | null {
             <IconTile icon={CarFront} />
           )
         }
-        title={[...areaNames].join(', ')}
+        title={formatAreas(draft.items.map((item) => convertAreaToZone(item.area)))}
         description={t('draft.description', { count: photos.length })}
         onPress={() => {
           // Reason goes under Damages in the stack, so that the back button reaches it.

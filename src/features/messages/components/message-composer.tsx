@@ -15,7 +15,6 @@ import { useSendMessage } from '../data/message-queries';
 import { useMessageDraft } from '../data/use-message-draft';
 
 const MAX_MESSAGE_LENGTH = 2000;
-const MAX_VISIBLE_LINE_COUNT = 4;
 
 interface MessageComposerProps {
   readonly submissionId: string;
@@ -55,7 +54,6 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
       <TextField
         inlineLabel
         multiline
-        numberOfLines={MAX_VISIBLE_LINE_COUNT}
         label={t('write')}
         value={draft.text}
         onChangeText={draft.setText}
