@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Galbe</title>
     <link rel="icon" href="data:," />
+    <script defer src="/main.js"></script>
     <style>
       html,
       body,

@@ -1,13 +1,13 @@
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const rootDirectory = path.resolve(__dirname, '../..');
+const pagePath = path.join(__dirname, 'index.html');
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 
 module.exports = ({ cacheName }, { mode }) => ({
   context: rootDirectory,
-  entry: './dev/preview/index.tsx',
+  entry: ['./dev/preview/index.tsx', pagePath],
   output: { publicPath: '/' },
   cache: {
     type: 'filesystem',
@@ -46,12 +46,11 @@ module.exports = ({ cacheName }, { mode }) => ({
         },
       },
       { test: /\.(png|jpe?g)$/, type: 'asset/resource' },
+      // html-webpack-plugin stalls the dev server when webpack restarts an incremental build.
+      { include: pagePath, type: 'asset/resource', generator: { filename: 'index.html' } },
     ],
   },
-  plugins: [
-    new webpack.DefinePlugin({ __DEV__: JSON.stringify(mode !== 'production') }),
-    new HtmlWebpackPlugin({ template: './dev/preview/index.html' }),
-  ],
+  plugins: [new webpack.DefinePlugin({ __DEV__: JSON.stringify(mode !== 'production') })],
   devServer: {
     host: '127.0.0.1',
     port,
