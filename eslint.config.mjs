@@ -11,7 +11,7 @@ export default defineConfig(
   globalIgnores([
     'android',
     'ios',
-    'build',
+    '**/build',
     'coverage',
     '.dev',
     'server',

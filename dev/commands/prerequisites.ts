@@ -9,6 +9,8 @@ import { findChromium, getDatabaseUrl, serverSettings } from './settings';
 /** One line that names what is missing and its setting, or undefined when nothing is. */
 type Problem = string | undefined;
 
+export type Check = Problem | Promise<Problem>;
+
 export function checkGo(): Problem {
   if (!which.sync('go', { nothrow: true })) {
     return 'Go was not found: install it and add it to PATH.';
@@ -41,20 +43,21 @@ export async function checkPostgres(): Promise<Problem> {
   }
 }
 
-export async function checkPort(host: string, port: number, setting: string): Promise<Problem> {
-  const listener = createServer().listen(port, host);
+export async function checkPort(address: string, setting: string): Promise<Problem> {
   try {
+    const { hostname, port } = new URL(`tcp://${address}`);
+    const listener = createServer().listen(Number(port), hostname);
     await once(listener, 'listening');
     await once(listener.close(), 'close');
     return undefined;
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
-    return `Cannot listen on ${host}:${port} (${code}): free that port, or set ${setting}.`;
+    return `Cannot listen on ${address} (${code}): free that port, or set ${setting}.`;
   }
 }
 
 /** Prints the problems that `checks` found and exits with status 1, if there are any. */
-export async function requirePrerequisites(checks: (Problem | Promise<Problem>)[]): Promise<void> {
+export async function requirePrerequisites(checks: Check[]): Promise<void> {
   const results = await Promise.all(checks.map((check) => Promise.resolve(check)));
   const problems = results.filter((problem) => problem !== undefined);
   if (problems.length > 0) {
