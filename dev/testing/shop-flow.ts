@@ -4,7 +4,7 @@ import { createShopCaseTable } from '../fake-api/resources/shop-cases';
 import { createSignedInEnvironment } from './account-flow';
 import { renderApp, type TestApp } from './render-app';
 import type { TestEnvironment } from './test-environment';
-import { pressButton, pressControl } from './user-actions';
+import { pressButton, pressControl, pressTab } from './user-actions';
 
 type ShopCase = Schemas['ShopCase'];
 
@@ -24,7 +24,7 @@ export async function renderShop(shopCases: readonly ShopCase[]): Promise<TestAp
 }
 
 export async function openJobs(view: 'Booked' | 'Accepted' | 'Past' = 'Booked'): Promise<void> {
-  await pressButton(/^Jobs\b/);
+  await pressTab('Jobs');
   await pressControl('radio', view);
 }
 

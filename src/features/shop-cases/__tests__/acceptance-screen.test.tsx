@@ -175,3 +175,12 @@ test('accepting is disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Accept at €480' })).toBeDisabled();
 });
+
+test('accepting at a new price returns to the case, which shows that price', async () => {
+  await openAcceptance();
+
+  await acceptAtPrice('520');
+
+  expect(await screen.findByRole('heading', { name: 'Awaiting a slot' })).toBeOnTheScreen();
+  expect(screen.getByText('€520')).toBeOnTheScreen();
+});

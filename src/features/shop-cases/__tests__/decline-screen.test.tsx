@@ -104,3 +104,12 @@ test('a withdrawal by the driver is explained, and leads to the refreshed case',
 
   expect(await screen.findByRole('heading', { name: 'Withdrawn' })).toBeOnTheScreen();
 });
+
+test('going back from a typed message asks first', async () => {
+  await openDecline();
+  await fillField('Message to the driver (optional)', 'Try us again in March.');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Leave this form?' })).toBeOnTheScreen();
+});

@@ -12,12 +12,14 @@ function createCaseDueIn(minutes) {
   return createShopCase({ responseDeadline });
 }
 
-test('a request shows its area, town, price and remaining time', async () => {
+test('a request shows its area, reason, town, price and remaining time', async () => {
   await renderShop([createShopCase()]);
 
   const card = await screen.findByRole('button', { name: /Left door/ });
 
-  expect(card).toHaveTextContent(/Left doorLyon · 1\.2 km€480incl\. tax48 h 00 min left/);
+  expect(card).toHaveTextContent(
+    /Left doorBody impactLyon · 1\.2 km€480incl\. tax48 h 00 min left/,
+  );
 });
 
 test('the countdown turns urgent below six hours', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createShopCase, summariseShopCase } from '../../../../dev/fake-api/resources/shop-cases';
 import { renderShop } from '../../../../dev/testing/shop-flow';
-import { pressButton } from '../../../../dev/testing/user-actions';
+import { pressButton, pressTab } from '../../../../dev/testing/user-actions';
 
 async function openThreads(shopCase, { isOwn }) {
   const { api } = await renderShop([]);
@@ -16,7 +16,7 @@ async function openThreads(shopCase, { isOwn }) {
   api.setResponse('GET /shop/threads', {
     items: [{ case: summariseShopCase(shopCase), lastMessage }],
   });
-  await pressButton(/^Messages\b/);
+  await pressTab('Messages');
 }
 
 test('a thread shows its case, its latest message and its unread count', async () => {
@@ -44,7 +44,7 @@ test('a thread opens under the driver’s title', async () => {
 test('without any thread, the list says how to start one', async () => {
   await renderShop([]);
 
-  await pressButton(/^Messages\b/);
+  await pressTab('Messages');
 
   expect(await screen.findByText(/^Open a request to ask the driver/)).toBeOnTheScreen();
 });

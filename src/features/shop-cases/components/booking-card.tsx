@@ -13,6 +13,7 @@ import { Notice } from '../../../components/notice';
 import { ValueRow } from '../../../components/value-row';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
+import { formatPhone } from '../../../core/forms/phone';
 
 interface CustomerContactProps {
   readonly customer: Schemas['Customer'];
@@ -32,7 +33,7 @@ function CustomerContact({ customer, reference }: CustomerContactProps): ReactEl
         <Column gap="none" fill>
           <AppText variant="bodyStrong">{customer.name}</AppText>
           <AppText variant="secondary" selectable>
-            {customer.phone}
+            {formatPhone(customer.phone)}
           </AppText>
           <AppText variant="secondary" selectable>
             {customer.email}

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/app-text';
 import { Sheet } from '../../../components/sheet';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useCaseTexts } from '../data/use-case-texts';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
 import { reasonTextSchema } from '../domain/reason';
 import { CommandButton } from './command-button';
@@ -16,6 +17,7 @@ interface CommandTarget {
   readonly submissionId: string;
   /** Accepting and declining have screens of their own. */
   readonly action: Exclude<Schemas['ShopCaseAction'], 'accept' | 'decline'>;
+  readonly vehicle: Schemas['VehicleInput'] | undefined;
 }
 
 interface CommandSheetProps extends CommandTarget {
@@ -23,8 +25,15 @@ interface CommandSheetProps extends CommandTarget {
   readonly onClose: () => void;
 }
 
-function CommandSheet({ submissionId, action, visible, onClose }: CommandSheetProps): ReactElement {
+function CommandSheet({
+  submissionId,
+  action,
+  vehicle,
+  visible,
+  onClose,
+}: CommandSheetProps): ReactElement {
   const { t } = useTranslation('shopCases');
+  const { formatVehicle } = useCaseTexts();
   const sendCommand = useShopCaseCommand(submissionId);
   const needsReason = action === 'release' || action === 'cancel';
   const isDestructive = needsReason || action === 'no_show';
@@ -42,6 +51,7 @@ function CommandSheet({ submissionId, action, visible, onClose }: CommandSheetPr
 
   return (
     <Sheet visible={visible} title={t(`confirmations.${action}.title`)} onClose={onClose}>
+      {vehicle && <AppText variant="bodyStrong">{formatVehicle(vehicle)}</AppText>}
       <AppText>{t(`confirmations.${action}.message`)}</AppText>
       {needsReason && (
         <ReasonField control={form.control} name="reason" label={t('reason.label')} />

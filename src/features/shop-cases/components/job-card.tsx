@@ -37,7 +37,7 @@ interface JobCardProps extends SummaryProps {
 
 export function JobCard({ summary, onPress, action }: JobCardProps): ReactElement {
   const { formatPrice } = useFormatter();
-  const { formatAreas, formatDriver } = useCaseTexts();
+  const { formatAreas, formatDriver, formatVehicle } = useCaseTexts();
   const { vehicle } = summary;
   return (
     <Card flush>
@@ -57,11 +57,7 @@ export function JobCard({ summary, onPress, action }: JobCardProps): ReactElemen
                 {formatPrice(summary.totalCents)}
               </AppText>
             </Row>
-            {vehicle && (
-              <AppText variant="secondary">
-                {vehicle.make} {vehicle.model} · {vehicle.plate}
-              </AppText>
-            )}
+            {vehicle && <AppText variant="secondary">{formatVehicle(vehicle)}</AppText>}
             <AppText variant="secondary">{formatAreas(summary.zones)}</AppText>
           </Column>
         </Row>

@@ -31,6 +31,7 @@ export function RequestCard({ summary, onPress }: RequestCardProps): ReactElemen
         <Row gap="md" align="flex-start">
           <Column gap="none" fill>
             <AppText variant="heading">{formatAreas(summary.zones)}</AppText>
+            <AppText variant="secondary">{t(`damage:reasons.${summary.reason}`)}</AppText>
             <AppText variant="secondary">
               {summary.city} · {formatDistance(summary.distanceKm)}
             </AppText>
@@ -42,7 +43,6 @@ export function RequestCard({ summary, onPress }: RequestCardProps): ReactElemen
         </Row>
         <Row wrap>
           <CountdownBadge deadline={summary.responseDeadline} />
-          <Badge label={t(`damage:reasons.${summary.reason}`)} />
           {summary.needsCheck && <Badge tone="warning" icon={Eye} label={t('damage:needsCheck')} />}
           <UnreadBadge count={summary.unreadMessageCount} />
         </Row>

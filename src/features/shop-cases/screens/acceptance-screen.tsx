@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
@@ -13,10 +13,12 @@ import { parseEuroAmount } from '../../../core/forms/euro-amount';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
+import { DiscardGuard } from '../../account/components/discard-guard';
 import { CommandButton } from '../components/command-button';
 import { PriceAdjustmentCard } from '../components/price-adjustment-card';
 import { ShopCaseLoader } from '../components/shop-case-loader';
 import { StepButtons } from '../components/step-buttons';
+import { useReturnToCase } from '../data/use-return-to-case';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
 import {
   clampRepairDays,
@@ -26,9 +28,10 @@ import {
   MAX_REPAIR_DAYS,
 } from '../domain/acceptance';
 
-function AcceptanceForm({ id, quote }: Pick<Schemas['Submission'], 'id' | 'quote'>): ReactElement {
+function AcceptanceForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
+  const { id, quote } = shopCase.submission;
   const { t } = useTranslation('shopCases');
-  const navigation = useNavigation();
+  const returnToCase = useReturnToCase(id);
   const language = useLanguage();
   const { formatPrice } = useFormatter();
   const sendCommand = useShopCaseCommand(id);
@@ -43,7 +46,7 @@ function AcceptanceForm({ id, quote }: Pick<Schemas['Submission'], 'id' | 'quote
   const mutation = useFormMutation({
     form,
     mutationFn: (body) => sendCommand({ action: 'accept', body }),
-    onSuccess: navigation.goBack,
+    onSuccess: returnToCase,
     fieldNames: { adjustedTotalCents: 'price' },
   });
   const priceCents = parseEuroAmount(useWatch({ control: form.control, name: 'price' }));
@@ -69,7 +72,7 @@ function AcceptanceForm({ id, quote }: Pick<Schemas['Submission'], 'id' | 'quote
               ? t('actions.accept')
               : t('acceptance.submit', { price: formatPrice(priceCents) })
           }
-          onClose={navigation.goBack}
+          onClose={returnToCase}
         />
       }
     >
@@ -96,6 +99,10 @@ function AcceptanceForm({ id, quote }: Pick<Schemas['Submission'], 'id' | 'quote
           }
         />
       </Card>
+      <AppText variant="secondary" align="center">
+        {t('acceptance.nextStep')}
+      </AppText>
+      <DiscardGuard isDirty={Boolean(form.formState.dirtyFields.adjustmentReason)} />
     </Screen>
   );
 }
@@ -104,7 +111,7 @@ export function AcceptanceScreen({ route }: ScreenProps<'Acceptance'>): ReactEle
   const { t } = useTranslation('shopCases');
   return (
     <ShopCaseLoader submissionId={route.params.submissionId} title={t('acceptance.title')}>
-      {({ submission }) => <AcceptanceForm id={submission.id} quote={submission.quote} />}
+      {(shopCase) => <AcceptanceForm shopCase={shopCase} />}
     </ShopCaseLoader>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,17 +12,19 @@ import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
+import { DiscardGuard } from '../../account/components/discard-guard';
 import { CommandButton } from '../components/command-button';
 import { ProposalList } from '../components/proposal-list';
 import { ReasonField } from '../components/reason-field';
 import { ShopCaseLoader } from '../components/shop-case-loader';
+import { useReturnToCase } from '../data/use-return-to-case';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
 import { createDeclineSchema, createProposals, DECLINE_REASONS } from '../domain/decline';
 
 function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
   const { submission, items } = shopCase;
   const { t } = useTranslation('shopCases');
-  const navigation = useNavigation();
+  const returnToCase = useReturnToCase(submission.id);
   const sendCommand = useShopCaseCommand(submission.id);
   const form = useForm({
     resolver: zodResolver(createDeclineSchema(items)),
@@ -38,7 +39,7 @@ function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
   const mutation = useFormMutation({
     form,
     mutationFn: (body) => sendCommand({ action: 'decline', body }),
-    onSuccess: navigation.goBack,
+    onSuccess: returnToCase,
   });
 
   return (
@@ -58,7 +59,7 @@ function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
             mutation={mutation}
             variant="danger"
             label={t('decline.submit')}
-            onClose={navigation.goBack}
+            onClose={returnToCase}
           />
         </>
       }
@@ -91,6 +92,7 @@ function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
         name="text"
         label={reason.field.value === 'other' ? t('reason.label') : t('decline.optionalText')}
       />
+      <DiscardGuard isDirty={Boolean(form.formState.dirtyFields.text)} />
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ export function JobsScreen(): ReactElement {
               variant="secondary"
               label={t(`actions.${action}`)}
               disabled={!isOnline}
-              onPress={() => openSheet({ submissionId: item.id, action })}
+              onPress={() => openSheet({ submissionId: item.id, action, vehicle: item.vehicle })}
             />
           )
         }

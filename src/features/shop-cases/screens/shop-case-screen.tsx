@@ -64,7 +64,7 @@ export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): 
     } else if (action === 'decline') {
       navigation.navigate('Decline', { submissionId });
     } else {
-      openSheet({ submissionId, action });
+      openSheet({ submissionId, action, vehicle: shopCase?.booking?.vehicle });
     }
   }
 
