@@ -52,3 +52,11 @@ export async function signOut(page: Page): Promise<void> {
   await getButton(page, 'Yes, sign out').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
 }
+
+/** Types a new account, with `DRIVER_PASSWORD`, in the sign-up fields on screen. */
+export async function fillSignUp(page: Page, email: string): Promise<void> {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(DRIVER_PASSWORD);
+  await getField(page, 'Full name').fill('Inès Roux');
+  await getField(page, 'Mobile number').fill('+33 6 12 34 56 78');
+}

@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 export { unwrapResponse } from '../../src/core/api/api-client';
 export * from './account';
 export * from './api';
+export * from './booking';
 export * from './cases';
 export * from './estimate';
 export * from './fixtures';

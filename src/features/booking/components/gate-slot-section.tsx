@@ -55,21 +55,24 @@ export function GateSlotSection({
       </>
     );
   }
+  // The case is unreadable between an expired session and the next sign-in.
   const submission = repairCase?.submission;
   return (
     <SlotSummary slotStart={slotStart}>
       {submission && (
-        <ValueRow
-          label={submission.quote.repairer.businessName}
-          value={formatPrice(submission.agreedTotalCents ?? submission.quote.totalCents)}
-        />
+        <>
+          <ValueRow
+            label={submission.quote.repairer.businessName}
+            value={formatPrice(submission.agreedTotalCents ?? submission.quote.totalCents)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t('gate.changeSlot')}
+            onPress={() => onChange(undefined)}
+          />
+        </>
       )}
-      <Button
-        compact
-        variant="secondary"
-        label={t('gate.changeSlot')}
-        onPress={() => onChange(undefined)}
-      />
     </SlotSummary>
   );
 }

@@ -21,7 +21,7 @@ export const bookingFr: typeof bookingEn = {
   summary: {
     label: 'Récapitulatif',
     dropOff: 'Dépôt',
-    cancellation: 'Annulation gratuite jusqu’au',
+    cancellation: 'Annulable jusqu’au',
   },
   empty: {
     title: 'Aucun créneau libre',

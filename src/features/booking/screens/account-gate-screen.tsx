@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -50,13 +50,18 @@ export function AccountGateScreen({ navigation, route }: ScreenProps<'AccountGat
     onSlotRefused: (error) => {
       setSlotError(error);
       setIsChoosingSlot(true);
-      Keyboard.dismiss();
-      scrollRef.current?.scrollTo({ y: 0 });
     },
   });
   // The calendar and the sign-in form state these two failures themselves.
   const isErrorShown =
     isSlotError(mutation.error) || hasErrorCode(mutation.error, 'unauthenticated');
+
+  useEffect(() => {
+    if (slotError) {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [slotError]);
 
   function selectGuestMode(mode: GuestMode): void {
     const email = form.getValues('account.email');
