@@ -2,7 +2,7 @@ import type { Schemas } from '../../src/core/api/types';
 import { saveSession } from '../../src/core/session/session-store';
 import { createSession, DRIVER, PASSWORD } from '../fake-api/resources/accounts';
 import { createTestEnvironment, type TestEnvironment } from './test-environment';
-import { fillField, pressButton } from './user-actions';
+import { fillField, pressButton, pressTab } from './user-actions';
 
 /** Creates a phone on which `user` is already signed in, to pass to `renderApp`. */
 export async function createSignedInEnvironment(
@@ -15,7 +15,7 @@ export async function createSignedInEnvironment(
 }
 
 export function openAccount(): Promise<void> {
-  return pressButton(/^Account\b/);
+  return pressTab('Account');
 }
 
 /** Fills in and sends the sign-in form that is on screen. */

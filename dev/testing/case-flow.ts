@@ -2,7 +2,7 @@ import type { Schemas } from '../../src/core/api/types';
 import { saveCase } from '../fake-api/resources/cases';
 import { renderApp, type TestApp } from './render-app';
 import { createTestEnvironment } from './test-environment';
-import { pressButton } from './user-actions';
+import { pressButton, pressTab } from './user-actions';
 
 /** Renders Home for a driver who has `repairCase`. */
 export function renderWithCase(
@@ -15,7 +15,7 @@ export function renderWithCase(
 
 /** Goes from any tab to the Case detail of the only case. */
 export async function openOnlyCase(): Promise<void> {
-  await pressButton(/^My cases/);
+  await pressTab('My cases');
   await pressButton(/Left door/);
 }
 

@@ -1,5 +1,6 @@
 import type { Platform } from '../../platform/platform';
 import { createApiClient, unwrapResponse, type ApiClient } from '../api/api-client';
+import { hasErrorCode } from '../api/api-error';
 import type { Schemas } from '../api/types';
 import {
   getCredentialHeaders,
@@ -60,10 +61,7 @@ export class SessionManager {
       return;
     }
     if (this.attachCall?.session !== session) {
-      const result = unwrapResponse(this.createClient(session).POST('/requests/attach'))
-        .then(() => this.updateSession(session, { isAttachPending: false }))
-        .then(() => this.localData.refreshServerData())
-        .finally(() => (this.attachCall = undefined));
+      const result = this.sendAttach(session).finally(() => (this.attachCall = undefined));
       this.attachCall = { session, result };
     }
     await this.attachCall.result;
@@ -101,16 +99,32 @@ export class SessionManager {
     await Promise.all([saved, this.localData.eraseServerData()]);
   }
 
+  private async sendAttach(session: Session): Promise<void> {
+    try {
+      await unwrapResponse(this.createClient(session).POST('/requests/attach'));
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthenticated') && this.isCurrent(session)) {
+        await this.expireSession();
+      }
+      throw error;
+    }
+    await this.updateSession(session, { isAttachPending: false });
+    this.localData.refreshServerData();
+  }
+
   /** Creates a client that keeps the credentials of `session` after the identity has changed. */
   private createClient(session: Session): ApiClient {
     return createApiClient(this.platform.apiUrl, () => getCredentialHeaders(session));
   }
 
+  private isCurrent(session: Session): boolean {
+    return this.store.getState().account?.token === session.account?.token;
+  }
+
   /** Applies `changes` unless `session` has ended. */
   private async updateSession(session: Session, changes: Partial<Session>): Promise<void> {
-    const currentSession = this.store.getState();
-    if (currentSession.account?.token === session.account?.token) {
-      await this.replaceSession({ ...currentSession, ...changes });
+    if (this.isCurrent(session)) {
+      await this.replaceSession({ ...this.store.getState(), ...changes });
     }
   }
 

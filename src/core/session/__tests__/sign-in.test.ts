@@ -131,3 +131,15 @@ test('the draft is erased when a different user signs in after a 401', async () 
   expect(app.platform.photoFiles.files.size).toBe(0);
   expect(app.platform.storage.items.get('draft')).not.toContain('left_door');
 });
+
+test('a 401 on the attachment ends the session', async () => {
+  const app = await renderApp();
+  app.api.faults.add({ operation: ATTACH, result: SERVER_ERROR });
+  await signIn();
+  await advanceTime(5000);
+  app.api.faults.clear();
+
+  await expireSession(app, ATTACH);
+
+  expect(await screen.findByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
+});

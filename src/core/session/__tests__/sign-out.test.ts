@@ -6,7 +6,7 @@ import { BOOKED_CASE } from '../../../../dev/testing/case-fixtures';
 import { createDraft } from '../../../../dev/testing/estimate-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { advanceTime } from '../../../../dev/testing/timers';
-import { pressButton } from '../../../../dev/testing/user-actions';
+import { pressTab } from '../../../../dev/testing/user-actions';
 import { POLL_INTERVAL_MS } from '../../query/use-live-options';
 
 function readStorage({ storage, keystore }) {
@@ -101,7 +101,7 @@ test('a response that is pending at sign-out never reaches the next user', async
   await advanceTime(2000);
   await app.setOnline(false);
   await app.restart();
-  await pressButton(/^My cases/);
+  await pressTab('My cases');
 
   expect(await screen.findByText('No case yet')).toBeOnTheScreen();
   expect(readStorage(app.platform)).not.toMatch(/G-4F7K2M|camille/i);

@@ -65,6 +65,18 @@ export const informationEn = {
         body: 'GeoNames (geonames.org) and SimpleMaps (simplemaps.com), under the Creative Commons Attribution 4.0 licence. We averaged their positions by postcode.',
       },
       {
+        title: 'Map',
+        body: 'Coast and border: © OpenStreetMap contributors (openstreetmap.org/copyright), under the Open Database License (opendatacommons.org/licenses/odbl). Roads, rivers, lakes, built-up areas and departments: Natural Earth (naturalearthdata.com), in the public domain. Towns: the sources above. We cropped, simplified and smoothed these data. The map is drawn with Leaflet (leafletjs.com), under the BSD 2-Clause licence.',
+      },
+      {
+        title: 'Damage recognition',
+        body: 'Our model builds on the MobileNetV2 weights of Google’s MediaPipe Objectron, under the Apache 2.0 licence.',
+      },
+      {
+        title: 'Training photos',
+        body: 'Humans in the Loop (CC0), COCO and its Flickr photographers, Oxford-IIIT Pet, TACO, Brad Dwyer, heliyahasani, and the Roboflow workspaces akshay-g-n, corrosion-try, dlfinal-b1zeu, inhouse-objects-detection, machine-learning-y5rry, minorproject-f1efr, object-detection, project-kmnth, ritik-ahlawat, seva-at1qy and waste-object-detection, under CC BY or MIT licences or in the public domain.',
+      },
+      {
         title: 'Typefaces',
         body: 'Lexend, © 2019 The Lexend Project Authors, and Source Sans 3, © 2010–2024 Adobe, under the SIL Open Font License 1.1.',
       },

@@ -67,6 +67,18 @@ export const informationFr: typeof informationEn = {
         body: 'GeoNames (geonames.org) et SimpleMaps (simplemaps.com), sous licence Creative Commons Attribution 4.0. Nous avons moyenné leurs positions par code postal.',
       },
       {
+        title: 'Carte',
+        body: 'Littoral et frontière : © les contributeurs d’OpenStreetMap (openstreetmap.org/copyright), sous licence Open Database (opendatacommons.org/licenses/odbl). Routes, cours d’eau, lacs, zones urbaines et départements : Natural Earth (naturalearthdata.com), dans le domaine public. Communes : les sources ci-dessus. Nous avons découpé, simplifié et lissé ces données. La carte est dessinée avec Leaflet (leafletjs.com), sous licence BSD à deux clauses.',
+      },
+      {
+        title: 'Reconnaissance des dégâts',
+        body: 'Notre modèle s’appuie sur les poids MobileNetV2 de MediaPipe Objectron (Google), sous licence Apache 2.0.',
+      },
+      {
+        title: 'Photos d’entraînement',
+        body: 'Humans in the Loop (CC0), COCO et ses photographes Flickr, Oxford-IIIT Pet, TACO, Brad Dwyer, heliyahasani, et les espaces Roboflow akshay-g-n, corrosion-try, dlfinal-b1zeu, inhouse-objects-detection, machine-learning-y5rry, minorproject-f1efr, object-detection, project-kmnth, ritik-ahlawat, seva-at1qy et waste-object-detection, sous licence CC BY ou MIT ou dans le domaine public.',
+      },
+      {
         title: 'Polices de caractères',
         body: 'Lexend, © 2019 The Lexend Project Authors, et Source Sans 3, © 2010–2024 Adobe, sous licence SIL Open Font License 1.1.',
       },
