@@ -28,6 +28,14 @@ export async function getDeviceId(page: Page): Promise<string> {
   return (await request).headers()['x-device-id'] ?? '';
 }
 
+/** Submits a case as the guest of the app in `page`. */
+export async function createGuestCase(
+  page: Page,
+  createApi: (credentials: { deviceId: string }) => ApiClient,
+): Promise<Schemas['Case']> {
+  return createSubmittedCase(createApi({ deviceId: await getDeviceId(page) }));
+}
+
 /** Restarts the app, and opens the first case of My cases. */
 export async function openCase(page: Page): Promise<void> {
   await page.reload();
