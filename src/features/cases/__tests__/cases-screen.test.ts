@@ -11,12 +11,12 @@ import {
 } from '../../../../dev/testing/case-fixtures';
 import { openOnlyCase, renderWithCase } from '../../../../dev/testing/case-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { pressButton } from '../../../../dev/testing/user-actions';
+import { pressTab } from '../../../../dev/testing/user-actions';
 
 test('without a case, My cases offers an estimate', async () => {
   await renderApp();
 
-  await pressButton(/^My cases/);
+  await pressTab('My cases');
 
   expect(await screen.findByText('No case yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'New estimate' })).toBeOnTheScreen();
@@ -33,7 +33,7 @@ test.each([
 ])('My cases shows the chip "%s"', async (label, repairCase) => {
   await renderWithCase(repairCase);
 
-  await pressButton(/^My cases/);
+  await pressTab('My cases');
 
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
