@@ -22,7 +22,7 @@ export interface Service {
 
 export const server: Service = {
   name: 'server',
-  command: 'go -C server run ./dev',
+  command: 'go -C server run ./dev -sample-cases',
   env: {
     ...serverSettings,
     HTTP_ADDRESS: API_ADDRESS,

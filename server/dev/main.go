@@ -4,25 +4,28 @@ package main
 import (
 	"context"
 	"flag"
+	"fmt"
 	"log/slog"
 	"os"
 
 	"galbe.fr/server/dev/seed"
 	"galbe.fr/server/internal/app"
-	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/config"
+	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/media"
 )
 
 type options struct {
 	useFakeClassifier bool
 	resetDatabase     bool
+	loadSampleCases   bool
 }
 
 func main() {
 	var parsed options
 	flag.BoolVar(&parsed.useFakeClassifier, "fake-classifier", false, "classify photos by their average colour")
 	flag.BoolVar(&parsed.resetDatabase, "reset", false, "drop the database first; its name must end in "+resettableSuffix)
+	flag.BoolVar(&parsed.loadSampleCases, "sample-cases", false, "also seed cases in every state")
 	flag.Parse()
 	app.RunMain("dev", func(ctx context.Context) error { return runServer(ctx, parsed) })
 }
@@ -32,10 +35,15 @@ func runServer(ctx context.Context, options options) error {
 	if err != nil {
 		return err
 	}
+	movableClock := &offsetClock{}
 	dependencies := app.Dependencies{
-		Classifier: colorClassifier{},
-		Clock:      clock.System{},
-		Logger:     slog.New(slog.NewTextHandler(os.Stderr, nil)),
+		Classifier:     colorClassifier{},
+		Clock:          movableClock,
+		TrustedProxies: settings.TrustedProxies,
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, nil)),
+	}
+	if dependencies.MailSender, err = mail.NewSender(settings.SMTPURL, settings.MailFrom); err != nil {
+		return err
 	}
 	if !options.useFakeClassifier {
 		model, err := app.LoadModel()
@@ -59,5 +67,15 @@ func runServer(ctx context.Context, options options) error {
 	if err := seed.LoadData(ctx, dependencies.DB, dependencies.MediaStore, dependencies.Clock.Now()); err != nil {
 		return err
 	}
-	return app.Serve(ctx, settings.HTTPAddress, dependencies)
+	if options.loadSampleCases {
+		if err := seed.LoadSampleCases(ctx, dependencies); err != nil {
+			return err
+		}
+	}
+	handler, err := app.NewHandler(dependencies)
+	if err != nil {
+		return err
+	}
+	fmt.Print(seed.FormatLogins())
+	return app.Run(ctx, settings.HTTPAddress, addClockEndpoint(handler, movableClock, dependencies.DB), dependencies)
 }

@@ -3,7 +3,7 @@ package migrations
 
 import "embed"
 
-// Files holds the SQL migrations.
+// Files holds the SQL migrations. Version 6, which creates the tables of River, is in package database.
 //
 //go:embed *.sql
 var Files embed.FS

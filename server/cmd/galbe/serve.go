@@ -10,13 +10,14 @@ import (
 	"galbe.fr/server/internal/app"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/config"
+	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/media"
 )
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
-		Short: "Apply the pending migrations, then serve the API until SIGINT or SIGTERM",
+		Short: "Apply the pending migrations, then serve the API and run the jobs until SIGINT or SIGTERM",
 		Args:  cobra.NoArgs,
 		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
 	}
@@ -24,6 +25,10 @@ func newServeCommand() *cobra.Command {
 
 func runServer(ctx context.Context) error {
 	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	sender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
 	if err != nil {
 		return err
 	}
@@ -41,11 +46,18 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return app.Serve(ctx, settings.HTTPAddress, app.Dependencies{
-		DB:         db,
-		MediaStore: store,
-		Classifier: model,
-		Clock:      clock.System{},
-		Logger:     slog.New(slog.NewJSONHandler(os.Stderr, nil)),
-	})
+	dependencies := app.Dependencies{
+		DB:             db,
+		MediaStore:     store,
+		Classifier:     model,
+		MailSender:     sender,
+		TrustedProxies: settings.TrustedProxies,
+		Clock:          clock.System{},
+		Logger:         slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+	}
+	handler, err := app.NewHandler(dependencies)
+	if err != nil {
+		return err
+	}
+	return app.Run(ctx, settings.HTTPAddress, handler, dependencies)
 }

@@ -33,8 +33,11 @@ func LoadData(ctx context.Context, db *database.DB, store *media.Store, now time
 		if err := tx.Conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM repairers)").Scan(&isSeeded); err != nil || isSeeded {
 			return err
 		}
-		for _, shop := range shops {
-			if err := insertShop(ctx, tx, postcodes, shop, now); err != nil {
+		if err := insertUsers(ctx, tx, now); err != nil {
+			return fmt.Errorf("seed users: %w", err)
+		}
+		for index, shop := range shops {
+			if err := insertShop(ctx, tx, postcodes, index, now); err != nil {
 				return fmt.Errorf("seed repairer %q: %w", shop.name, err)
 			}
 		}
@@ -47,13 +50,16 @@ func deriveID(names ...any) uuid.UUID {
 	return uuid.NewSHA1(uuid.NameSpaceURL, fmt.Appendln([]byte("galbe:seed:"), names...))
 }
 
-func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, shop shop, now time.Time) error {
+func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, index int, now time.Time) error {
+	shop := shops[index]
 	area, err := postcodes.FindPostcode(shop.postcode)
 	if err != nil {
 		return err
 	}
 	err = tx.InsertRepairer(ctx, dbgen.InsertRepairerParams{
 		ID:             deriveID(shop.name),
+		OwnerID:        new(deriveUserID(shop.login)),
+		Phone:          formatShopPhone(index),
 		Status:         string(cmp.Or(shop.status, repairer.StatusApproved)),
 		BusinessName:   shop.name,
 		Address:        shop.address,
@@ -74,6 +80,12 @@ func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, shop 
 		return err
 	}
 	if err := insertOffers(ctx, tx, shop, now); err != nil {
+		return err
+	}
+	if err := insertTemplate(ctx, tx, shop); err != nil {
+		return err
+	}
+	if err := insertReviews(ctx, tx, index, now); err != nil {
 		return err
 	}
 	return insertPhotos(ctx, tx, shop, now)

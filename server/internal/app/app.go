@@ -6,15 +6,24 @@ import (
 	"cmp"
 	"log/slog"
 	"net/http"
+	"net/netip"
 	"time"
 
+	"galbe.fr/server/internal/account"
+	"galbe.fr/server/internal/booking"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/estimate"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/httpapi"
+	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/message"
 	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/review"
+	"galbe.fr/server/internal/schedule"
+	"galbe.fr/server/internal/submission"
+	"galbe.fr/server/internal/vehicle"
 	"galbe.fr/server/internal/vision"
 )
 
@@ -25,14 +34,26 @@ type Dependencies struct {
 	DB         *database.DB
 	MediaStore *media.Store
 	Classifier vision.Classifier
+	MailSender *mail.Sender
 	Clock      clock.Clock
 	Logger     *slog.Logger
+	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
 	// MediaQueueTimeout is how long a photo waits to be processed. Zero selects 5 seconds.
 	MediaQueueTimeout time.Duration
 }
 
 // NewHandler creates the services and returns the handler of the API.
 func NewHandler(dependencies Dependencies) (http.Handler, error) {
+	server, err := NewServices(dependencies)
+	if err != nil {
+		return nil, err
+	}
+	return httpapi.NewRouter(server)
+}
+
+// NewServices creates the services.
+func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 	postcodes, err := geo.LoadTable()
 	if err != nil {
 		return nil, err
@@ -40,12 +61,22 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	db, clock, logger := dependencies.DB, dependencies.Clock, dependencies.Logger
 	mediaService := media.NewService(db, dependencies.MediaStore, dependencies.Classifier, clock, logger,
 		cmp.Or(dependencies.MediaQueueTimeout, defaultMediaQueueTimeout))
-	return httpapi.NewRouter(&httpapi.Server{
-		Logger:    logger,
-		DB:        db,
-		Postcodes: postcodes,
-		Media:     mediaService,
-		Estimates: estimate.NewService(db, mediaService, postcodes, clock),
-		Repairers: repairer.NewService(db, postcodes, clock),
-	})
+	estimates := estimate.NewService(db, mediaService, postcodes, clock)
+	return &httpapi.Server{
+		Logger:      logger,
+		DB:          db,
+		Postcodes:   postcodes,
+		Media:       mediaService,
+		Estimates:   estimates,
+		Repairers:   repairer.NewService(db, postcodes, clock),
+		Accounts:    account.NewService(db, clock),
+		Vehicles:    vehicle.NewService(db, clock),
+		Submissions: submission.NewService(db, estimates, clock),
+		Schedules:   schedule.NewService(db, clock),
+		Bookings:    booking.NewService(db, clock),
+		Messages:    message.NewService(db, clock),
+		Reviews:     review.NewService(db, clock),
+
+		TrustedProxies: dependencies.TrustedProxies,
+	}, nil
 }

@@ -18,17 +18,12 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// Serve serves the API on address until ctx is cancelled, then lets the requests in progress finish.
-func Serve(ctx context.Context, address string, dependencies Dependencies) error {
-	handler, err := NewHandler(dependencies)
-	if err != nil {
-		return err
-	}
+// serveHTTP serves handler on address until ctx is cancelled, then lets the requests in progress finish.
+func serveHTTP(ctx context.Context, address string, handler http.Handler, logger *slog.Logger) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	logger := dependencies.Logger
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,

@@ -19,13 +19,24 @@ type Clock interface {
 // System is the host's clock.
 type System struct{}
 
-// Now returns the current time.
+// Now returns the current time, at the precision that PostgreSQL stores.
 func (System) Now() time.Time {
-	return time.Now()
+	return time.Now().Truncate(time.Microsecond)
 }
 
 // ToDate returns the calendar day of instant in Paris as midnight UTC, the form of a SQL date.
 func ToDate(instant time.Time) time.Time {
 	year, month, day := instant.In(Paris).Date()
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+}
+
+// ToInstant returns the instant at which clocks in Paris show minute minutes after the midnight that
+// starts date. A time that the spring change skips gives the instant of the change.
+func ToInstant(date time.Time, minute int) time.Time {
+	const minutesPerHour, minutesPerDay = 60, 24 * 60
+	instant := time.Date(date.Year(), date.Month(), date.Day(), 0, minute, 0, 0, Paris)
+	if instant.Hour()*minutesPerHour+instant.Minute() != minute%minutesPerDay {
+		instant, _ = instant.ZoneBounds()
+	}
+	return instant.UTC()
 }

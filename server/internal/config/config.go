@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -21,8 +22,11 @@ type Recognition struct {
 type Server struct {
 	Database
 
-	HTTPAddress    string `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
+	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MediaDirectory string         `env:"MEDIA_DIRECTORY,notEmpty"`
+	SMTPURL        string         `env:"SMTP_URL,notEmpty"`
+	MailFrom       string         `env:"MAIL_FROM,notEmpty"`
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 }
 
 // LoadDatabase reads the Database settings.
@@ -37,7 +41,7 @@ func LoadRecognition() (Recognition, error) {
 
 // LoadServer reads the Server settings.
 func LoadServer() (Server, error) {
-	return loadSettings[Server]("a PostgreSQL database and a directory for photos are required")
+	return loadSettings[Server]("a PostgreSQL database, a directory for photos and an SMTP server are required")
 }
 
 func loadSettings[Settings any](prerequisite string) (Settings, error) {

@@ -12,6 +12,8 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"galbe.fr/server/internal/database/dbgen"
 )
@@ -25,6 +27,9 @@ type DB struct {
 	*dbgen.Queries
 
 	Pool *pgxpool.Pool
+
+	// jobs only inserts. Package app runs the workers.
+	jobs *river.Client[pgx.Tx]
 }
 
 // Tx is an open transaction.
@@ -33,6 +38,8 @@ type Tx struct {
 
 	// Conn serves the libraries that take a pgx transaction.
 	Conn pgx.Tx
+
+	jobs *river.Client[pgx.Tx]
 }
 
 // ParseURL returns the pool configuration of databaseURL.
@@ -66,7 +73,12 @@ func ConnectWithConfig(ctx context.Context, config *pgxpool.Config) (*DB, error)
 		// pgx reports each address that it tried on a line of its own.
 		return nil, errors.New("connect to PostgreSQL at DATABASE_URL: " + strings.Join(strings.Fields(err.Error()), " "))
 	}
-	return &DB{Queries: dbgen.New(pool), Pool: pool}, nil
+	jobs, err := river.NewClient(riverpgxv5.New(pool), &river.Config{})
+	if err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("create job client: %w", err)
+	}
+	return &DB{Queries: dbgen.New(pool), Pool: pool, jobs: jobs}, nil
 }
 
 // Close closes the pool.
@@ -77,7 +89,7 @@ func (db *DB) Close() {
 // RunTransaction commits when run returns nil, and rolls back otherwise.
 func (db *DB) RunTransaction(ctx context.Context, run func(Tx) error) error {
 	return pgx.BeginFunc(ctx, db.Pool, func(tx pgx.Tx) error {
-		return run(Tx{Queries: db.WithTx(tx), Conn: tx})
+		return run(Tx{Queries: db.WithTx(tx), Conn: tx, jobs: db.jobs})
 	})
 }
 

@@ -39,6 +39,6 @@ func TestFailedTransactionRollsBack(t *testing.T) {
 	})
 
 	require.ErrorIs(t, err, expectedErr)
-	_, err = db.GetMediaAccess(t.Context(), key)
+	_, err = db.GetMediaAccess(t.Context(), dbgen.GetMediaAccessParams{Key: key})
 	assert.ErrorIs(t, err, pgx.ErrNoRows)
 }

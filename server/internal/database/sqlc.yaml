@@ -13,6 +13,7 @@ sql:
         rename:
           media: Media
           medium: Media
+          request_medium: RequestMedia
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid
@@ -29,5 +30,8 @@ sql:
           - { db_type: request_status, nullable: true, go_type: { type: string, pointer: true } }
           - { db_type: damage_type, go_type: string }
           - { db_type: damage_type, nullable: true, go_type: { type: string, pointer: true } }
+          - { db_type: language, go_type: string }
+          - { db_type: language, nullable: true, go_type: { type: string, pointer: true } }
+          - { db_type: decline_reason, nullable: true, go_type: { type: string, pointer: true } }
           - column: media.prediction
             go_type: { import: galbe.fr/server/internal/vision, type: Prediction, pointer: true }

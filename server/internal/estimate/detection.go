@@ -11,7 +11,7 @@ import (
 type Detection struct {
 	pricing.Damage
 
-	Confidence float64
+	Confidence float64 `json:"confidence"`
 }
 
 // DetectDamage combines the predictions of an item's photos. Each photo votes for a type with its

@@ -11,16 +11,16 @@ import (
 
 const minimumConfidence = 0.5
 
-// Item is the damage on one panel.
+// Item is the damage on one panel. Submissions store it as JSON, and its photos in a table.
 type Item struct {
-	ID     uuid.UUID
-	Panel  pricing.Panel
-	Note   string
-	Photos []media.Photo
+	ID     uuid.UUID     `json:"id"`
+	Panel  pricing.Panel `json:"panel"`
+	Note   string        `json:"note"`
+	Photos []media.Photo `json:"-"`
 	// Detection is nil until the item is analysed, and when the model failed.
-	Detection *Detection
+	Detection *Detection `json:"detection,omitempty"`
 	// Correction is the driver's own description, or nil.
-	Correction *pricing.Damage
+	Correction *pricing.Damage `json:"correction,omitempty"`
 }
 
 // Assessment is the priced result of an item.

@@ -7,25 +7,19 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/geo"
-	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/repaircase"
 	"galbe.fr/server/internal/repairer"
 )
 
 // Search is the driver's choice of order, filters and radius.
-type Search struct {
-	Sort     Sort
-	Services []repairer.ServiceType
-	RadiusKm int
-}
+type Search = repaircase.Search
 
 // QuoteList is the result of a Search.
 type QuoteList struct {
@@ -40,43 +34,66 @@ type QuoteList struct {
 func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UUID, search Search) (QuoteList, error) {
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (QuoteList, error) {
-		request, err := LockRequest(ctx, tx, caller, id, now)
+		request, err := lockQuotableRequest(ctx, tx, caller, id, now)
 		if err != nil {
 			return QuoteList{}, err
-		}
-		if err := repaircase.RequireStatus(request.Status, repaircase.Analysed, repaircase.Quoted, repaircase.Declined); err != nil {
-			return QuoteList{}, err
-		}
-		if request.Location == nil {
-			return QuoteList{}, problem.Errorf(problem.LocationRequired, "request %s has no location", id)
 		}
 		list, err := searchQuotes(ctx, tx, request, search, now)
 		if err != nil {
 			return QuoteList{}, err
 		}
 		if request.Status == repaircase.Analysed && len(list.Quotes) > 0 {
-			transition := repaircase.Transition{To: repaircase.Quoted, Actor: repaircase.ActorServer, OccurredAt: now}
-			err = repaircase.ApplyTransition(ctx, tx, &request.Request, transition)
+			err = repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerQuote, now)
 		}
 		return list, err
 	})
 }
 
-// searchQuotes needs a request with a location and a result for every item.
-func searchQuotes(ctx context.Context, tx database.Tx, request Request, search Search, now time.Time) (QuoteList, error) {
-	repairs := lo.Map(request.Items, func(item Item, _ int) pricing.Repair { return item.Assess().Repair })
-	matches, err := repairer.ListNearby(ctx, tx.Queries, repairer.Criteria{
+// lockQuotableRequest returns a request that has a location and a result for every item.
+func lockQuotableRequest(ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, now time.Time) (Request, error) {
+	request, err := LockRequest(ctx, tx, caller, id, now)
+	switch {
+	case err != nil:
+		return Request{}, err
+	case !request.Status.IsQuotable():
+		return Request{}, repaircase.NewStatusError(request.Status, "quotes")
+	case request.Location == nil:
+		return Request{}, problem.Errorf(problem.LocationRequired, "request %s has no location", id)
+	default:
+		return request, nil
+	}
+}
+
+// buildCriteria excludes the repairers that declined the current revision of the items.
+func buildCriteria(ctx context.Context, tx database.Tx, request Request, search Search) (criteria repairer.Criteria, err error) {
+	criteria = repairer.Criteria{
 		Center:   request.Location.Point,
 		RadiusKm: search.RadiusKm,
-		Services: append(listRequiredServices(request.Reason, repairs), search.Services...),
-	}, now)
+		Services: append(listRequiredServices(request.Reason, request.listRepairs()), search.Services...),
+	}
+	if request.Submission != nil {
+		criteria.ExcludedIDs, err = tx.ListDecliningRepairers(ctx, dbgen.ListDecliningRepairersParams{
+			RequestID: request.ID, ItemsRevision: request.ItemsRevision,
+		})
+	}
+	return criteria, database.WrapError(err, "list declining repairers")
+}
+
+func listMatches(ctx context.Context, tx database.Tx, request Request, search Search, now time.Time) ([]repairer.Match, error) {
+	criteria, err := buildCriteria(ctx, tx, request, search)
+	if err != nil {
+		return nil, err
+	}
+	return repairer.ListNearby(ctx, tx.Queries, criteria, now)
+}
+
+func searchQuotes(ctx context.Context, tx database.Tx, request Request, search Search, now time.Time) (QuoteList, error) {
+	matches, err := listMatches(ctx, tx, request, search, now)
 	if err != nil {
 		return QuoteList{}, err
 	}
-
-	quotes := rankQuotes(matches, repairs, search.Sort)
+	quotes := rankQuotes(request, matches, search.Sort)
 	for index := range quotes {
-		quotes[index].ID = deriveQuoteID(request, quotes[index])
 		if err := saveQuote(ctx, tx, request, quotes[index], index+1, now); err != nil {
 			return QuoteList{}, err
 		}

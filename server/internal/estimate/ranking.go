@@ -16,7 +16,7 @@ import (
 const maxQuoteCount = 3
 
 // Sort is the order of quotes.
-type Sort string
+type Sort = repaircase.Sort
 
 // The sorts.
 const (
@@ -51,8 +51,9 @@ func CalculatePrice(repairs []pricing.Repair, rates pricing.Rates, offers []offe
 	return Price{Quote: quote, Offer: &offers[discountIndex]}
 }
 
-// rankQuotes returns the best quotes under sort. Ties keep the order of matches.
-func rankQuotes(matches []repairer.Match, repairs []pricing.Repair, sort Sort) []Quote {
+// rankQuotes returns the best quotes of request under sort. Ties keep the order of matches.
+func rankQuotes(request Request, matches []repairer.Match, sort Sort) []Quote {
+	repairs := request.listRepairs()
 	quotes := lo.Map(matches, func(match repairer.Match, _ int) Quote {
 		return Quote{
 			Repairer:   match.Repairer,
@@ -70,7 +71,11 @@ func rankQuotes(matches []repairer.Match, repairs []pricing.Repair, sort Sort) [
 			return cmp.Compare(a.DistanceKm, b.DistanceKm)
 		}
 	})
-	return lo.Slice(quotes, 0, maxQuoteCount)
+	quotes = lo.Slice(quotes, 0, maxQuoteCount)
+	for index := range quotes {
+		quotes[index].ID = deriveQuoteID(request, quotes[index])
+	}
+	return quotes
 }
 
 var servicesByReason = map[repaircase.Reason]repairer.ServiceType{

@@ -11,6 +11,8 @@ import (
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/repaircase"
 )
 
@@ -21,13 +23,21 @@ type Request struct {
 	Items []Item
 }
 
-// IsPanelShared reports whether item is priced together with another item on the same panel.
-func (r Request) IsPanelShared(item Item) bool {
-	return item.Panel.IsUnique() && lo.CountBy(r.Items, func(other Item) bool { return other.Panel == item.Panel }) > 1
+// IsPanelShared reports whether item is priced together with another of items on the same panel.
+func IsPanelShared(items []Item, item Item) bool {
+	return item.Panel.IsUnique() && lo.CountBy(items, func(other Item) bool { return other.Panel == item.Panel }) > 1
 }
 
 func (r Request) requireEditable() error {
-	return repaircase.RequireStatus(r.Status, repaircase.Draft, repaircase.Analysed, repaircase.Quoted, repaircase.Declined)
+	if !r.Status.IsEditable() {
+		return repaircase.NewStatusError(r.Status, "editing")
+	}
+	return nil
+}
+
+// listRepairs needs a result for every item.
+func (r Request) listRepairs() []pricing.Repair {
+	return lo.Map(r.Items, func(item Item, _ int) pricing.Repair { return item.Assess().Repair })
 }
 
 // LockRequest is repaircase.LockRequest with the request's items.
@@ -47,21 +57,24 @@ func saveRevision(ctx context.Context, tx database.Tx, request *Request, now tim
 	if err := saveContent(ctx, tx, *request); err != nil {
 		return err
 	}
+	if err := media.ScheduleRetentionCheck(ctx, tx, request.ID, now); err != nil {
+		return err
+	}
 	if err := replaceItems(ctx, tx, request.ID, request.Items); err != nil {
 		return err
 	}
 
-	transition := repaircase.Transition{To: repaircase.Draft, Actor: repaircase.ActorDriver, OccurredAt: now}
-	if lo.EveryBy(request.Items, func(item Item) bool { return item.Assess() != nil }) {
-		transition.To = repaircase.Analysed
-	}
-	if transition.To == request.Status {
+	isAssessed := lo.EveryBy(request.Items, func(item Item) bool { return item.Assess() != nil })
+	switch status := request.Status; {
+	case isAssessed && status == repaircase.Draft:
+		return repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerAnalyse, now)
+	case isAssessed && status != repaircase.Analysed:
+		return repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerRevise, now)
+	case !isAssessed && status != repaircase.Draft:
+		return repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerReopenDraft, now)
+	default:
 		return nil
 	}
-	if request.Status == repaircase.Draft {
-		transition.Actor = repaircase.ActorServer
-	}
-	return repaircase.ApplyTransition(ctx, tx, &request.Request, transition)
 }
 
 func saveContent(ctx context.Context, tx database.Tx, request Request) error {

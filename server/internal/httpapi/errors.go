@@ -4,24 +4,33 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"math"
 	"net/http"
+	"strconv"
+	"time"
 
 	"github.com/samber/lo"
 
 	"galbe.fr/server/api"
+	"galbe.fr/server/internal/estimate"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/problem"
 )
 
 const (
-	retryAfterSeconds = "2"
+	busyRetryDelay = 2 * time.Second
 	// statusClientClosedRequest is nginx's status for the log line of an abandoned request.
 	statusClientClosedRequest = 499
 )
 
 var statusesByCode = map[problem.Code]int{
+	problem.AdjustmentOutOfRange:    http.StatusUnprocessableEntity,
 	problem.BodyTooLarge:            http.StatusRequestEntityTooLarge,
+	problem.CancellationTooLate:     http.StatusConflict,
+	problem.EmailInUse:              http.StatusConflict,
+	problem.Forbidden:               http.StatusForbidden,
 	problem.Internal:                http.StatusInternalServerError,
+	problem.InvalidCredentials:      http.StatusUnauthorized,
 	problem.InvalidTransition:       http.StatusConflict,
 	problem.LocationOutsideCoverage: http.StatusUnprocessableEntity,
 	problem.LocationRequired:        http.StatusConflict,
@@ -34,7 +43,16 @@ var statusesByCode = map[problem.Code]int{
 	problem.PostcodeInvalid:         http.StatusUnprocessableEntity,
 	problem.PostcodeOverseas:        http.StatusUnprocessableEntity,
 	problem.PostcodeUnknown:         http.StatusNotFound,
+	problem.QuoteChanged:            http.StatusConflict,
+	problem.RateLimited:             http.StatusTooManyRequests,
+	problem.RepairerUnavailable:     http.StatusConflict,
+	problem.ResetCodeInvalid:        http.StatusUnprocessableEntity,
+	problem.ReviewExists:            http.StatusConflict,
 	problem.ServerBusy:              http.StatusServiceUnavailable,
+	problem.ShopRequired:            http.StatusConflict,
+	problem.SlotTaken:               http.StatusConflict,
+	problem.SlotUnavailable:         http.StatusConflict,
+	problem.ThreadClosed:            http.StatusConflict,
 	problem.Unauthenticated:         http.StatusUnauthorized,
 	problem.ValidationFailed:        http.StatusUnprocessableEntity,
 	problem.VersionConflict:         http.StatusConflict,
@@ -59,8 +77,11 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 		failure = &problem.Error{Code: problem.Internal}
 	}
 	body := encodeProblem(failure)
-	if body.Status == http.StatusServiceUnavailable {
-		w.Header().Set("Retry-After", retryAfterSeconds)
+	if changed, found := errors.AsType[*estimate.QuoteChangedError](err); found {
+		body.Quote = new(encodeQuote(changed.Quote))
+	}
+	if delay := lo.Ternary(failure.Code == problem.ServerBusy, busyRetryDelay, failure.RetryAfter); delay > 0 {
+		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(delay.Seconds()))))
 	}
 	w.Header().Set("Content-Type", "application/problem+json")
 	w.WriteHeader(body.Status)

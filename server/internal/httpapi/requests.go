@@ -74,13 +74,11 @@ func decodeDraftItem(input api.DamageItemInput) estimate.DraftItem {
 
 func encodeRequest(request estimate.Request) api.RepairRequestJSONResponse {
 	encoded := api.RepairRequestJSONResponse{
-		ID:      request.ID,
-		Version: request.Version,
-		Reason:  api.Reason(request.Reason),
-		Status:  api.RequestStatus(request.Status),
-		Items: convertSlice(request.Items, func(item estimate.Item) api.DamageItem {
-			return encodeItem(item, request.IsPanelShared(item))
-		}),
+		ID:        request.ID,
+		Version:   request.Version,
+		Reason:    api.Reason(request.Reason),
+		Status:    api.RequestStatus(request.Status),
+		Items:     encodeItems(request.Items),
 		CreatedAt: request.CreatedAt.UTC(),
 		ExpiresAt: request.ExpiresAt.UTC(),
 	}
@@ -88,6 +86,10 @@ func encodeRequest(request estimate.Request) api.RepairRequestJSONResponse {
 		encoded.Location = new(encodeLocation(*request.Location))
 	}
 	return encoded
+}
+
+func encodeItems(items []estimate.Item) []api.DamageItem {
+	return convertSlice(items, func(item estimate.Item) api.DamageItem { return encodeItem(item, estimate.IsPanelShared(items, item)) })
 }
 
 func encodeItem(item estimate.Item, isPanelShared bool) api.DamageItem {

@@ -6,27 +6,45 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/netip"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 
 	"galbe.fr/server/api"
+	"galbe.fr/server/internal/account"
+	"galbe.fr/server/internal/booking"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/estimate"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/message"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/review"
+	"galbe.fr/server/internal/schedule"
+	"galbe.fr/server/internal/submission"
+	"galbe.fr/server/internal/vehicle"
 )
 
 // Server implements the operations of the contract, in one file per resource.
 type Server struct {
-	Logger    *slog.Logger
-	DB        *database.DB
-	Postcodes *geo.Table
-	Media     *media.Service
-	Estimates *estimate.Service
-	Repairers *repairer.Service
+	Logger      *slog.Logger
+	DB          *database.DB
+	Postcodes   *geo.Table
+	Media       *media.Service
+	Estimates   *estimate.Service
+	Repairers   *repairer.Service
+	Accounts    *account.Service
+	Vehicles    *vehicle.Service
+	Submissions *submission.Service
+	Schedules   *schedule.Service
+	Bookings    *booking.Service
+	Messages    *message.Service
+	Reviews     *review.Service
+
+	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
 }
 
 // NewRouter returns the handler of the whole API.
@@ -41,9 +59,9 @@ func NewRouter(server *Server) (http.Handler, error) {
 		server.recoverPanics,
 		drainBody,
 		middleware.SetHeader("Cache-Control", "no-store"),
-		middleware.SetHeader("Vary", deviceIDHeader),
+		middleware.SetHeader("Vary", "Authorization, "+deviceIDHeader),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
-		identifyCaller,
+		server.identifyClientAddress(),
 		server.validateRequests(contractRouter),
 	)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {

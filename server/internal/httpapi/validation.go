@@ -13,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/google/uuid"
 
+	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/photo"
 	"galbe.fr/server/internal/problem"
 )
@@ -25,20 +26,28 @@ const (
 
 var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 
-// validateRequests checks credentials, parameters and JSON bodies against the contract. A multipart
-// body is left to its handler, so that an upload is never held in memory.
+// validateRequests puts the caller in the context, and checks credentials, parameters and JSON bodies
+// against the contract. A multipart body is left to its handler, so that an upload is never held in memory.
 func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			// A request for no operation passes through, and chi answers 404 or 405.
-			if route, pathParameters, err := contractRouter.FindRoute(r); err == nil {
-				if err = validateParameters(r, route, pathParameters); err == nil {
-					err = validateBody(w, r, route.Operation.RequestBody)
-				}
-				if err != nil {
-					s.writeError(w, r, err)
-					return
-				}
+			route, pathParameters, err := contractRouter.FindRoute(r)
+			if err != nil {
+				// A request for no operation passes through, and chi answers 404 or 405.
+				next.ServeHTTP(w, r)
+				return
+			}
+			caller, err := s.identifyCaller(r, route.Operation)
+			r = r.WithContext(auth.WithCaller(r.Context(), caller))
+			if err == nil {
+				err = validateParameters(r, route, pathParameters)
+			}
+			if err == nil {
+				err = validateBody(w, r, route.Operation.RequestBody)
+			}
+			if err != nil {
+				s.writeError(w, r, err)
+				return
 			}
 			next.ServeHTTP(w, r)
 		})

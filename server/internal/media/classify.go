@@ -20,7 +20,7 @@ func (s *Service) ClassifyRequestPhotos(ctx context.Context, caller auth.Caller,
 		return fmt.Errorf("list unclassified media: %w", err)
 	}
 	for _, row := range rows {
-		if !caller.IsOwner(auth.Owner{DeviceHash: row.DeviceHash}) {
+		if !caller.IsOwner(auth.Owner{UserID: row.UserID, DeviceHash: row.DeviceHash}) {
 			continue
 		}
 		if err := s.classifyStoredPhoto(ctx, row.Key); err != nil {

@@ -47,7 +47,7 @@ func LockAttachablePhotos(
 	}
 	photosByKey := make(map[uuid.UUID]Photo, len(rows))
 	for _, row := range rows {
-		if caller.IsOwner(auth.Owner{DeviceHash: row.DeviceHash}) {
+		if caller.IsOwner(auth.Owner{UserID: row.UserID, DeviceHash: row.DeviceHash}) {
 			photosByKey[row.Key] = NewPhoto(row)
 		}
 	}

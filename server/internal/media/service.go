@@ -14,6 +14,7 @@ import (
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/vision"
 )
@@ -45,15 +46,16 @@ type Content struct {
 	IsPublic bool
 }
 
-// OpenPhoto opens a photo that caller uploaded, or one of an approved repairer's shop.
-// Errors: NotFound.
+// OpenPhoto opens a photo that caller uploaded, one that was submitted to caller's shop, or one of
+// an approved repairer's shop. Errors: NotFound.
 func (s *Service) OpenPhoto(ctx context.Context, caller auth.Caller, key uuid.UUID, size Size) (Content, error) {
-	access, err := s.db.GetMediaAccess(ctx, key)
+	access, err := s.db.GetMediaAccess(ctx, dbgen.GetMediaAccessParams{Key: key, RepairerID: caller.RepairerID, Now: s.clock.Now()})
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return Content{}, fmt.Errorf("get media access: %w", err)
 	}
-	if !access.IsPublic && !caller.IsOwner(auth.Owner{DeviceHash: access.DeviceHash}) {
-		return Content{}, problem.Errorf(problem.NotFound, "photo %s does not exist", key)
+	isAuthorised := access.IsPublic || access.IsSubmitted || caller.IsOwner(auth.Owner{UserID: access.UserID, DeviceHash: access.DeviceHash})
+	if !isAuthorised || access.IsExpired {
+		return Content{}, problem.NewNotFoundError("photo", key)
 	}
 	file, err := s.store.Open(key, size)
 	if err != nil {

@@ -17,8 +17,11 @@ import (
 
 // UploadPhoto normalises and stores a photo for caller. A damage photo is classified; when the
 // classifier fails, the photo is stored without a prediction for ClassifyRequestPhotos to retry.
-// Errors: MediaTooLarge, MediaUnsupported, NotAVehicle, ServerBusy.
+// Errors: Forbidden, MediaTooLarge, MediaUnsupported, NotAVehicle, ServerBusy.
 func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose Purpose, file photo.File) (Photo, error) {
+	if err := caller.RequireDriverOrGuest(); err != nil {
+		return Photo{}, err
+	}
 	uploaded := Photo{Key: uuid.New()}
 	var renditions photo.Renditions
 	err := s.processImage(ctx, file, func(decoded image.Image) error {
@@ -44,14 +47,17 @@ func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose P
 	if err := s.store.Save(uploaded.Key, renditions); err != nil {
 		return Photo{}, err
 	}
+	owner, now := caller.ToOwner(), s.clock.Now()
 	err = s.db.InsertMedia(ctx, dbgen.InsertMediaParams{
-		Key:        uploaded.Key,
-		Purpose:    string(purpose),
-		DeviceHash: caller.DeviceHash,
-		Width:      uploaded.Width,
-		Height:     uploaded.Height,
-		Prediction: uploaded.Prediction,
-		CreatedAt:  s.clock.Now(),
+		Key:              uploaded.Key,
+		Purpose:          string(purpose),
+		UserID:           owner.UserID,
+		DeviceHash:       owner.DeviceHash,
+		Width:            uploaded.Width,
+		Height:           uploaded.Height,
+		Prediction:       uploaded.Prediction,
+		CreatedAt:        now,
+		RetentionCheckAt: new(now.Add(unattachedPhotoLifetime)),
 	})
 	if err != nil {
 		return Photo{}, errors.Join(fmt.Errorf("insert media: %w", err), s.store.Delete(uploaded.Key))

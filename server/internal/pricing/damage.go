@@ -33,8 +33,8 @@ const (
 
 // Panel locates an item on the car. GlassPanel is empty outside ZoneGlass.
 type Panel struct {
-	Zone       Zone
-	GlassPanel GlassPanel
+	Zone       Zone       `json:"zone"`
+	GlassPanel GlassPanel `json:"glassPanel,omitempty"`
 }
 
 // NewPanel defaults glassPanel to Windscreen in ZoneGlass, and discards it in any other zone.
@@ -70,6 +70,6 @@ const (
 
 // Damage is what happened to a panel.
 type Damage struct {
-	Type     vision.DamageType
-	Severity int
+	Type     vision.DamageType `json:"type"`
+	Severity int               `json:"severity"`
 }

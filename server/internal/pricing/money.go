@@ -45,3 +45,9 @@ func CalculateAdjustmentRange(totalCents int64) (minimumCents, maximumCents int6
 	maximumEuros := totalCents * (100 + adjustmentPercent) / divisor
 	return minimumEuros * centsPerEuro, maximumEuros * centsPerEuro
 }
+
+// IsAdjustmentAllowed reports whether adjustedCents is within 30% of totalCents, bounds included.
+func IsAdjustmentAllowed(totalCents, adjustedCents int64) bool {
+	toleranceCents := totalCents * adjustmentPercent / 100
+	return adjustedCents >= totalCents-toleranceCents && adjustedCents <= totalCents+toleranceCents
+}

@@ -1,15 +1,24 @@
 // Package problem defines the errors that a client can act on. Any other error is internal.
 package problem
 
-import "fmt"
+import (
+	"errors"
+	"fmt"
+	"time"
+)
 
 // Code is a value of the contract's ProblemCode. Package httpapi maps each one to a status.
 type Code string
 
 // The problem codes.
 const (
+	AdjustmentOutOfRange    Code = "adjustment_out_of_range"
 	BodyTooLarge            Code = "body_too_large"
+	CancellationTooLate     Code = "cancellation_too_late"
+	EmailInUse              Code = "email_in_use"
+	Forbidden               Code = "forbidden"
 	Internal                Code = "internal"
+	InvalidCredentials      Code = "invalid_credentials"
 	InvalidTransition       Code = "invalid_transition"
 	LocationOutsideCoverage Code = "location_outside_coverage"
 	LocationRequired        Code = "location_required"
@@ -22,7 +31,16 @@ const (
 	PostcodeInvalid         Code = "postcode_invalid"
 	PostcodeOverseas        Code = "postcode_overseas"
 	PostcodeUnknown         Code = "postcode_unknown"
+	QuoteChanged            Code = "quote_changed"
+	RateLimited             Code = "rate_limited"
+	RepairerUnavailable     Code = "repairer_unavailable"
+	ResetCodeInvalid        Code = "reset_code_invalid"
+	ReviewExists            Code = "review_exists"
 	ServerBusy              Code = "server_busy"
+	ShopRequired            Code = "shop_required"
+	SlotTaken               Code = "slot_taken"
+	SlotUnavailable         Code = "slot_unavailable"
+	ThreadClosed            Code = "thread_closed"
 	Unauthenticated         Code = "unauthenticated"
 	ValidationFailed        Code = "validation_failed"
 	VersionConflict         Code = "version_conflict"
@@ -54,6 +72,8 @@ type Error struct {
 	Code   Code
 	Detail string
 	Fields []FieldError
+	// RetryAfter is how long the client should wait, or zero.
+	RetryAfter time.Duration
 }
 
 func (e *Error) Error() string {
@@ -68,4 +88,20 @@ func Errorf(code Code, format string, arguments ...any) error {
 // NewValidationError returns a ValidationFailed error that lists fields.
 func NewValidationError(fields ...FieldError) error {
 	return &Error{Code: ValidationFailed, Detail: "the input has invalid fields", Fields: fields}
+}
+
+// NewFieldError returns a ValidationFailed error for one field.
+func NewFieldError(field string, code FieldCode) error {
+	return NewValidationError(FieldError{Field: field, Code: code})
+}
+
+// NewNotFoundError returns the NotFound of a resource that is missing or belongs to another caller.
+func NewNotFoundError(resource string, id fmt.Stringer) error {
+	return Errorf(NotFound, "%s %s does not exist", resource, id)
+}
+
+// HasCode reports whether err is an *Error with code.
+func HasCode(err error, code Code) bool {
+	failure, found := errors.AsType[*Error](err)
+	return found && failure.Code == code
 }

@@ -2,22 +2,19 @@ package repaircase
 
 import (
 	"context"
-	"errors"
-	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/geo"
-	"galbe.fr/server/internal/problem"
+	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/schedule"
 )
-
-const guestRequestLifetime = 7 * 24 * time.Hour
 
 // Reason is why the driver wants an estimate.
 type Reason string
@@ -31,77 +28,118 @@ const (
 	ReasonAppraisal   Reason = "appraisal"
 )
 
-// Request is a request without its items. Change its Status through ApplyTransition only.
+// Sort is the order of quotes, which package estimate implements.
+type Sort string
+
+// Search is the driver's choice of order, filters and radius.
+type Search struct {
+	Sort     Sort
+	Services []repairer.ServiceType
+	RadiusKm int
+}
+
+// Request is a locked request without its items. Change its Status through RecordTransition only.
 type Request struct {
-	ID     uuid.UUID
-	Status Status
-	Reason Reason
+	ID        uuid.UUID
+	Reference string
+	Owner     auth.Owner
+	Status    Status
+	Reason    Reason
 	// Version is the client's edit counter.
 	Version int
 	// ItemsRevision rises with every edit and correction. A quote for an earlier one has lapsed.
 	ItemsRevision int
 	// Location is nil until the driver gives one. Its Point is the driver's own position when known.
-	Location  *geo.Postcode
-	CreatedAt time.Time
-	ExpiresAt time.Time
+	Location *geo.Postcode
+	// Search is the latest search for quotes.
+	Search Search
+	// GuestEmail is where a guest is told of the reply, in GuestLanguage. It can be empty.
+	GuestEmail    string
+	GuestLanguage string
+	CreatedAt     time.Time
+	ExpiresAt     time.Time
+	// Submission is the latest one, or nil.
+	Submission *dbgen.Submission
+	// Booking is nil unless Submission has one that was not released.
+	Booking *dbgen.Booking
+
+	isRepairerApproved bool
+	hasDeadline        bool
+}
+
+// IsGuest reports whether a device owns the request.
+func (r *Request) IsGuest() bool {
+	return r.Owner.DeviceHash != nil
+}
+
+// IsLatestSubmission reports whether the request's status describes the submission submissionID.
+func (r *Request) IsLatestSubmission(submissionID uuid.UUID) bool {
+	return r.Submission != nil && r.Submission.ID == submissionID
+}
+
+// GetState returns the input of the state machine.
+func (r *Request) GetState() State {
+	state := State{Status: r.Status, IsGuest: r.IsGuest(), ExpiresAt: r.ExpiresAt, IsRepairerApproved: r.isRepairerApproved}
+	if r.Submission != nil {
+		state.ResponseDeadline = r.Submission.ResponseDeadline
+	}
+	if r.Booking != nil {
+		state.Slot = schedule.Interval{Start: r.Booking.SlotStart, End: r.Booking.SlotEnd}
+		state.ExpectedReadyOn = r.Booking.ExpectedReadyOn
+	}
+	return state
+}
+
+// SetSubmission makes a new submission to an approved repairer the latest one.
+func (r *Request) SetSubmission(submission dbgen.Submission) {
+	r.Submission, r.Booking, r.isRepairerApproved = &submission, nil, true
 }
 
 // CreateRequestIfAbsent inserts a draft owned by caller unless id exists, and reports whether it did.
+// Errors: Forbidden.
 func CreateRequestIfAbsent(
 	ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, reason Reason, version int, now time.Time,
 ) (bool, error) {
+	if err := caller.RequireDriverOrGuest(); err != nil {
+		return false, err
+	}
+	owner := caller.ToOwner()
 	rowCount, err := tx.InsertRequestIfAbsent(ctx, dbgen.InsertRequestIfAbsentParams{
 		ID:         id,
-		DeviceHash: caller.DeviceHash,
+		UserID:     owner.UserID,
+		DeviceHash: owner.DeviceHash,
 		Status:     string(Draft),
 		Reason:     string(reason),
 		Version:    version,
 		CreatedAt:  now,
-		ExpiresAt:  now.Add(guestRequestLifetime),
+		ExpiresAt:  lo.Ternary(caller.IsSignedIn(), calculateExpiry(Draft, now), now.Add(guestRequestLifetime)),
 	})
-	if err != nil {
-		return false, fmt.Errorf("insert request: %w", err)
+	if err != nil || rowCount == 0 {
+		return false, database.WrapError(err, "insert request")
 	}
-	if rowCount == 0 {
-		return false, nil
-	}
-	return true, insertEvent(ctx, tx, id, Transition{To: Draft, Actor: ActorDriver, OccurredAt: now}, nil)
-}
-
-// LockRequest locks caller's request until tx ends, and applies the deadlines that have passed at
-// now. A transaction that also locks a repairer must lock it first. Errors: NotFound.
-func LockRequest(ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, now time.Time) (Request, error) {
-	row, err := tx.LockRequest(ctx, id)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return Request{}, fmt.Errorf("lock request: %w", err)
-	}
-	if !caller.IsOwner(auth.Owner{DeviceHash: row.DeviceHash}) {
-		return Request{}, problem.Errorf(problem.NotFound, "request %s does not exist", id)
-	}
-	request := newRequest(row)
-	if err := applyDeadlines(ctx, tx, &request, now); err != nil {
-		return Request{}, err
-	}
-	return request, nil
-}
-
-// applyDeadlines dates each event at its deadline, so the timeline is the same whenever it runs.
-func applyDeadlines(ctx context.Context, tx database.Tx, request *Request, now time.Time) error {
-	if now.Before(request.ExpiresAt) || !slices.Contains(statusesBeforeBooking, request.Status) {
-		return nil
-	}
-	return ApplyTransition(ctx, tx, request, Transition{To: Expired, Actor: ActorServer, OccurredAt: request.ExpiresAt})
+	err = tx.InsertCaseEvent(ctx, dbgen.InsertCaseEventParams{
+		RequestID: id, ToStatus: string(Draft), Actor: string(ActorDriver), OccurredAt: now,
+	})
+	return true, database.WrapError(err, "insert case event")
 }
 
 func newRequest(row dbgen.Request) Request {
 	request := Request{
 		ID:            row.ID,
+		Reference:     FormatReference(row.Number),
+		Owner:         auth.Owner{UserID: row.UserID, DeviceHash: row.DeviceHash},
 		Status:        Status(row.Status),
 		Reason:        Reason(row.Reason),
 		Version:       row.Version,
 		ItemsRevision: row.ItemsRevision,
+		Search: Search{
+			Sort: Sort(row.SearchSort), Services: enum.Convert[repairer.ServiceType](row.SearchServices), RadiusKm: row.SearchRadiusKm,
+		},
+		GuestEmail:    lo.FromPtr(row.GuestEmail),
+		GuestLanguage: lo.FromPtr(row.GuestLanguage),
 		CreatedAt:     row.CreatedAt,
 		ExpiresAt:     row.ExpiresAt,
+		hasDeadline:   row.DeadlineAt != nil,
 	}
 	if row.Postcode != nil {
 		request.Location = &geo.Postcode{Code: *row.Postcode, City: *row.City, Point: geo.Point{Lat: *row.Lat, Lng: *row.Lng}}

@@ -1,4 +1,8 @@
-// Package repaircase owns the life cycle of a request: its statuses, transitions, events and expiry.
+// Package repaircase owns the life cycle of a request: its statuses, transitions, events, deadlines
+// and the emails that they cause.
+//
+// A transaction locks in this order: a user, repairers by id, requests by id. The lock on a request
+// guards its submissions, bookings and messages.
 package repaircase
 
 import (
@@ -25,46 +29,82 @@ const (
 	Expired          Status = "expired"
 )
 
+var (
+	statusesBeforeBooking = []Status{Draft, Analysed, Quoted, AwaitingRepairer, Accepted, Declined}
+	openStatuses          = slices.Concat(statusesBeforeBooking, []Status{Booked, InRepair})
+)
+
+// IsOpen reports whether a request can still change status.
+func (s Status) IsOpen() bool {
+	return slices.Contains(openStatuses, s)
+}
+
+// IsEditable reports whether the driver can change the items and the location.
+func (s Status) IsEditable() bool {
+	return s == Draft || s.IsQuotable()
+}
+
+// IsQuotable reports whether the driver can search for quotes.
+func (s Status) IsQuotable() bool {
+	return s == Analysed || s == Quoted || s == Declined
+}
+
+// HasActiveSubmission reports whether a repairer is handling the request.
+func (s Status) HasActiveSubmission() bool {
+	return s == AwaitingRepairer || s == Accepted || s.hasActiveBooking()
+}
+
+func (s Status) hasActiveBooking() bool {
+	return s == Booked || s == InRepair
+}
+
+// NewStatusError returns the InvalidTransition of an operation that status does not allow.
+func NewStatusError(status Status, operation string) error {
+	return problem.Errorf(problem.InvalidTransition, "status %s does not allow %s", status, operation)
+}
+
 // Actor is the party that causes a transition.
 type Actor string
 
 // The actors.
 const (
-	ActorDriver Actor = "driver"
-	ActorServer Actor = "server"
+	ActorDriver   Actor = "driver"
+	ActorRepairer Actor = "repairer"
+	ActorServer   Actor = "server"
 )
 
-var statusesBeforeBooking = []Status{Draft, Analysed, Quoted, AwaitingRepairer, Accepted, Declined}
+// EventKind is a value of the contract's CaseEventKind.
+type EventKind string
 
-type transitionRule struct {
-	from  []Status
-	to    Status
-	actor Actor
-}
+// The event kinds.
+const (
+	EventSubmitted       EventKind = "submitted"
+	EventAccepted        EventKind = "accepted"
+	EventDeclined        EventKind = "declined"
+	EventWithdrawn       EventKind = "withdrawn"
+	EventBooked          EventKind = "booked"
+	EventRescheduled     EventKind = "rescheduled"
+	EventReleased        EventKind = "released"
+	EventVehicleReceived EventKind = "vehicle_received"
+	EventCompleted       EventKind = "completed"
+	EventCancelled       EventKind = "cancelled"
+	EventNoShow          EventKind = "no_show"
+	EventExpired         EventKind = "expired"
+)
 
-var transitionRules = []transitionRule{
-	{from: []Status{Draft}, to: Analysed, actor: ActorServer},
-	{from: []Status{Analysed}, to: Quoted, actor: ActorServer},
-	{from: []Status{Analysed, Quoted, Declined}, to: Draft, actor: ActorDriver},
-	{from: []Status{Quoted, Declined}, to: Analysed, actor: ActorDriver},
-	{from: statusesBeforeBooking, to: Expired, actor: ActorServer},
-}
+// The stored statuses of a booking. The contract has no released booking.
+const (
+	BookingBooked    = "booked"
+	BookingDone      = "done"
+	BookingCancelled = "cancelled"
+	BookingNoShow    = "no_show"
+	BookingReleased  = "released"
+)
 
-// ValidateTransition checks that actor may move a request between two statuses.
-// Errors: InvalidTransition.
-func ValidateTransition(from, to Status, actor Actor) error {
-	for _, rule := range transitionRules {
-		if rule.to == to && rule.actor == actor && slices.Contains(rule.from, from) {
-			return nil
-		}
-	}
-	return problem.Errorf(problem.InvalidTransition, "%s cannot change status %s to %s", actor, from, to)
-}
-
-// RequireStatus checks that actual is one of expected. Errors: InvalidTransition.
-func RequireStatus(actual Status, expected ...Status) error {
-	if !slices.Contains(expected, actual) {
-		return problem.Errorf(problem.InvalidTransition, "status %s is not one of %v", actual, expected)
-	}
-	return nil
-}
+// The decline reasons that rules depend on. Only the server gives the last two.
+const (
+	DeclineUnderestimated = "damage_underestimated"
+	DeclineOther          = "other"
+	DeclineTimeout        = "timeout"
+	DeclineSuspended      = "suspended"
+)

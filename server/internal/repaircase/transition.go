@@ -2,46 +2,160 @@ package repaircase
 
 import (
 	"context"
-	"fmt"
 	"time"
 
-	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 )
 
-// Transition is a change of status.
-type Transition struct {
-	To         Status
-	Actor      Actor
-	OccurredAt time.Time
-}
+// completedThreadLifetime leaves time for questions about the finished repair.
+const completedThreadLifetime = 30 * 24 * time.Hour
 
-// ApplyTransition changes the status of a locked request and records the case event.
-// Errors: InvalidTransition.
-func ApplyTransition(ctx context.Context, tx database.Tx, request *Request, transition Transition) error {
-	if err := ValidateTransition(request.Status, transition.To, transition.Actor); err != nil {
+// submissionStatusesByStatus lists the statuses that a submission names differently from its request.
+var submissionStatusesByStatus = map[Status]string{AwaitingRepairer: "awaiting", Quoted: "withdrawn"}
+
+// ApplyTrigger plans and records a transition. Errors: those of State.PlanTransition.
+func ApplyTrigger(ctx context.Context, tx database.Tx, request *Request, trigger Trigger, now time.Time) error {
+	transition, err := request.GetState().PlanTransition(trigger, now)
+	if err != nil {
 		return err
 	}
-	if err := tx.SetRequestStatus(ctx, dbgen.SetRequestStatusParams{ID: request.ID, Status: string(transition.To)}); err != nil {
-		return fmt.Errorf("set request status: %w", err)
-	}
-	fromStatus := string(request.Status)
-	request.Status = transition.To
-	return insertEvent(ctx, tx, request.ID, transition, &fromStatus)
+	return RecordTransition(ctx, tx, request, transition)
 }
 
-func insertEvent(ctx context.Context, tx database.Tx, requestID uuid.UUID, transition Transition, fromStatus *string) error {
-	err := tx.InsertCaseEvent(ctx, dbgen.InsertCaseEventParams{
-		RequestID:  requestID,
-		FromStatus: fromStatus,
+// RecordTransition stores a planned transition with its event, and queues its emails. It also stores
+// what the use case has changed in request.Submission and request.Booking since planning it.
+func RecordTransition(ctx context.Context, tx database.Tx, request *Request, transition Transition) error {
+	request.Status, request.ExpiresAt = transition.To, transition.ExpiresAt
+	if transition.From.hasActiveBooking() {
+		if err := updateBooking(ctx, tx, request.Booking, transition); err != nil {
+			return err
+		}
+	}
+	if transition.From.HasActiveSubmission() {
+		if err := updateSubmission(ctx, tx, request.Submission, transition); err != nil {
+			return err
+		}
+	}
+	if err := saveState(ctx, tx, request, transition.OccurredAt); err != nil {
+		return err
+	}
+	if err := tx.InsertCaseEvent(ctx, newEventRow(request, transition)); err != nil {
+		return database.WrapError(err, "insert case event")
+	}
+	err := queueEmails(ctx, tx, request, selectEmails(transition, request.Booking != nil), transition.OccurredAt)
+	if transition.Trigger == TriggerRelease {
+		request.Booking = nil
+	}
+	return err
+}
+
+func (t Transition) concernsSubmission() bool {
+	return t.From.HasActiveSubmission() || t.To.HasActiveSubmission()
+}
+
+func saveState(ctx context.Context, tx database.Tx, request *Request, now time.Time) error {
+	row := dbgen.SetRequestStateParams{ID: request.ID, Status: string(request.Status), UpdatedAt: now, ExpiresAt: request.ExpiresAt}
+	if request.Submission != nil {
+		row.SubmissionID = &request.Submission.ID
+	}
+	if deadline, found := request.GetState().FindNextDeadline(); found {
+		row.DeadlineAt = &deadline.At
+	} else if request.IsGuest() {
+		// A closed request of a guest still loses its photos at expiry.
+		row.DeadlineAt = &request.ExpiresAt
+	}
+	request.hasDeadline = row.DeadlineAt != nil
+	return database.WrapError(tx.SetRequestState(ctx, row), "set request state")
+}
+
+func updateBooking(ctx context.Context, tx database.Tx, booking *dbgen.Booking, transition Transition) error {
+	switch transition.Kind {
+	case EventReleased:
+		booking.Status = BookingReleased
+	case EventCompleted:
+		booking.Status = BookingDone
+	case EventCancelled:
+		booking.Status = BookingCancelled
+	case EventNoShow:
+		booking.Status = BookingNoShow
+	default:
+		booking.Status = BookingBooked
+	}
+	booking.Revision++
+	return database.WrapError(tx.UpdateBooking(ctx, dbgen.UpdateBookingParams{
+		ID:              booking.ID,
+		Status:          booking.Status,
+		SlotStart:       booking.SlotStart,
+		SlotEnd:         booking.SlotEnd,
+		ExpectedReadyOn: booking.ExpectedReadyOn,
+		Revision:        booking.Revision,
+	}), "update booking")
+}
+
+func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Submission, transition Transition) error {
+	now := transition.OccurredAt
+	submission.Status = lo.ValueOr(submissionStatusesByStatus, transition.To, string(transition.To))
+	if transition.From == AwaitingRepairer && transition.Actor == ActorRepairer {
+		submission.RespondedAt = &now
+	}
+	if transition.To == Declined && transition.Trigger != TriggerDecline {
+		submission.DeclineReason = new(lo.Ternary(transition.Trigger == TriggerTimeOut, DeclineTimeout, DeclineSuspended))
+	}
+	if transition.To == Completed {
+		submission.FinalTotalCents, submission.CompletedAt = submission.AgreedTotalCents, &now
+		submission.ThreadClosesAt = new(now.Add(completedThreadLifetime))
+	} else if !transition.To.HasActiveSubmission() {
+		submission.ThreadClosesAt = &now
+	}
+	return database.WrapError(tx.UpdateSubmission(ctx, dbgen.UpdateSubmissionParams{
+		ID:               submission.ID,
+		Status:           submission.Status,
+		RespondedAt:      submission.RespondedAt,
+		AgreedTotalCents: submission.AgreedTotalCents,
+		AdjustmentReason: submission.AdjustmentReason,
+		RepairDays:       submission.RepairDays,
+		DeclineReason:    submission.DeclineReason,
+		DeclineText:      submission.DeclineText,
+		DeclineProposals: submission.DeclineProposals,
+		FinalTotalCents:  submission.FinalTotalCents,
+		CompletedAt:      submission.CompletedAt,
+		ThreadClosesAt:   submission.ThreadClosesAt,
+		UpdatedAt:        now,
+	}), "update submission")
+}
+
+func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventParams {
+	row := dbgen.InsertCaseEventParams{
+		RequestID:  request.ID,
+		FromStatus: new(string(transition.From)),
 		ToStatus:   string(transition.To),
 		Actor:      string(transition.Actor),
+		Kind:       lo.EmptyableToPtr(string(transition.Kind)),
+		Text:       lo.EmptyableToPtr(transition.Text),
 		OccurredAt: transition.OccurredAt,
-	})
-	if err != nil {
-		return fmt.Errorf("insert case event: %w", err)
 	}
-	return nil
+	if transition.concernsSubmission() {
+		row.SubmissionID, row.DeclineReason = &request.Submission.ID, request.Submission.DeclineReason
+	}
+	switch transition.Kind {
+	case EventSubmitted, EventAccepted:
+		row.TotalCents = new(GetTotalCents(*request.Submission))
+	case EventBooked, EventRescheduled, EventReleased:
+		row.SlotStart = &request.Booking.SlotStart
+	default:
+	}
+	return row
+}
+
+// GetTotalCents returns the agreed price of a submission, or else its quote.
+func GetTotalCents(submission dbgen.Submission) int64 {
+	return lo.FromPtrOr(submission.AgreedTotalCents, submission.TotalCents)
+}
+
+// IsThreadOpen reports whether a message can be sent on a submission at now.
+func IsThreadOpen(submission dbgen.Submission, now time.Time) bool {
+	return submission.ThreadClosesAt == nil || now.Before(*submission.ThreadClosesAt)
 }

@@ -4,26 +4,40 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/offer"
+	"galbe.fr/server/internal/problem"
 )
 
-// DefaultRadiusKm is the search radius until the driver widens it.
-const DefaultRadiusKm = 30
+// The search radius, before and after the driver widens it.
+const (
+	DefaultRadiusKm = 30
+	MaxRadiusKm     = 60
+)
 
-// Criteria select the repairers within RadiusKm of Center that offer all of Services.
+// Criteria select the repairers within RadiusKm of Center that offer all of Services, except
+// those in ExcludedIDs.
 type Criteria struct {
-	Center   geo.Point
-	RadiusKm int
-	Services []ServiceType
+	Center      geo.Point
+	RadiusKm    int
+	Services    []ServiceType
+	ExcludedIDs []uuid.UUID
+}
+
+func (c Criteria) matchRepairer(repairer Repairer) (match Match, isMatch bool) {
+	match = Match{Repairer: repairer, DistanceKm: geo.CalculateDistanceKm(c.Center, repairer.Point)}
+	return match, match.DistanceKm <= float64(c.RadiusKm) && lo.Every(repairer.Services, c.Services) && !slices.Contains(c.ExcludedIDs, repairer.ID)
 }
 
 // Match is a repairer that meets some Criteria, with its current offers.
@@ -36,8 +50,7 @@ type Match struct {
 // ListNearby returns the approved repairers that meet criteria, by distance and then id.
 // It runs two queries, whatever their number.
 func ListNearby(ctx context.Context, queries *dbgen.Queries, criteria Criteria, now time.Time) ([]Match, error) {
-	radiusKm := float64(criteria.RadiusKm)
-	southWest, northEast := geo.CalculateBoundingBox(criteria.Center, radiusKm)
+	southWest, northEast := geo.CalculateBoundingBox(criteria.Center, float64(criteria.RadiusKm))
 	rows, err := queries.ListApprovedRepairersInBox(ctx, dbgen.ListApprovedRepairersInBoxParams{
 		West: southWest.Lng, South: southWest.Lat, East: northEast.Lng, North: northEast.Lat,
 		Services: enum.Convert[string](criteria.Services),
@@ -49,10 +62,9 @@ func ListNearby(ctx context.Context, queries *dbgen.Queries, criteria Criteria, 
 	matches := make([]Match, 0, len(rows))
 	repairerIDs := make([]uuid.UUID, 0, len(rows))
 	for _, row := range rows {
-		repairer := newRepairer(row)
-		if distanceKm := geo.CalculateDistanceKm(criteria.Center, repairer.Point); distanceKm <= radiusKm {
-			matches = append(matches, Match{Repairer: repairer, DistanceKm: distanceKm})
-			repairerIDs = append(repairerIDs, repairer.ID)
+		if match, isMatch := criteria.matchRepairer(newRepairer(row)); isMatch {
+			matches = append(matches, match)
+			repairerIDs = append(repairerIDs, row.ID)
 		}
 	}
 	offersByRepairerID, err := offer.ListCurrent(ctx, queries, repairerIDs, now)
@@ -66,4 +78,19 @@ func ListNearby(ctx context.Context, queries *dbgen.Queries, criteria Criteria, 
 		return cmp.Or(cmp.Compare(a.DistanceKm, b.DistanceKm), bytes.Compare(a.Repairer.ID[:], b.Repairer.ID[:]))
 	})
 	return matches, nil
+}
+
+// GetMatch is ListNearby for one repairer. Errors: RepairerUnavailable.
+func GetMatch(ctx context.Context, queries *dbgen.Queries, id uuid.UUID, criteria Criteria, now time.Time) (Match, error) {
+	row, err := queries.GetApprovedRepairer(ctx, id)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return Match{}, fmt.Errorf("get repairer: %w", err)
+	}
+	match, isMatch := criteria.matchRepairer(newRepairer(row))
+	if err != nil || !isMatch {
+		return Match{}, problem.Errorf(problem.RepairerUnavailable, "repairer %s is not eligible for the request", id)
+	}
+	offersByRepairerID, err := offer.ListCurrent(ctx, queries, []uuid.UUID{id}, now)
+	match.Offers = offersByRepairerID[id]
+	return match, err
 }

@@ -19,6 +19,7 @@ const (
 	StatusApproved  Status = "approved"
 	StatusSuspended Status = "suspended"
 	StatusRejected  Status = "rejected"
+	StatusDeleted   Status = "deleted"
 )
 
 // ServiceType is a kind of work or a convenience that a repairer offers.
@@ -53,6 +54,7 @@ func (r Rating) CalculateAverage() float64 {
 type Repairer struct {
 	ID           uuid.UUID
 	BusinessName string
+	Phone        string
 	// Address is the number and street.
 	Address  string
 	Postcode string
@@ -67,6 +69,7 @@ func newRepairer(row dbgen.ApprovedRepairer) Repairer {
 	return Repairer{
 		ID:           row.ID,
 		BusinessName: row.BusinessName,
+		Phone:        row.Phone,
 		Address:      row.Address,
 		Postcode:     row.Postcode,
 		City:         row.City,
@@ -80,4 +83,9 @@ func newRepairer(row dbgen.ApprovedRepairer) Repairer {
 		Services: enum.Convert[ServiceType](row.Services),
 		Rating:   Rating{Sum: row.RatingSum, Count: row.RatingCount},
 	}
+}
+
+// NewFromProfile converts the row of a repairer that has a case, and may no longer be approved.
+func NewFromProfile(row dbgen.RepairerProfile) Repairer {
+	return newRepairer(dbgen.ApprovedRepairer(row))
 }

@@ -2,11 +2,9 @@ package repairer
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/clock"
@@ -15,7 +13,6 @@ import (
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/offer"
-	"galbe.fr/server/internal/problem"
 )
 
 // Service implements the use cases of repairers.
@@ -41,11 +38,8 @@ type Profile struct {
 func (s *Service) GetProfile(ctx context.Context, repairerID uuid.UUID) (Profile, error) {
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Profile, error) {
 		row, err := tx.GetApprovedRepairer(ctx, repairerID)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return Profile{}, problem.Errorf(problem.NotFound, "repairer %s does not exist", repairerID)
-		}
 		if err != nil {
-			return Profile{}, fmt.Errorf("get repairer: %w", err)
+			return Profile{}, database.WrapLookupError(err, "repairer", repairerID)
 		}
 		photoRows, err := tx.ListRepairerPhotos(ctx, repairerID)
 		if err != nil {

@@ -10,11 +10,15 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+
+	"galbe.fr/server/api"
 )
 
 // Client calls a Server with fixed headers. It fails the test on a response that breaks the contract.
 type Client struct {
 	Header http.Header
+	// User is the account of a signed-in client.
+	User api.User
 
 	server *Server
 }

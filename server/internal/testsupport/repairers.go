@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
@@ -31,6 +32,8 @@ func (s *Server) CreateRepairer(options ...RepairerOption) uuid.UUID {
 	s.tb.Helper()
 	row := dbgen.InsertRepairerParams{
 		ID:             uuid.New(),
+		OwnerID:        new(s.createUser(auth.RoleRepairer, "Dominique Témoin")),
+		Phone:          "+33465710000",
 		Status:         string(repairer.StatusApproved),
 		BusinessName:   "Carrosserie Témoin",
 		Address:        "1 rue de la Villette",

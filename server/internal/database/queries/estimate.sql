@@ -35,3 +35,9 @@ INSERT INTO quotes (id, request_id, items_revision, repairer_id, distance_km, ra
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
 ON CONFLICT (id) DO UPDATE
 SET distance_km = excluded.distance_km, rank = excluded.rank, price = excluded.price;
+
+-- name: GetQuote :one
+SELECT * FROM quotes WHERE id = $1 AND request_id = $2;
+
+-- name: ListDecliningRepairers :many
+SELECT repairer_id FROM submissions WHERE request_id = $1 AND items_revision = $2 AND status = 'declined';

@@ -1,16 +1,27 @@
 -- name: InsertMedia :exec
-INSERT INTO media (key, purpose, device_hash, width, height, prediction, created_at)
-VALUES ($1, $2, $3, $4, $5, $6, $7);
+INSERT INTO media (key, purpose, user_id, device_hash, width, height, prediction, created_at, retention_check_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
 
 -- name: GetMediaAccess :one
-SELECT media.device_hash,
+SELECT media.user_id, media.device_hash,
        EXISTS (
            SELECT FROM repairer_photos
            JOIN approved_repairers ON approved_repairers.id = repairer_photos.repairer_id
            WHERE repairer_photos.media_key = media.key
-       ) AS is_public
+       ) AS is_public,
+       EXISTS (
+           SELECT FROM submission_photos
+           JOIN submissions ON submissions.id = submission_photos.submission_id
+           WHERE submission_photos.media_key = media.key AND submissions.repairer_id = @repairer_id
+       ) AS is_submitted,
+       coalesce((
+           SELECT bool_and(requests.user_id IS NULL AND requests.expires_at <= @now)
+           FROM request_media
+           JOIN requests ON requests.id = request_media.request_id
+           WHERE request_media.media_key = media.key
+       ), false)::boolean AS is_expired
 FROM media
-WHERE media.key = $1;
+WHERE media.key = @key;
 
 -- name: LockMedia :many
 -- The lock keeps the rows from being deleted before the transaction attaches them.
@@ -23,3 +34,27 @@ WHERE prediction IS NULL
 
 -- name: SetMediaPrediction :exec
 UPDATE media SET prediction = $2 WHERE key = $1;
+
+-- name: ScheduleRetentionCheck :exec
+UPDATE media SET retention_check_at = @check_at
+WHERE retention_check_at IS NULL AND key IN (SELECT media_key FROM damage_item_photos WHERE request_id = @request_id);
+
+-- name: ClaimRetentionChecks :many
+UPDATE media SET retention_check_at = NULL
+WHERE key IN (
+    SELECT due.key FROM media AS due WHERE due.retention_check_at <= @now::timestamptz LIMIT @row_limit FOR UPDATE SKIP LOCKED
+)
+RETURNING key;
+
+-- name: DeleteUnattachedMedia :many
+DELETE FROM media
+WHERE key = ANY (@keys::uuid[])
+  AND NOT EXISTS (SELECT FROM request_media WHERE request_media.media_key = media.key)
+  AND NOT EXISTS (SELECT FROM repairer_photos WHERE repairer_photos.media_key = media.key)
+RETURNING key;
+
+-- name: ListOwnedMediaKeys :many
+SELECT key FROM media WHERE user_id = @user_id OR device_hash = @device_hash;
+
+-- name: SetMediaUser :exec
+UPDATE media SET user_id = $2, device_hash = NULL WHERE device_hash = $1;

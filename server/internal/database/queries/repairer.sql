@@ -1,9 +1,9 @@
 -- name: InsertRepairer :exec
 INSERT INTO repairers (
-    id, status, business_name, address, postcode, city, lat, lng,
+    id, owner_id, status, business_name, phone, address, postcode, city, lat, lng,
     body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent,
     services, rating_count, rating_sum, created_at
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16);
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18);
 
 -- name: InsertRepairerPhoto :exec
 INSERT INTO repairer_photos (repairer_id, position, media_key) VALUES ($1, $2, $3);

@@ -3,8 +3,10 @@
 -- quote, which runs under its request's lock, and so invert the lock order.
 CREATE TABLE repairers (
     id               uuid PRIMARY KEY,
-    status           text NOT NULL CHECK (status IN ('pending', 'approved', 'suspended', 'rejected')),
+    owner_id         uuid UNIQUE REFERENCES users,
+    status           text NOT NULL CHECK (status IN ('pending', 'approved', 'suspended', 'rejected', 'deleted')),
     business_name    text NOT NULL,
+    phone            text NOT NULL,
     address          text NOT NULL,
     postcode         text NOT NULL CHECK (postcode ~ '^[0-9]{5}$'),
     city             text NOT NULL,
@@ -21,14 +23,22 @@ CREATE TABLE repairers (
     rating_count     integer NOT NULL DEFAULT 0,
     rating_sum       integer NOT NULL DEFAULT 0,
     created_at       timestamptz NOT NULL,
+    CHECK ((status = 'deleted') = (owner_id IS NULL)),
     CHECK (rating_sum BETWEEN rating_count AND 5 * rating_count)
 );
 
 CREATE INDEX repairers_position_idx ON repairers USING gist (point(lng, lat));
 
+-- What a case shows of its repairer, whatever the status. It has the columns of approved_repairers.
+CREATE VIEW repairer_profiles AS
+SELECT id, business_name, phone, address, postcode, city, lat, lng,
+       body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent,
+       services, rating_count, rating_sum
+FROM repairers;
+
 -- The only definition of which repairers drivers can see. Every driver-facing query reads it.
 CREATE VIEW approved_repairers AS
-SELECT id, business_name, address, postcode, city, lat, lng,
+SELECT id, business_name, phone, address, postcode, city, lat, lng,
        body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent,
        services, rating_count, rating_sum
 FROM repairers
@@ -61,7 +71,26 @@ CREATE TABLE offers (
 CREATE INDEX offers_repairer_id_idx ON offers (repairer_id, ends_on);
 CREATE INDEX offers_created_at_idx ON offers (created_at DESC, id) WHERE active;
 
+-- One opening range of the weekly template. Times are minutes after midnight in Europe/Paris.
+CREATE TABLE slot_templates (
+    repairer_id    uuid NOT NULL REFERENCES repairers ON DELETE CASCADE,
+    -- 1 is Monday.
+    weekday        integer NOT NULL CHECK (weekday BETWEEN 1 AND 7),
+    start_minute   integer NOT NULL CHECK (start_minute >= 0),
+    end_minute     integer NOT NULL CHECK (end_minute <= 1440),
+    length_minutes integer NOT NULL CHECK (length_minutes BETWEEN 30 AND 240),
+    capacity       integer NOT NULL CHECK (capacity BETWEEN 1 AND 20),
+    PRIMARY KEY (repairer_id, weekday, start_minute),
+    CHECK (start_minute + length_minutes <= end_minute)
+);
+
+CREATE TABLE days_off (
+    repairer_id uuid NOT NULL REFERENCES repairers ON DELETE CASCADE,
+    day         date NOT NULL,
+    PRIMARY KEY (repairer_id, day)
+);
+
 -- +goose Down
-DROP TABLE offers, repairer_photos;
-DROP VIEW approved_repairers;
+DROP TABLE days_off, slot_templates, offers, repairer_photos;
+DROP VIEW approved_repairers, repairer_profiles;
 DROP TABLE repairers;

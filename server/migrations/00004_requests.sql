@@ -9,9 +9,15 @@ CREATE DOMAIN damage_type AS text CHECK (VALUE IN (
 
 CREATE TABLE requests (
     id               uuid PRIMARY KEY,
-    -- SHA-256 of the guest's device id.
-    device_hash      bytea NOT NULL CHECK (length(device_hash) = 32),
+    -- The source of the reference that people quote.
+    number           bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
+    -- The owner: an account, the SHA-256 of a guest's device id, or neither once anonymised.
+    user_id          uuid REFERENCES users,
+    device_hash      bytea CHECK (length(device_hash) = 32),
     status           request_status NOT NULL,
+    is_open          boolean NOT NULL GENERATED ALWAYS AS (status NOT IN ('completed', 'cancelled', 'expired')) STORED,
+    -- The latest submission.
+    submission_id    uuid,
     reason           text NOT NULL CHECK (reason IN ('impact', 'lease_return', 'renovation', 'glass', 'appraisal')),
     -- The client's edit counter, which orders its saves.
     version          integer NOT NULL CHECK (version > 0),
@@ -25,10 +31,25 @@ CREATE TABLE requests (
     search_sort      text NOT NULL DEFAULT 'closest' CHECK (search_sort IN ('closest', 'cheapest', 'best_rated')),
     search_services  text[] NOT NULL DEFAULT '{}',
     search_radius_km integer NOT NULL DEFAULT 30 CHECK (search_radius_km IN (30, 60)),
+    -- Where a guest is told of the reply.
+    guest_email      text,
+    guest_language   language,
     created_at       timestamptz NOT NULL,
+    updated_at       timestamptz NOT NULL,
     expires_at       timestamptz NOT NULL,
+    -- The next instant at which the server changes the request on its own.
+    deadline_at      timestamptz,
+    CHECK (user_id IS NULL OR device_hash IS NULL),
+    CHECK (user_id IS NOT NULL OR status NOT IN ('booked', 'in_repair')),
+    CHECK (submission_id IS NOT NULL OR status IN ('draft', 'analysed', 'quoted', 'cancelled', 'expired')),
+    CHECK (num_nulls(guest_email, guest_language) IN (0, 2)),
+    CHECK (guest_email IS NULL OR device_hash IS NOT NULL),
     CHECK (num_nulls(postcode, city, lat, lng) IN (0, 4))
 );
+
+CREATE INDEX requests_user_id_idx ON requests (user_id, is_open, updated_at, id) WHERE user_id IS NOT NULL;
+CREATE INDEX requests_device_hash_idx ON requests (device_hash) WHERE device_hash IS NOT NULL;
+CREATE INDEX requests_deadline_at_idx ON requests (deadline_at) WHERE deadline_at IS NOT NULL;
 
 CREATE TABLE damage_items (
     request_id         uuid NOT NULL REFERENCES requests ON DELETE CASCADE,
@@ -63,18 +84,6 @@ CREATE TABLE damage_item_photos (
 
 CREATE INDEX damage_item_photos_media_key_idx ON damage_item_photos (media_key);
 
-CREATE TABLE case_events (
-    id          bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-    request_id  uuid NOT NULL REFERENCES requests ON DELETE CASCADE,
-    -- NULL in the event that creates the request.
-    from_status request_status,
-    to_status   request_status NOT NULL,
-    actor       text NOT NULL CHECK (actor IN ('driver', 'repairer', 'server')),
-    occurred_at timestamptz NOT NULL
-);
-
-CREATE INDEX case_events_request_id_idx ON case_events (request_id, id);
-
 -- Every quote that a driver was shown, lapsed ones included.
 CREATE TABLE quotes (
     id             uuid PRIMARY KEY,
@@ -94,5 +103,5 @@ CREATE INDEX quotes_request_id_idx ON quotes (request_id);
 CREATE INDEX quotes_repairer_id_idx ON quotes (repairer_id, request_id);
 
 -- +goose Down
-DROP TABLE quotes, case_events, damage_item_photos, damage_items, requests;
+DROP TABLE quotes, damage_item_photos, damage_items, requests;
 DROP DOMAIN damage_type, request_status;

@@ -1,0 +1,97 @@
+package account
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/problem"
+)
+
+// Registration is a sign-up form as it was typed.
+type Registration struct {
+	Role     auth.Role
+	Email    string
+	Password string
+	Name     string
+	Phone    string
+	Language string
+}
+
+var errInvalidCredentials = problem.Errorf(problem.InvalidCredentials, "no account has this email and password")
+
+// SignUp creates an account and its first session. Errors: ValidationFailed, EmailInUse, RateLimited.
+func (s *Service) SignUp(ctx context.Context, registration Registration, clientAddress string) (Session, error) {
+	now := s.clock.Now()
+	var parser form.Parser
+	user := dbgen.User{
+		ID:        uuid.New(),
+		Role:      string(registration.Role),
+		Email:     parser.ParseEmail("email", registration.Email),
+		Name:      parser.ParseLine("name", registration.Name),
+		Phone:     parsePhone(&parser, registration.Role, registration.Phone),
+		Language:  registration.Language,
+		CreatedAt: now,
+	}
+	err := parser.Err()
+	if err != nil {
+		return Session{}, err
+	}
+	if err := clientAddressLimit.CountAttempt(ctx, s.db.Queries, now, clientAddress); err != nil {
+		return Session{}, err
+	}
+	if user.PasswordHash, err = s.hasher.HashPassword(ctx, registration.Password); err != nil {
+		return Session{}, err
+	}
+	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Session, error) {
+		rowCount, err := tx.InsertUserIfAbsent(ctx, dbgen.InsertUserIfAbsentParams(user))
+		if err != nil {
+			return Session{}, database.WrapError(err, "insert user")
+		}
+		if rowCount == 0 {
+			fields := []problem.FieldError{{Field: "email", Code: problem.FieldDuplicate}}
+			return Session{}, &problem.Error{Code: problem.EmailInUse, Detail: "an account has this email", Fields: fields}
+		}
+		return createSession(ctx, tx, user, now)
+	})
+}
+
+// SignIn opens a session. Errors: InvalidCredentials, RateLimited.
+func (s *Service) SignIn(ctx context.Context, email, password, clientAddress string) (Session, error) {
+	now := s.clock.Now()
+	email = form.NormaliseEmail(email)
+	if err := s.countAttempt(ctx, signInLimit, email, clientAddress, now); err != nil {
+		return Session{}, err
+	}
+	user, err := findUserByEmail(ctx, s.db.Queries, email)
+	if err != nil {
+		return Session{}, err
+	}
+	isMatch, err := s.hasher.VerifyPassword(ctx, password, user.PasswordHash)
+	if err != nil {
+		return Session{}, err
+	}
+	if !isMatch {
+		return Session{}, errInvalidCredentials
+	}
+	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Session, error) {
+		// A password reset during the verification must not leave a session of the old password.
+		current, err := tx.LockUser(ctx, user.ID)
+		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+			return Session{}, database.WrapError(err, "lock user")
+		}
+		if current.PasswordHash != user.PasswordHash {
+			return Session{}, errInvalidCredentials
+		}
+		if err := signInLimit.ClearAttempts(ctx, tx.Queries, email, clientAddress); err != nil {
+			return Session{}, err
+		}
+		return createSession(ctx, tx, current, now)
+	})
+}

@@ -1,0 +1,90 @@
+-- name: InsertSubmission :one
+INSERT INTO submissions (
+    id, request_id, repairer_id, quote_id, status, items_revision, reason, city, distance_km,
+    items_snapshot, price_snapshot, total_cents, submitted_at, updated_at, response_deadline, reminder_at
+) VALUES (
+    @id, @request_id, @repairer_id, @quote_id, 'awaiting', @items_revision, @reason, @city, @distance_km,
+    @items_snapshot, @price_snapshot, @total_cents, @submitted_at, @submitted_at, @response_deadline, @reminder_at
+)
+RETURNING *;
+
+-- name: CopySubmissionPhotos :exec
+INSERT INTO submission_photos (submission_id, item_id, position, media_key)
+SELECT @submission_id, item_id, position, media_key FROM damage_item_photos WHERE request_id = @request_id;
+
+-- name: ListSubmissionDetails :many
+SELECT sqlc.embed(submissions), sqlc.embed(repairer_profiles), requests.number AS request_number,
+       users.name AS driver_name, users.phone AS driver_phone, users.email AS driver_email,
+       (
+           SELECT count(*) FROM messages
+           WHERE messages.submission_id = submissions.id AND messages.sender <> @reader AND NOT messages.is_read
+       ) AS unread_message_count
+FROM submissions
+JOIN requests ON requests.id = submissions.request_id
+JOIN repairer_profiles ON repairer_profiles.id = submissions.repairer_id
+LEFT JOIN users ON users.id = requests.user_id
+WHERE submissions.id = ANY (@ids::uuid[])
+ORDER BY array_position(@ids::uuid[], submissions.id);
+
+-- name: ListSubmissionPhotos :many
+SELECT submission_photos.submission_id, submission_photos.item_id, media.key, media.width, media.height
+FROM submission_photos
+JOIN media ON media.key = submission_photos.media_key
+WHERE submission_photos.submission_id = ANY (@submission_ids::uuid[])
+ORDER BY submission_photos.position;
+
+-- name: ListTimeline :many
+SELECT sqlc.embed(case_events), repairers.business_name
+FROM case_events
+LEFT JOIN submissions ON submissions.id = case_events.submission_id
+LEFT JOIN repairers ON repairers.id = submissions.repairer_id
+WHERE case_events.request_id = $1 AND case_events.kind IS NOT NULL
+ORDER BY case_events.id;
+
+-- name: ListCases :many
+SELECT id, submission_id, status, is_open, updated_at FROM requests
+WHERE (user_id = @user_id OR device_hash = @device_hash) AND submission_id IS NOT NULL
+  AND (is_open, updated_at, id) < (@cursor_is_open::boolean, @cursor_time::timestamptz, @cursor_id::uuid)
+ORDER BY is_open DESC, updated_at DESC, id DESC
+LIMIT @row_limit;
+
+-- name: ListInboxSubmissions :many
+SELECT id, response_deadline AS sort_time FROM submissions
+WHERE repairer_id = @repairer_id AND status = 'awaiting'
+  AND (response_deadline, id) > (@cursor_time::timestamptz, @cursor_id::uuid)
+ORDER BY response_deadline, id
+LIMIT @row_limit;
+
+-- name: ListJobSubmissions :many
+SELECT submission_id AS id, slot_start AS sort_time FROM bookings
+WHERE repairer_id = @repairer_id AND status = 'booked'
+  AND (slot_start, submission_id) > (@cursor_time::timestamptz, @cursor_id::uuid)
+ORDER BY slot_start, submission_id
+LIMIT @row_limit;
+
+-- name: ListSubmissionsByStatus :many
+SELECT id, updated_at AS sort_time FROM submissions
+WHERE repairer_id = @repairer_id AND status = ANY (@statuses::text[])
+  AND (updated_at, id) < (@cursor_time::timestamptz, @cursor_id::uuid)
+ORDER BY updated_at DESC, id DESC
+LIMIT @row_limit;
+
+-- name: CountDriverBadges :one
+SELECT count(*) FILTER (WHERE requests.status IN ('accepted', 'declined')) AS pending_count,
+       coalesce(sum((
+           SELECT count(*) FROM messages
+           WHERE messages.submission_id = requests.submission_id AND messages.sender = 'repairer' AND NOT messages.is_read
+       )), 0)::bigint AS unread_message_count
+FROM requests
+WHERE requests.user_id = @user_id OR requests.device_hash = @device_hash;
+
+-- name: CountRepairerBadges :one
+SELECT (
+           SELECT count(*) FROM submissions AS inbox WHERE inbox.repairer_id = @repairer_id AND inbox.status = 'awaiting'
+       ) AS pending_count,
+       (
+           SELECT count(*) FROM submissions
+           JOIN messages ON messages.submission_id = submissions.id
+           WHERE submissions.repairer_id = @repairer_id AND submissions.last_message_sequence IS NOT NULL
+             AND messages.sender = 'driver' AND NOT messages.is_read
+       ) AS unread_message_count;

@@ -1,0 +1,52 @@
+// Package idempotency lets a client retry a write whose response it lost.
+package idempotency
+
+import (
+	"context"
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
+)
+
+const keyLifetime = 7 * 24 * time.Hour
+
+// Key is a client's Idempotency-Key. An empty one makes every call a first call.
+type Key string
+
+// Call is the scope of a key: two calls are the same when all these fields are.
+type Call struct {
+	Caller    auth.Caller
+	Key       Key
+	Operation string
+	// Input holds the parameters and the body. It must encode as JSON.
+	Input any
+}
+
+// RunOnce calls write unless the same call has succeeded before. write receives a new id for what it
+// creates, and RunOnce returns the first call's id. The key is stored by tx, so a failed call leaves
+// none, and a concurrent retry waits for the outcome. No response is stored, hence no personal data.
+func RunOnce(ctx context.Context, tx database.Tx, call Call, now time.Time, write func(resultID uuid.UUID) error) (uuid.UUID, error) {
+	newID := uuid.New()
+	if call.Key == "" {
+		return newID, write(newID)
+	}
+	scope, err := json.Marshal([]any{call.Caller.ToOwner(), call.Key, call.Operation, call.Input})
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("encode input of %s: %w", call.Operation, err)
+	}
+	hash := sha256.Sum256(scope)
+	resultID, err := tx.ClaimIdempotencyKey(ctx, dbgen.ClaimIdempotencyKeyParams{
+		KeyHash: hash[:], ResultID: newID, ExpiresAt: now.Add(keyLifetime),
+	})
+	if err != nil || resultID != newID {
+		return resultID, database.WrapError(err, "claim idempotency key")
+	}
+	return newID, write(newID)
+}

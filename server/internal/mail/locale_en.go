@@ -1,0 +1,140 @@
+package mail
+
+import (
+	"github.com/goodsign/monday"
+	"golang.org/x/text/language"
+)
+
+var english = locale{
+	tag:                language.BritishEnglish,
+	dateLocale:         monday.LocaleEnGB,
+	dateLayout:         "Monday 2 January 2006",
+	timeLayout:         "15:04",
+	dateTimeSeparator:  " at ",
+	priceFormat:        "€%s",
+	labelSeparator:     ": ",
+	noteLabel:          "From the repairer",
+	footer:             "Galbe sent this email automatically, and replies are not read. Times are Paris time.",
+	driverEventTitle:   "Car drop-off at {shop} ({reference})",
+	repairerEventTitle: "Galbe drop-off {reference} {customer}",
+	labels: map[field]string{
+		fieldReference:        "Reference",
+		fieldShop:             "Repairer",
+		fieldShopAddress:      "Address",
+		fieldShopPhone:        "Phone",
+		fieldCustomer:         "Customer",
+		fieldCustomerPhone:    "Phone",
+		fieldCustomerEmail:    "Email",
+		fieldVehicle:          "Vehicle",
+		fieldPlate:            "Number plate",
+		fieldCity:             "Driver’s town",
+		fieldEstimate:         "Estimate, incl. VAT",
+		fieldFormerEstimate:   "Initial estimate",
+		fieldAgreedPrice:      "Price, incl. VAT",
+		fieldResponseDeadline: "Reply by",
+		fieldDeclineReason:    "Reason",
+		fieldSlot:             "Drop-off",
+		fieldCancelledSlot:    "Cancelled drop-off",
+		fieldReadyDate:        "Expected ready",
+		fieldResetCode:        "Your code",
+	},
+	declineReasons: map[string]string{
+		"no_capacity":           "The shop is fully booked",
+		"out_of_scope":          "The shop does not do this repair",
+		"photos_unusable":       "The photos do not show the damage clearly",
+		"damage_underestimated": "The damage looks worse than estimated",
+		"suspended":             "The shop is no longer taking requests",
+	},
+	wordings: map[Kind]wording{
+		KindNewRequest: {
+			subject: "New repair request {reference}",
+			heading: "You have a new request",
+			intro:   "A driver has chosen {shop} and is waiting for your reply.",
+			outro:   "Open the Inbox in the Galbe app to see the photos, then accept or decline within 48 hours.",
+		},
+		KindReminder: {
+			subject: "Reminder: request {reference} awaits your reply",
+			heading: "A driver is still waiting",
+			intro:   "This request reached {shop} over 24 hours ago and has no reply yet.",
+			outro:   "Reply from the Inbox in the Galbe app. After the deadline, the driver is offered another repairer.",
+		},
+		KindAccepted: {
+			subject: "{shop} accepted your request",
+			heading: "Your request is accepted",
+			intro:   "{shop} has looked at your photos and can do the repair.",
+			outro:   "Open My cases in the Galbe app to pick a drop-off slot. You pay at the shop.",
+		},
+		KindDeclined: {
+			subject: "{shop} declined your request",
+			heading: "Let’s find another repairer",
+			intro:   "{shop} cannot take this repair.",
+			outro:   "Your photos are kept. Open My cases in the Galbe app to send them to another repairer.",
+		},
+		KindTimedOut: {
+			subject: "No reply from {shop}",
+			heading: "Let’s find another repairer",
+			intro:   "{shop} did not reply within 48 hours, so we have closed this attempt.",
+			outro:   "Your photos are kept. Open My cases in the Galbe app to send them to another repairer.",
+		},
+		KindGuestUpdate: {
+			subject: "There is a reply to your request {reference}",
+			heading: "Your request has a reply",
+			intro:   "Open the Galbe app on the phone that you used for your estimate to read it.",
+			outro:   "This address was entered in the Galbe app to hear about this request. If that was not you, ignore this email.",
+		},
+		KindBooked: {
+			subject: "Booking confirmed: {slot}",
+			heading: "Your drop-off is booked",
+			intro:   "{shop} is expecting you. Open the attachment to add the appointment to your calendar.",
+			outro:   "You pay at the shop. You can move or cancel the booking in the Galbe app until 24 hours before.",
+		},
+		KindNewCustomer: {
+			subject: "New customer booked: {slot}",
+			heading: "You have a new customer",
+			intro:   "{customer} has booked a drop-off at {shop}. Open the attachment to add it to your calendar.",
+			outro:   "When the car arrives, mark it as received under Jobs in the Galbe app.",
+		},
+		KindRescheduled: {
+			subject: "Booking rescheduled: {slot}",
+			heading: "The drop-off has moved",
+			intro:   "The booking at {shop} has a new time. Open the attachment to update your calendar.",
+			outro:   "The price and the repair are unchanged.",
+		},
+		KindReleased: {
+			subject: "{shop} cancelled your slot",
+			heading: "Your slot is no longer available",
+			intro:   "{shop} cannot receive your car at the booked time.",
+			outro:   "Open My cases in the Galbe app to make a new booking.",
+		},
+		KindAppointmentCancelled: {
+			subject: "Booking cancelled: {slot}",
+			heading: "The booking is cancelled",
+			intro:   "This drop-off at {shop} will not take place.",
+			outro:   "Open the attachment to remove it from your calendar. The details are in the Galbe app.",
+		},
+		KindCaseCancelled: {
+			subject: "Case {reference} is cancelled",
+			heading: "This case is cancelled",
+			intro:   "The repair at {shop} will not go ahead.",
+			outro:   "The details are in the Galbe app.",
+		},
+		KindNoShow: {
+			subject: "Booking cancelled: missed drop-off at {shop}",
+			heading: "Your drop-off was missed",
+			intro:   "{shop} has recorded that the car did not arrive, so the case is closed.",
+			outro:   "If this is a mistake, call the shop. You can start a new estimate in the Galbe app at any time.",
+		},
+		KindVehicleReady: {
+			subject: "Your vehicle is ready at {shop}",
+			heading: "Your vehicle is ready",
+			intro:   "{shop} has finished the repair. You can collect your car and pay at the shop.",
+			outro:   "Once you have seen the work, a review in the Galbe app helps other drivers choose.",
+		},
+		KindPasswordReset: {
+			subject: "Your Galbe password reset code",
+			heading: "Reset your password",
+			intro:   "Enter this code in the Galbe app. It works once, for 30 minutes.",
+			outro:   "If you did not ask for it, ignore this email: your password has not changed.",
+		},
+	},
+}

@@ -1,0 +1,140 @@
+package mail
+
+import (
+	"github.com/goodsign/monday"
+	"golang.org/x/text/language"
+)
+
+var french = locale{
+	tag:                language.French,
+	dateLocale:         monday.LocaleFrFR,
+	dateLayout:         "Monday 2 January 2006",
+	timeLayout:         "15\u00a0h\u00a004",
+	dateTimeSeparator:  " à ",
+	priceFormat:        "%s\u00a0€",
+	labelSeparator:     "\u00a0: ",
+	noteLabel:          "Message du réparateur",
+	footer:             "Cet e-mail de Galbe est automatique et les réponses ne sont pas lues. Les horaires sont à l’heure de Paris.",
+	driverEventTitle:   "Dépôt du véhicule chez {shop} ({reference})",
+	repairerEventTitle: "Dépôt Galbe {reference} {customer}",
+	labels: map[field]string{
+		fieldReference:        "Référence",
+		fieldShop:             "Réparateur",
+		fieldShopAddress:      "Adresse",
+		fieldShopPhone:        "Téléphone",
+		fieldCustomer:         "Client",
+		fieldCustomerPhone:    "Téléphone",
+		fieldCustomerEmail:    "E-mail",
+		fieldVehicle:          "Véhicule",
+		fieldPlate:            "Immatriculation",
+		fieldCity:             "Ville du client",
+		fieldEstimate:         "Estimation TTC",
+		fieldFormerEstimate:   "Estimation initiale",
+		fieldAgreedPrice:      "Prix TTC",
+		fieldResponseDeadline: "Répondre avant le",
+		fieldDeclineReason:    "Motif",
+		fieldSlot:             "Dépôt du véhicule",
+		fieldCancelledSlot:    "Dépôt annulé",
+		fieldReadyDate:        "Fin prévue",
+		fieldResetCode:        "Votre code",
+	},
+	declineReasons: map[string]string{
+		"no_capacity":           "L’atelier est complet",
+		"out_of_scope":          "L’atelier ne fait pas cette réparation",
+		"photos_unusable":       "Les photos ne montrent pas bien le dommage",
+		"damage_underestimated": "Le dommage semble plus important qu’estimé",
+		"suspended":             "L’atelier ne prend plus de demandes",
+	},
+	wordings: map[Kind]wording{
+		KindNewRequest: {
+			subject: "Nouvelle demande de réparation {reference}",
+			heading: "Vous avez une nouvelle demande",
+			intro:   "Un automobiliste a choisi {shop} et attend votre réponse.",
+			outro:   "Ouvrez l’application Galbe pour voir les photos, puis acceptez ou refusez sous 48 heures.",
+		},
+		KindReminder: {
+			subject: "Rappel\u00a0: la demande {reference} attend votre réponse",
+			heading: "Un automobiliste vous attend",
+			intro:   "Cette demande est arrivée chez {shop} il y a plus de 24 heures et reste sans réponse.",
+			outro:   "Répondez depuis l’application Galbe. Passé ce délai, un autre réparateur lui sera proposé.",
+		},
+		KindAccepted: {
+			subject: "{shop} a accepté votre demande",
+			heading: "Votre demande est acceptée",
+			intro:   "{shop} a examiné vos photos et peut faire la réparation.",
+			outro:   "Ouvrez votre dossier dans l’application Galbe pour choisir un créneau de dépôt. Vous réglez à l’atelier.",
+		},
+		KindDeclined: {
+			subject: "{shop} a refusé votre demande",
+			heading: "Trouvons un autre réparateur",
+			intro:   "{shop} ne peut pas prendre en charge cette réparation.",
+			outro:   "Vos photos sont conservées. Ouvrez votre dossier dans l’application Galbe pour les envoyer à un autre réparateur.",
+		},
+		KindTimedOut: {
+			subject: "{shop} n’a pas répondu",
+			heading: "Trouvons un autre réparateur",
+			intro:   "{shop} n’a pas répondu sous 48 heures, nous avons donc clos cet envoi.",
+			outro:   "Vos photos sont conservées. Ouvrez votre dossier dans l’application Galbe pour les envoyer à un autre réparateur.",
+		},
+		KindGuestUpdate: {
+			subject: "Votre demande {reference} a reçu une réponse",
+			heading: "Votre demande a reçu une réponse",
+			intro:   "Pour la lire, ouvrez l’application Galbe sur le téléphone utilisé pour votre estimation.",
+			outro:   "Cette adresse a été saisie dans l’application Galbe pour suivre cette demande. Si ce n’était pas vous, ignorez cet e-mail.",
+		},
+		KindBooked: {
+			subject: "Rendez-vous confirmé\u00a0: {slot}",
+			heading: "Votre rendez-vous est confirmé",
+			intro:   "{shop} vous attend. Ouvrez la pièce jointe pour ajouter le rendez-vous à votre agenda.",
+			outro:   "Vous réglez à l’atelier. Vous pouvez déplacer ou annuler le rendez-vous dans l’application Galbe jusqu’à 24 heures avant.",
+		},
+		KindNewCustomer: {
+			subject: "Nouveau client\u00a0: {slot}",
+			heading: "Vous avez un nouveau client",
+			intro:   "{customer} a pris rendez-vous chez {shop}. Ouvrez la pièce jointe pour l’ajouter à votre agenda.",
+			outro:   "À l’arrivée du véhicule, confirmez sa réception dans l’application Galbe.",
+		},
+		KindRescheduled: {
+			subject: "Rendez-vous déplacé\u00a0: {slot}",
+			heading: "Le rendez-vous est déplacé",
+			intro:   "Le rendez-vous chez {shop} a un nouvel horaire. Ouvrez la pièce jointe pour mettre votre agenda à jour.",
+			outro:   "Le prix et la réparation ne changent pas.",
+		},
+		KindReleased: {
+			subject: "{shop} a annulé votre créneau",
+			heading: "Votre créneau n’est plus disponible",
+			intro:   "{shop} ne peut pas recevoir votre véhicule à l’heure prévue.",
+			outro:   "Ouvrez votre dossier dans l’application Galbe pour reprendre rendez-vous.",
+		},
+		KindAppointmentCancelled: {
+			subject: "Rendez-vous annulé\u00a0: {slot}",
+			heading: "Le rendez-vous est annulé",
+			intro:   "Ce dépôt chez {shop} n’aura pas lieu.",
+			outro:   "Ouvrez la pièce jointe pour le retirer de votre agenda. Le détail est dans l’application Galbe.",
+		},
+		KindCaseCancelled: {
+			subject: "Le dossier {reference} est annulé",
+			heading: "Ce dossier est annulé",
+			intro:   "La réparation chez {shop} n’aura pas lieu.",
+			outro:   "Le détail est dans l’application Galbe.",
+		},
+		KindNoShow: {
+			subject: "Rendez-vous manqué chez {shop}",
+			heading: "Votre rendez-vous a été manqué",
+			intro:   "{shop} a indiqué que le véhicule n’a pas été déposé. Le dossier est donc annulé.",
+			outro:   "S’il s’agit d’une erreur, appelez l’atelier. Vous pouvez refaire une estimation dans l’application Galbe à tout moment.",
+		},
+		KindVehicleReady: {
+			subject: "Votre véhicule est prêt chez {shop}",
+			heading: "Votre véhicule est prêt",
+			intro:   "{shop} a terminé la réparation. Vous pouvez récupérer votre véhicule et régler à l’atelier.",
+			outro:   "Une fois le travail vérifié, votre avis dans l’application Galbe aidera d’autres automobilistes à choisir.",
+		},
+		KindPasswordReset: {
+			subject: "Votre code de réinitialisation Galbe",
+			heading: "Réinitialisez votre mot de passe",
+			intro:   "Saisissez ce code dans l’application Galbe. Il est valable une seule fois, pendant 30 minutes.",
+			outro:   "Si vous ne l’avez pas demandé, ignorez cet e-mail\u00a0: votre mot de passe n’a pas changé.",
+		},
+	},
+}

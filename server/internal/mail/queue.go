@@ -1,0 +1,78 @@
+package mail
+
+import (
+	"cmp"
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"galbe.fr/server/internal/clock"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
+)
+
+// Queue is the River queue of emails. Being separate, a slow SMTP server delays no other job.
+const Queue = "mail"
+
+const defaultLifetime = 7 * 24 * time.Hour
+
+// sendArguments hold only an id, since River keeps finished jobs.
+type sendArguments struct {
+	EmailID uuid.UUID `json:"emailId"`
+}
+
+func (sendArguments) Kind() string { return "send_email" }
+
+func (sendArguments) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: Queue} }
+
+// QueueEmail stores email and the job that sends it once tx commits.
+func QueueEmail(ctx context.Context, tx database.Tx, email Email, now time.Time) error {
+	content, err := json.Marshal(email)
+	if err != nil {
+		return fmt.Errorf("encode email: %w", err)
+	}
+	id := uuid.New()
+	err = tx.InsertPendingEmail(ctx, dbgen.InsertPendingEmailParams{
+		ID:          id,
+		RecipientID: email.Recipient.UserID,
+		RequestID:   email.RequestID,
+		Content:     content,
+		ExpiresAt:   now.Add(cmp.Or(email.Lifetime, defaultLifetime)),
+	})
+	if err != nil {
+		return database.WrapError(err, "insert pending email")
+	}
+	return tx.InsertJob(ctx, sendArguments{EmailID: id})
+}
+
+// AddWorker registers the worker that delivers queued emails. River retries a failed delivery.
+func AddWorker(workers *river.Workers, db *database.DB, sender *Sender, clock clock.Clock) {
+	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[sendArguments]) error {
+		return deliverEmail(ctx, db, sender, job.Args.EmailID, clock.Now())
+	}))
+}
+
+func deliverEmail(ctx context.Context, db *database.DB, sender *Sender, id uuid.UUID, now time.Time) error {
+	content, err := db.GetPendingEmail(ctx, dbgen.GetPendingEmailParams{ID: id, Now: now})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil // It was sent, expired, or erased with an account.
+	}
+	if err != nil {
+		return database.WrapError(err, "get pending email")
+	}
+	var email Email
+	if err := json.Unmarshal(content, &email); err != nil {
+		return fmt.Errorf("decode email %s: %w", id, err)
+	}
+	if err := sender.SendEmail(ctx, id, email, now); err != nil {
+		return err
+	}
+	// A shutdown after the delivery must not cause a second one.
+	return database.WrapError(db.DeletePendingEmail(context.WithoutCancel(ctx), id), "delete pending email")
+}

@@ -1,0 +1,130 @@
+package submission
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/database"
+	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/idempotency"
+	"galbe.fr/server/internal/problem"
+	"galbe.fr/server/internal/repaircase"
+)
+
+// ShopCall identifies a repairer's action on one of its submissions. Each action fails with
+// InvalidTransition unless the state table allows it.
+type ShopCall struct {
+	Caller       auth.Caller
+	Key          idempotency.Key
+	SubmissionID uuid.UUID
+}
+
+// shopInput is the body of an action.
+type shopInput interface {
+	// applyTo validates the input and writes it to a submission and its planned transition.
+	applyTo(submission *dbgen.Submission, transition *repaircase.Transition) error
+}
+
+// GetShopCase returns a submission to its repairer.
+func (s *Service) GetShopCase(ctx context.Context, caller auth.Caller, id uuid.UUID) (ShopCase, error) {
+	if err := caller.RequireShop(); err != nil {
+		return ShopCase{}, err
+	}
+	now := s.clock.Now()
+	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (ShopCase, error) {
+		request, _, err := repaircase.LockSubmission(ctx, tx, caller, id, now)
+		if err != nil {
+			return ShopCase{}, err
+		}
+		return loadShopCase(ctx, tx, request, id, now)
+	})
+}
+
+// AcceptSubmission agrees to do the repair. Errors: ValidationFailed, AdjustmentOutOfRange.
+func (s *Service) AcceptSubmission(ctx context.Context, call ShopCall, acceptance Acceptance) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerAccept, acceptance)
+}
+
+// DeclineSubmission refuses a request, or withdraws an acceptance. Errors: ValidationFailed.
+func (s *Service) DeclineSubmission(ctx context.Context, call ShopCall, decline Decline) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerDecline, decline)
+}
+
+// ReleaseBooking frees the slot, so that the driver picks another. Errors: ValidationFailed.
+func (s *Service) ReleaseBooking(ctx context.Context, call ShopCall, reason string) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerRelease, reasonInput(reason))
+}
+
+// ReceiveVehicle starts the repair.
+func (s *Service) ReceiveVehicle(ctx context.Context, call ShopCall) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerReceive, nil)
+}
+
+// FinishRepair completes the case at the agreed price.
+func (s *Service) FinishRepair(ctx context.Context, call ShopCall) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerFinish, nil)
+}
+
+// RecordNoShow cancels a case whose driver did not come.
+func (s *Service) RecordNoShow(ctx context.Context, call ShopCall) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerNoShow, nil)
+}
+
+// CancelRepair cancels a repair in progress. Errors: ValidationFailed.
+func (s *Service) CancelRepair(ctx context.Context, call ShopCall, reason string) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerCancelRepair, reasonInput(reason))
+}
+
+func (s *Service) applyShopTrigger(ctx context.Context, call ShopCall, trigger repaircase.Trigger, input shopInput) (ShopCase, error) {
+	if err := call.Caller.RequireShop(); err != nil {
+		return ShopCase{}, err
+	}
+	now, id := s.clock.Now(), call.SubmissionID
+	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (ShopCase, error) {
+		if err := tx.LockRepairer(ctx, call.Caller.RepairerID); err != nil {
+			return ShopCase{}, database.WrapError(err, "lock repairer")
+		}
+		request, _, err := repaircase.LockSubmission(ctx, tx, call.Caller, id, now)
+		if err != nil {
+			return ShopCase{}, err
+		}
+		scope := idempotency.Call{Caller: call.Caller, Key: call.Key, Operation: string(trigger), Input: []any{id, input}}
+		_, err = idempotency.RunOnce(ctx, tx, scope, now, func(uuid.UUID) error {
+			// The request's status is withheld, since it can describe another repairer's submission.
+			if !request.IsLatestSubmission(id) || !request.Status.HasActiveSubmission() {
+				return problem.Errorf(problem.InvalidTransition, "submission %s is closed", id)
+			}
+			return applyShopInput(ctx, tx, &request, trigger, input, now)
+		})
+		if err != nil {
+			return ShopCase{}, err
+		}
+		return loadShopCase(ctx, tx, request, id, now)
+	})
+}
+
+func applyShopInput(
+	ctx context.Context, tx database.Tx, request *repaircase.Request, trigger repaircase.Trigger, input shopInput, now time.Time,
+) error {
+	transition, err := request.GetState().PlanTransition(trigger, now)
+	if err == nil && input != nil {
+		err = input.applyTo(request.Submission, &transition)
+	}
+	if err != nil {
+		return err
+	}
+	return repaircase.RecordTransition(ctx, tx, request, transition)
+}
+
+// reasonInput is the text that a release or a cancellation requires.
+type reasonInput string
+
+func (r reasonInput) applyTo(_ *dbgen.Submission, transition *repaircase.Transition) error {
+	var parser form.Parser
+	transition.Text = parser.ParseText("reason", string(r))
+	return parser.Err()
+}
