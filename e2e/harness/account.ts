@@ -13,6 +13,9 @@ export type TestAccount = Login & Schemas['Session'];
 
 export const DRIVER_PASSWORD = 'correct horse battery';
 
+/** The seed's login of Carrosserie des Canuts, to which `createSubmittedCase` submits. */
+export const SHOP_LOGIN: Login = { email: 'canuts@galbe.test', password: 'galbe-dev-password' };
+
 export async function createDriver(api: ApiClient, name = 'Camille Martin'): Promise<TestAccount> {
   const login = {
     email: `driver-${randomUUID().slice(0, 8)}@example.com`,

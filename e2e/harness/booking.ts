@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
 import type { Schemas } from '../../src/core/api/types';
 import { fillSignUp } from './account';
-import { createSubmittedCase } from './cases';
+import { createSubmittedCase, getDeviceId, openCase } from './cases';
 import { getButton, getField } from './page';
 import { acceptSubmission } from './repairer';
 
@@ -30,16 +30,21 @@ export async function listSlots(api: ApiClient, repairCase: Case): Promise<Schem
   return days.flatMap((day) => day.slots);
 }
 
+async function getLastSlot(api: ApiClient, repairCase: Case): Promise<Schemas['Slot']> {
+  const slot = (await listSlots(api, repairCase)).at(-1);
+  if (!slot) {
+    throw new Error(`the repairer of request ${repairCase.request.id} has no free slot`);
+  }
+  return slot;
+}
+
 /** Books an accepted case for the driver of `api`, by default in the last free slot. */
 export async function bookCase(
   api: ApiClient,
   repairCase: Case,
   slotStart?: string,
 ): Promise<Schemas['Booking']> {
-  const start = slotStart ?? (await listSlots(api, repairCase)).at(-1)?.start;
-  if (!start) {
-    throw new Error(`the repairer of request ${repairCase.request.id} has no free slot`);
-  }
+  const start = slotStart ?? (await getLastSlot(api, repairCase)).start;
   const body = { requestId: repairCase.request.id, slotStart: start, vehicle: VEHICLE };
   return unwrapResponse(api.POST('/bookings', { body }));
 }
@@ -69,6 +74,19 @@ export async function openAccountGate(page: Page, slotStart: string): Promise<vo
   await getButton(page, 'Choose a slot').click();
   await selectSlot(page, slotStart);
   await getButton(page, 'Continue').click();
+}
+
+/** Gives the guest in `page` an accepted case, and opens its Account gate on the last free slot. */
+export async function openGuestGate(
+  page: Page,
+  createApi: (credentials: { deviceId: string }) => ApiClient,
+  shopApi: ApiClient,
+): Promise<Schemas['Slot']> {
+  const api = createApi({ deviceId: await getDeviceId(page) });
+  const slot = await getLastSlot(api, await createAcceptedCase(api, shopApi));
+  await openCase(page);
+  await openAccountGate(page, slot.start);
+  return slot;
 }
 
 export async function fillVehicle(page: Page, plate = 'ab 123 cd'): Promise<void> {

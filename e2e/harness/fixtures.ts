@@ -8,7 +8,8 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { createApiClient, type ApiClient } from '../../src/core/api/api-client';
+import { createApiClient, unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
+import { SHOP_LOGIN } from './account';
 import { startInbox, type Inbox } from './inbox';
 import { startPreview } from './preview';
 import { RUN_DIRECTORY, SEED_MEDIA_DIRECTORY } from './run';
@@ -26,6 +27,8 @@ interface Fixtures {
   server: TestServer;
   /** Creates a client of the test's server: a new guest, unless `credentials` are given. */
   createApi: (credentials?: Credentials) => ApiClient;
+  /** A client with the session of `SHOP_LOGIN`. */
+  shopApi: ApiClient;
   /** Opens the app on another phone, with storage of its own. */
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
   /** The uncaught errors of every device. The test fails unless it ends empty. */
@@ -73,6 +76,12 @@ export const test = baseTest.extend<Fixtures>({
         'X-Device-Id': deviceId,
         ...(token && { Authorization: `Bearer ${token}` }),
       })),
+    );
+  },
+
+  async shopApi({ createApi }, use) {
+    await use(
+      createApi(await unwrapResponse(createApi().POST('/auth/sign-in', { body: SHOP_LOGIN }))),
     );
   },
 

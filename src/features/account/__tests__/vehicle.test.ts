@@ -13,7 +13,7 @@ test.each(['ab 123 cd', 'AB123CD', 'AB–123–CD', '1234 AB 56', '123 AB 2B', '
   },
 );
 
-test.each(['AB-123-CO', 'SS-123-CD', 'AB-000-CD', 'AB-12-CD', '1234 AB 00'])(
+test.each(['AB-123-CO', 'SS-123-CD', 'AB-000-CD', 'AB-12-CD', '1234 AB 2C'])(
   'plate %s is invalid',
   (plate) => {
     expect(getErrorCode({ plate })).toBe('invalid');

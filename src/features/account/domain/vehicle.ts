@@ -6,7 +6,7 @@ export const MIN_VEHICLE_YEAR = 1900;
 // Since 2009: AB-123-CD, without the letters I, O and U, the pair SS or the number 000.
 const CURRENT_PLATE_PATTERN = /^(?!SS)[A-HJ-NP-TV-Z]{2}(?!000)\d{3}(?!SS)[A-HJ-NP-TV-Z]{2}$/;
 // Before 2009: 1234 AB 56, which ends with the department.
-const FORMER_PLATE_PATTERN = /^[1-9]\d{0,3}[A-Z]{1,3}(?:0[1-9]|[1-8]\d|9[0-5]|2[AB]|97[1-6])$/;
+const FORMER_PLATE_PATTERN = /^\d{1,4}[A-Z]{1,3}(?:\d{2}|2[AB]|97[1-6])$/;
 
 export function getMaxVehicleYear(): number {
   return new Date().getFullYear() + 1;

@@ -6,7 +6,7 @@ export const accountEn = {
     emailInvalid: 'Enter an email such as name@example.com.',
     name: 'Full name',
     phone: 'Mobile number',
-    phoneInvalid: 'Enter a number such as 06 12 34 56 78.',
+    phoneInvalid: 'Enter a mobile number such as 06 12 34 56 78.',
     password: 'Password',
     currentPassword: 'Current password',
     newPassword: 'New password',

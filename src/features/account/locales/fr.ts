@@ -7,7 +7,7 @@ export const accountFr: typeof accountEn = {
     emailInvalid: 'Saisissez un e-mail comme nom@exemple.fr.',
     name: 'Prénom et nom',
     phone: 'Numéro de mobile',
-    phoneInvalid: 'Saisissez un numéro comme 06 12 34 56 78.',
+    phoneInvalid: 'Saisissez un numéro de mobile comme 06 12 34 56 78.',
     password: 'Mot de passe',
     currentPassword: 'Mot de passe actuel',
     newPassword: 'Nouveau mot de passe',
