@@ -4,6 +4,7 @@ export * from './account';
 export * from './api';
 export * from './booking';
 export * from './cases';
+export * from './clock';
 export * from './estimate';
 export * from './fixtures';
 export * from './page';
