@@ -1,9 +1,18 @@
+import type { Page } from '@playwright/test';
 import { unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
 import type { Schemas } from '../../src/core/api/types';
-
-// In this file, `api` is a client with the session of the submission's repairer.
+import { SHOP_LOGIN, signIn } from './account';
+import { getButton } from './page';
 
 type ShopCase = Schemas['ShopCase'];
+
+/** Signs in as the repairer, and opens the request that `createSubmittedCase` sent. */
+export async function openInboxCase(page: Page): Promise<void> {
+  await signIn(page, SHOP_LOGIN);
+  await getButton(page, /^Left door/).click();
+}
+
+// Below, `api` is a client with the session of the submission's repairer, such as `shopApi`.
 
 export function acceptSubmission(
   api: ApiClient,
