@@ -10,6 +10,7 @@ import { FakeImagePicker } from './fake-image-picker';
 import { FakeNetwork } from './fake-network';
 import { FakePhotoFiles } from './fake-photo-files';
 import { FakeReminders } from './fake-reminders';
+import { createFakeWebPage } from './fake-web-page';
 import { MemoryStorage } from './memory-storage';
 
 class FakeGeolocation implements Geolocation {
@@ -29,7 +30,13 @@ export class FakePlatform implements Platform {
   readonly geolocation = new FakeGeolocation();
   readonly network = new FakeNetwork();
   readonly reminders = new FakeReminders();
-  readonly views: PlatformViews = { Image, Shimmer: ({ children }) => children };
+  /** The messages that the app has posted to a `WebPage`. */
+  readonly webPageMessages: string[] = [];
+  readonly views: PlatformViews = {
+    Image,
+    Shimmer: ({ children }) => children,
+    WebPage: createFakeWebPage(this.webPageMessages),
+  };
   languageCodes: readonly string[] = ['en'];
 
   createUuid(): string {

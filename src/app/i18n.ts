@@ -10,10 +10,24 @@ import { estimateEn } from '../features/estimate/locales/en';
 import { estimateFr } from '../features/estimate/locales/fr';
 import { homeEn } from '../features/home/locales/en';
 import { homeFr } from '../features/home/locales/fr';
+import { mapEn } from '../features/map/locales/en';
+import { mapFr } from '../features/map/locales/fr';
 import { quotesEn } from '../features/quotes/locales/en';
 import { quotesFr } from '../features/quotes/locales/fr';
 import { repairersEn } from '../features/repairers/locales/en';
 import { repairersFr } from '../features/repairers/locales/fr';
+import { accountEn } from '../features/account/locales/en';
+import { accountFr } from '../features/account/locales/fr';
+import { bookingEn } from '../features/booking/locales/en';
+import { bookingFr } from '../features/booking/locales/fr';
+import { casesEn } from '../features/cases/locales/en';
+import { casesFr } from '../features/cases/locales/fr';
+import { messagesEn } from '../features/messages/locales/en';
+import { messagesFr } from '../features/messages/locales/fr';
+import { reviewsEn } from '../features/reviews/locales/en';
+import { reviewsFr } from '../features/reviews/locales/fr';
+import { shopCasesEn } from '../features/shop-cases/locales/en';
+import { shopCasesFr } from '../features/shop-cases/locales/fr';
 
 const en = {
   common: commonEn,
@@ -21,8 +35,15 @@ const en = {
   damage: damageEn,
   estimate: estimateEn,
   home: homeEn,
+  map: mapEn,
   quotes: quotesEn,
   repairers: repairersEn,
+  account: accountEn,
+  booking: bookingEn,
+  cases: casesEn,
+  messages: messagesEn,
+  reviews: reviewsEn,
+  shopCases: shopCasesEn,
 };
 
 const fr: typeof en = {
@@ -31,8 +52,15 @@ const fr: typeof en = {
   damage: damageFr,
   estimate: estimateFr,
   home: homeFr,
+  map: mapFr,
   quotes: quotesFr,
   repairers: repairersFr,
+  account: accountFr,
+  booking: bookingFr,
+  cases: casesFr,
+  messages: messagesFr,
+  reviews: reviewsFr,
+  shopCases: shopCasesFr,
 };
 
 declare module 'i18next' {

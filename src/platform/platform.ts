@@ -1,4 +1,4 @@
-import type { JSXElementConstructor, ReactElement } from 'react';
+import type { JSXElementConstructor, ReactElement, Ref } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
 
 export interface KeyValueStorage {
@@ -75,10 +75,28 @@ export interface ShimmerProps {
   readonly children: ReactElement;
 }
 
+export interface WebPageHandle {
+  /** Dispatches a `message` event in the page. */
+  postMessage(message: string): void;
+}
+
+export interface WebPageProps {
+  readonly ref: Ref<WebPageHandle>;
+  readonly html: string;
+  /** Names the page for screen readers. */
+  readonly label: string;
+  /** Receives the unvalidated argument of the page's `ReactNativeWebView.postMessage`. */
+  readonly onMessage: (message: string) => void;
+  /** The page failed to load, or the system ended its process. */
+  readonly onError: () => void;
+}
+
 export interface PlatformViews {
   /** Displays `PhotoFiles` URIs, and remote images that need request headers. */
   readonly Image: JSXElementConstructor<PlatformImageProps>;
   readonly Shimmer: JSXElementConstructor<ShimmerProps>;
+  /** Fills its parent with a self-contained page, which cannot navigate to another. */
+  readonly WebPage: JSXElementConstructor<WebPageProps>;
 }
 
 /** Everything that the app takes from the device. The entry point passes it to `<App>`. */

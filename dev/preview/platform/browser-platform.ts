@@ -6,6 +6,7 @@ import { network } from './network-status';
 import { photoFiles } from './photo-files';
 import { reminders } from './reminders';
 import { createLocalStorage } from './storage';
+import { WebPage } from './web-page';
 
 export const browserPlatform: Platform = {
   // The preview's server forwards this path to the API.
@@ -17,7 +18,7 @@ export const browserPlatform: Platform = {
   geolocation,
   network,
   reminders,
-  views: { Image: BrowserImage, Shimmer: ({ children }) => children },
+  views: { Image: BrowserImage, Shimmer: ({ children }) => children, WebPage },
   createUuid: () => crypto.randomUUID(),
   getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
 };

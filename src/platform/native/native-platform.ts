@@ -12,6 +12,7 @@ import { createNetworkStatus } from './network-status';
 import { photoFiles } from './photo-files';
 import { createReminders } from './reminders';
 import { Shimmer } from './shimmer';
+import { WebPage } from './web-page';
 
 export function createNativePlatform(apiUrl: string): Platform {
   return {
@@ -23,7 +24,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     geolocation,
     network: createNetworkStatus(),
     reminders: createReminders(),
-    views: { Image, Shimmer },
+    views: { Image, Shimmer, WebPage },
     createUuid,
     getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
   };

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/app-text';
 import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
 import { IconButton } from '../../../components/icon-button';
+import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
@@ -13,6 +14,8 @@ import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { ESTIMATE_STEPS } from '../../estimate/domain/steps';
+import { MapLayout } from '../../map/components/map-layout';
+import { MapToggle } from '../../map/components/map-toggle';
 import { QuoteCard } from '../components/quote-card';
 import { SearchControls } from '../components/search-controls';
 import { SearchSuggestions } from '../components/search-suggestions';
@@ -27,6 +30,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const { requestId } = route.params;
   const { t } = useTranslation('quotes');
   const [search, setSearch] = useState(DEFAULT_SEARCH);
+  const [isMapVisible, setIsMapVisible] = useState(false);
   const quotesQuery = useQuotes(requestId, search);
   const results = quotesQuery.data;
 
@@ -48,55 +52,74 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     <SearchSuggestions search={search} onChange={setSearch} onChangeLocation={changeLocation} />
   );
 
-  return (
-    <Screen
-      query={quotesQuery}
-      header={
-        <StackHeader
-          title={title}
-          step={ESTIMATE_STEPS.prices}
-          action={
-            <IconButton icon={MapPinPen} label={t('changeLocation')} onPress={changeLocation} />
-          }
-        />
+  const header = (
+    <StackHeader
+      title={title}
+      step={ESTIMATE_STEPS.prices}
+      action={
+        <Row gap="none">
+          <IconButton icon={MapPinPen} label={t('changeLocation')} onPress={changeLocation} />
+          <MapToggle isMapVisible={isMapVisible} onChange={setIsMapVisible} />
+        </Row>
       }
-    >
-      <SearchControls search={search} onChange={setSearch} />
-      <QueryState query={quotesQuery} skeleton={SKELETON}>
-        {({ items, location, radiusKm }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('empty.title')}
-              message={t('empty.message', { radiusKm, city: location.city })}
-            >
-              {suggestions}
-            </EmptyState>
-          ) : (
-            <>
-              {items.map((quote, index) => (
-                <QuoteCard
-                  key={quote.id}
-                  quote={quote}
-                  highlighted={index === 0}
-                  onPress={() => openQuote(quote)}
-                />
-              ))}
-              {items.length === 1 && (
-                <Notice
-                  title={t('few.title')}
-                  message={t('few.message', { radiusKm, city: location.city })}
-                >
-                  {suggestions}
-                </Notice>
-              )}
-              <AppText variant="secondary" align="center">
-                {t('disclaimer')}
-              </AppText>
-            </>
-          )
-        }
-      </QueryState>
+    />
+  );
+  const controls = <SearchControls search={search} onChange={setSearch} />;
+  const list = (
+    <QueryState query={quotesQuery} skeleton={SKELETON}>
+      {({ items, location, radiusKm }) =>
+        items.length === 0 ? (
+          <EmptyState
+            icon={SearchX}
+            title={t('empty.title')}
+            message={t('empty.message', { radiusKm, city: location.city })}
+          >
+            {suggestions}
+          </EmptyState>
+        ) : (
+          <>
+            {items.map((quote, index) => (
+              <QuoteCard
+                key={quote.id}
+                quote={quote}
+                highlighted={index === 0}
+                onPress={() => openQuote(quote)}
+              />
+            ))}
+            {items.length === 1 && (
+              <Notice
+                title={t('few.title')}
+                message={t('few.message', { radiusKm, city: location.city })}
+              >
+                {suggestions}
+              </Notice>
+            )}
+            <AppText variant="secondary" align="center">
+              {t('disclaimer')}
+            </AppText>
+          </>
+        )
+      }
+    </QueryState>
+  );
+
+  if (isMapVisible) {
+    return (
+      <MapLayout
+        query={quotesQuery}
+        header={header}
+        controls={controls}
+        fallback={list}
+        onQuotePress={openQuote}
+        onShowList={() => setIsMapVisible(false)}
+      />
+    );
+  }
+
+  return (
+    <Screen query={quotesQuery} header={header}>
+      {controls}
+      {list}
     </Screen>
   );
 }
