@@ -1,21 +1,35 @@
 import {
   addDamage,
+  advanceClock,
   analyseDamage,
+  bookCase,
+  createAcceptedCase,
   createAnalysedRequest,
+  createDriver,
+  createGuestCase,
+  createSubmittedCase,
   enableAirplaneMode,
   expect,
+  fillAccountGate,
   getAnalysisCards,
   getButton,
+  getCase,
   getDamageCards,
   getField,
+  getGroup,
   getHeading,
   getQuoteCards,
   getRadio,
+  getSlotTime,
   getText,
+  openCase,
+  openGuestGate,
+  openInboxCase,
   openResults,
   PHOTO_WIDTH,
   pickPhotos,
   POSTCODES,
+  SHOP_LOGIN,
   showPrices,
   startEstimate,
   test,
@@ -113,6 +127,108 @@ test('5. with location denied, a postcode is required before Results', async ({ 
   await getField(page, 'Postcode').fill(POSTCODES.lyon);
   await getButton(page, 'Show prices').click();
   await expect(getHeading(page, `3 estimates near ${POSTCODES.lyon}`)).toBeVisible();
+});
+
+test('6. a +40% adjustment is refused with the ±30% limit', async ({ page, createApi }) => {
+  const api = createApi();
+  const { request, submission } = await createSubmittedCase(api);
+  const estimateEuros = submission.quote.totalCents / 100;
+  const minimumEuros = Math.ceil((estimateEuros * 70) / 100);
+  const maximumEuros = Math.floor((estimateEuros * 130) / 100);
+  await openInboxCase(page);
+  await getButton(page, 'Accept').click();
+  await getField(page, 'Price incl. tax (€)').fill((estimateEuros * 1.4).toFixed(2));
+  await getField(page, 'Reason for the new price').fill('The sill is bent too.');
+
+  await getButton(page, /^Accept at/).click();
+
+  await expect(page.getByRole('alert')).toHaveText(
+    `The limit is ±30% of the estimate: from €${minimumEuros} to €${maximumEuros}.`,
+  );
+  expect((await getCase(api, request.id)).submission.status).toBe('awaiting');
+});
+
+test('7. a guest books through the Account gate, and both parties get an email', async ({
+  page,
+  createApi,
+  shopApi,
+  inbox,
+}) => {
+  const email = 'ines@example.com';
+  await openGuestGate(page, createApi, shopApi);
+  await fillAccountGate(page, email);
+
+  await getButton(page, 'Confirm booking').click();
+
+  await expect(getGroup(page, 'Status')).toContainText('Booked');
+  for (const recipient of [email, SHOP_LOGIN.email]) {
+    await expect
+      .poll(() =>
+        inbox.messages.filter(
+          (message) =>
+            message.recipients.includes(recipient) &&
+            message.attachments.some(({ contentType }) => contentType === 'text/calendar'),
+        ),
+      )
+      .toHaveLength(1);
+  }
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Left door/)).toContainText('Booked');
+});
+
+test('8. of two devices that book the last place, one sees "Slot just taken"', async ({
+  page,
+  openDevice,
+  createApi,
+  shopApi,
+}) => {
+  const pages = [page, await openDevice()];
+  const slot = await openGuestGate(pages[0], createApi, shopApi);
+  await openGuestGate(pages[1], createApi, shopApi);
+  for (let capacity = slot.remainingCapacity; capacity > 1; capacity--) {
+    const api = createApi(await createDriver(createApi()));
+    await bookCase(api, await createAcceptedCase(api, shopApi), slot.start);
+  }
+  await Promise.all(
+    pages.map((device, index) => fillAccountGate(device, `driver${index}@example.com`)),
+  );
+
+  const statuses = await Promise.all(
+    pages.map(async (device) => {
+      const response = device.waitForResponse('**/api/bookings');
+      await getButton(device, 'Confirm booking').click();
+      return (await response).status();
+    }),
+  );
+
+  expect(statuses.toSorted()).toEqual([201, 409]);
+  await expect(getGroup(pages[statuses.indexOf(201)], 'Status')).toContainText('Booked');
+  const refusedPage = pages[statuses.indexOf(409)];
+  await expect(getText(refusedPage, 'Slot just taken')).toBeInViewport();
+  await expect(refusedPage.getByRole('radio', { checked: true })).toBeVisible();
+  await expect(getSlotTime(refusedPage, slot.start)).toBeHidden();
+  await expect(getField(refusedPage, 'Number plate')).toHaveValue('ab 123 cd');
+});
+
+test('9. after 48 hours without a reply, the next quote is offered', async ({
+  page,
+  createApi,
+  server,
+}) => {
+  const { submission } = await createGuestCase(page, createApi);
+  const status = getGroup(page, 'Status');
+  await advanceClock(server, 47.9);
+  await openCase(page);
+  await expect(status).toContainText('Awaiting repairer');
+
+  await advanceClock(server, 0.2);
+  await openCase(page);
+
+  await expect(status).toContainText(/Declined\s*No reply within 48 hours/);
+  await expect(getQuoteCards(page)).toHaveCount(1);
+  await expect(getQuoteCards(page)).not.toContainText(submission.quote.repairer.businessName);
+  await getButton(page, 'Request this repairer').click();
+  await expect(status).toContainText('Awaiting repairer');
 });
 
 test('10. offline, Analyse is disabled and the draft survives a restart', async ({ page }) => {

@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import {
+  createGuestCase,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openCase,
+  SHOP_LOGIN,
+  signIn,
+  test,
+  unwrapResponse,
+} from './harness';
+
+async function openThread(page: Page) {
+  await openCase(page);
+  await getButton(page, 'Write a message').click();
+}
+
+async function sendMessage(page: Page, text: string) {
+  await getField(page, 'Write a message').fill(text);
+  await getButton(page, 'Send').click();
+}
+
+test('a guest and a repairer exchange messages', async ({ page, createApi, openDevice }) => {
+  const question = 'Do you lend a <b>car</b>? 🚗';
+  await createGuestCase(page, createApi);
+  await openThread(page);
+  await sendMessage(page, question);
+  await expect(getField(page, 'Write a message')).toBeEmpty();
+
+  const shopPage = await openDevice();
+  await signIn(shopPage, SHOP_LOGIN);
+  await shopPage.getByRole('tab', { name: /Messages/ }).click();
+  await getButton(shopPage, /Do you lend/).click();
+  await expect(getText(shopPage, question)).toBeVisible();
+  await sendMessage(shopPage, 'Yes, for free.');
+
+  await expect(getText(page, 'Yes, for free.')).toBeVisible();
+  await expect(getText(page, /· Read$/)).toBeVisible();
+});
+
+test('reading a thread clears the unread badges', async ({ page, createApi, shopApi }) => {
+  const { submission } = await createGuestCase(page, createApi);
+  await unwrapResponse(
+    shopApi.POST('/messages', { body: { submissionId: submission.id, text: 'Hello' } }),
+  );
+  await page.reload();
+  const casesTab = page.getByRole('tab', { name: /My cases/ });
+  await expect(casesTab).toContainText('1');
+
+  await getButton(page, /1 unread/).click();
+  await getButton(page, 'Write a message').click();
+  await expect(getText(page, 'Hello')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Left door/)).not.toContainText('unread');
+  await expect(casesTab).toHaveText('My cases');
+});
+
+test('a retry after a lost response stores the message once', async ({ page, createApi }) => {
+  await createGuestCase(page, createApi);
+  await openThread(page);
+  await page.route(
+    '**/api/messages',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await sendMessage(page, 'Are you open on Saturday?');
+  await expect(getText(page, 'Not sent')).toBeVisible();
+
+  await getButton(page, 'Send again').click();
+
+  await expect(getField(page, 'Write a message')).toBeEmpty();
+  await page.reload();
+  await openThread(page);
+  await expect(getText(page, 'Are you open on Saturday?')).toHaveCount(1);
+});
+
+test('scrolling up loads the older messages', async ({ page, createApi, shopApi }) => {
+  const { submission } = await createGuestCase(page, createApi);
+  for (let index = 1; index <= 25; index++) {
+    const body = { submissionId: submission.id, text: `Message ${index}` };
+    await unwrapResponse(shopApi.POST('/messages', { body }));
+  }
+  await openThread(page);
+  await getText(page, 'Message 25').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -400);
+    await expect(getText(page, 'Message 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
+});
