@@ -1,18 +1,12 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { RootStackParams } from '../../core/navigation/routes';
-import { AnalysisScreen } from '../../features/estimate/screens/analysis-screen';
-import { DamagesScreen } from '../../features/estimate/screens/damages-screen';
-import { LocationScreen } from '../../features/estimate/screens/location-screen';
-import { ReasonScreen } from '../../features/estimate/screens/reason-screen';
-import { HomeScreen } from '../../features/home/screens/home-screen';
-import { ResultsScreen } from '../../features/quotes/screens/results-screen';
-import { RepairerDetailScreen } from '../../features/repairers/screens/repairer-detail-screen';
+import { useUser } from '../../core/session/use-user';
 import { colors } from '../../theme/tokens';
-
-const Stack = createNativeStackNavigator<RootStackParams>();
+import { renderDriverScreens } from './driver-screens';
+import { renderRepairerScreens } from './repairer-screens';
+import { renderSharedScreens } from './shared-screens';
+import { Stack } from './stack';
 
 const theme: Theme = {
   ...DefaultTheme,
@@ -21,18 +15,15 @@ const theme: Theme = {
 
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const role = useUser()?.role ?? 'driver';
   return (
-    <NavigationContainer theme={theme}>
+    // A guest who signs in as a driver stays on the same screen. Another role starts afresh.
+    <NavigationContainer key={role} theme={theme}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Reason" component={ReasonScreen} />
-        <Stack.Screen name="Damages" component={DamagesScreen} />
-        <Stack.Screen name="Analysis" component={AnalysisScreen} />
-        <Stack.Screen name="Location" component={LocationScreen} />
-        <Stack.Screen name="Results" component={ResultsScreen} />
-        <Stack.Screen name="RepairerDetail" component={RepairerDetailScreen} />
+        {role === 'repairer' ? renderRepairerScreens() : renderDriverScreens()}
+        {renderSharedScreens()}
       </Stack.Navigator>
     </NavigationContainer>
   );
