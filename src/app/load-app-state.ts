@@ -11,6 +11,7 @@ import type { Services } from '../core/services';
 import { SessionManager } from '../core/session/session-manager';
 import { createSessionMiddleware } from '../core/session/session-middleware';
 import { getCredentialHeaders, loadSessionStore } from '../core/session/session-store';
+import { loadMessageDraftStore } from '../core/storage/message-draft-store';
 import { DraftStore } from '../features/estimate/store/draft-store';
 import type { Platform } from '../platform/platform';
 
@@ -23,9 +24,10 @@ export interface AppState {
 
 /** Reads what the phone has stored, and builds the objects that live as long as the app. */
 export async function loadAppState(platform: Platform): Promise<AppState> {
-  const [sessionStore, preferencesStore, draftStore] = await Promise.all([
+  const [sessionStore, preferencesStore, messageDraftStore, draftStore] = await Promise.all([
     loadSessionStore(platform),
     loadPreferencesStore(platform.storage),
+    loadMessageDraftStore(platform.storage),
     DraftStore.load(platform),
   ]);
   const queryClient = createQueryClient();
@@ -43,6 +45,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
     },
     eraseUserInput() {
       draftStore.discardDraft();
+      messageDraftStore.setState({}, true);
       preferencesStore.setState({ postcode: undefined });
     },
   });
@@ -51,7 +54,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
   api.use(createSessionMiddleware(sessionStore, sessionManager));
 
   return {
-    services: { platform, api, sessionStore, sessionManager, preferencesStore },
+    services: { platform, api, sessionStore, sessionManager, preferencesStore, messageDraftStore },
     draftStore,
     queryClient,
     queryPersister,

@@ -4,6 +4,7 @@ import type { ApiClient } from './api/api-client';
 import type { PreferencesStore } from './preferences/preferences-store';
 import type { SessionManager } from './session/session-manager';
 import type { SessionStore } from './session/session-store';
+import type { MessageDraftStore } from './storage/message-draft-store';
 
 export interface Services {
   readonly platform: Platform;
@@ -11,6 +12,7 @@ export interface Services {
   readonly sessionStore: SessionStore;
   readonly sessionManager: SessionManager;
   readonly preferencesStore: PreferencesStore;
+  readonly messageDraftStore: MessageDraftStore;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

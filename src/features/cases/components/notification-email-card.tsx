@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { FormTextField } from '../../../components/form-text-field';
 import { ErrorNotice, Notice } from '../../../components/notice';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { emailSchema } from '../../../core/forms/email';
@@ -14,7 +15,6 @@ import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { useServices } from '../../../core/services';
-import { EmailField } from '../../account/components/contact-fields';
 import { storeCase } from '../data/case-queries';
 import type { CaseProps } from './case-props';
 
@@ -22,7 +22,7 @@ const formSchema = z.object({ email: emailSchema });
 
 /** Takes the address at which a guest is told of the repairer's reply. */
 export function NotificationEmailCard({ repairCase }: CaseProps): ReactElement {
-  const { t } = useTranslation(['cases', 'common']);
+  const { t } = useTranslation(['cases', 'common', 'account']);
   const { api } = useServices();
   const queryClient = useQueryClient();
   const language = useLanguage();
@@ -65,12 +65,16 @@ export function NotificationEmailCard({ repairCase }: CaseProps): ReactElement {
       <AppText variant="heading" role="heading">
         {t('guest.emailTitle')}
       </AppText>
-      <EmailField
+      <FormTextField
         control={form.control}
         name="email"
         label={t('guest.emailLabel')}
         hint={t('guest.emailHint')}
-        textContentType="emailAddress"
+        errorMessages={{ invalid: t('account:fields.emailInvalid') }}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

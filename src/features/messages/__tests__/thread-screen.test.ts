@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createMessageTable } from '../../../../dev/fake-api/resources/messages';
+import { createSignedInEnvironment, signOut } from '../../../../dev/testing/account-flow';
 import { AWAITING_CASE, changeCase } from '../../../../dev/testing/case-fixtures';
 import { openCaseDetail } from '../../../../dev/testing/case-flow';
 import { createTestEnvironment } from '../../../../dev/testing/test-environment';
@@ -84,6 +85,20 @@ test('unsent text is kept after leaving the thread', async () => {
   await pressButton('Write a message');
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('sign-out erases unsent text from the phone', async () => {
+  const { platform } = await openCaseDetail(AWAITING_CASE, await createSignedInEnvironment());
+  const getStoredText = () => [...platform.storage.items.values()].join();
+  await pressButton('Write a message');
+  await fillField(FIELD, 'Half a thought');
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(getStoredText()).toContain('Half a thought');
+
+  await signOut();
+
+  expect(getStoredText()).not.toContain('Half a thought');
 });
 
 test('a received message appears at the next poll', async () => {

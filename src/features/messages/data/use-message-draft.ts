@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../../core/services';
 
 interface MessageDraft {
   readonly text: string;
@@ -8,22 +8,19 @@ interface MessageDraft {
   readonly removeSentText: (sentText: string) => void;
 }
 
-/** A thread's unsent text. The query cache holds it: it survives a restart, but not a sign-out. */
+/** A thread's unsent text, which survives a restart but not a sign-out. */
 export function useMessageDraft(submissionId: string): MessageDraft {
-  const queryClient = useQueryClient();
-  const queryKey = ['messageDraft', submissionId];
-  const getStoredText = (): string => queryClient.getQueryData<string>(queryKey) ?? '';
-  const [text, setRenderedText] = useState(getStoredText);
+  const { messageDraftStore } = useServices();
+  const text = useStore(messageDraftStore, (drafts) => drafts[submissionId] ?? '');
 
   function setText(nextText: string): void {
-    setRenderedText(nextText);
-    queryClient.setQueryData(queryKey, nextText);
+    messageDraftStore.setState({ [submissionId]: nextText || undefined });
   }
 
   function removeSentText(sentText: string): void {
-    const storedText = getStoredText().trimStart();
-    if (storedText.startsWith(sentText)) {
-      setText(storedText.slice(sentText.length).trimStart());
+    const currentText = messageDraftStore.getState()[submissionId]?.trimStart();
+    if (currentText?.startsWith(sentText)) {
+      setText(currentText.slice(sentText.length).trimStart());
     }
   }
 
