@@ -867,7 +867,8 @@ components:
       name: Idempotency-Key
       in: header
       description: |
-        A retry with the same caller, operation, key and body returns the first result. Only successes are stored.
+        A retry with the same caller, operation, key and body changes nothing, and returns what the first call
+        wrote, in its current state. Only successes are stored, for 7 days.
       schema: { type: string, minLength: 1, maxLength: 100 }
     Cursor:
       {

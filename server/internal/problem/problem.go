@@ -18,7 +18,7 @@ const (
 	EmailInUse              Code = "email_in_use"
 	Forbidden               Code = "forbidden"
 	Internal                Code = "internal"
-	InvalidCredentials      Code = "invalid_credentials"
+	InvalidCredentials      Code = "invalid_credentials" //nolint:gosec // A code, not a secret.
 	InvalidTransition       Code = "invalid_transition"
 	LocationOutsideCoverage Code = "location_outside_coverage"
 	LocationRequired        Code = "location_required"

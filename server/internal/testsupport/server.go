@@ -17,7 +17,7 @@ import (
 // StartTime is the time on a new server's clock: Monday 11 January 2027, 10:00 in Paris.
 var StartTime = time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC)
 
-// Server is the real API with a fake clock and a fake classifier.
+// Server is the real API with a fake clock and a fake classifier. Its jobs wait for StartWorkers.
 type Server struct {
 	DB             *database.DB
 	Clock          *FakeClock
@@ -25,8 +25,9 @@ type Server struct {
 	MediaStore     *media.Store
 	MediaDirectory string
 
-	tb         testing.TB
-	httpServer *httptest.Server
+	tb           testing.TB
+	httpServer   *httptest.Server
+	dependencies app.Dependencies
 }
 
 // NewServer starts a server on a new database. Each option can replace a dependency.
@@ -43,15 +44,15 @@ func NewServer(tb testing.TB, options ...func(*app.Dependencies)) *Server {
 	server.MediaStore, err = media.NewStore(server.MediaDirectory)
 	require.NoError(tb, err)
 
-	dependencies := app.Dependencies{
+	server.dependencies = app.Dependencies{
 		DB:         server.DB,
 		MediaStore: server.MediaStore,
 		Classifier: server.Classifier,
 		Clock:      server.Clock,
 		Logger:     slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
-	applyOptions(&dependencies, options)
-	handler, err := app.NewHandler(dependencies)
+	applyOptions(&server.dependencies, options)
+	handler, err := app.NewHandler(server.dependencies)
 	require.NoError(tb, err)
 	server.httpServer = httptest.NewServer(handler)
 	tb.Cleanup(server.httpServer.Close)
