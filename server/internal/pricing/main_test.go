@@ -1,0 +1,9 @@
+package pricing_test
+
+import (
+	"testing"
+
+	"galbe.fr/server/internal/testsupport"
+)
+
+func TestMain(m *testing.M) { testsupport.RunWithSeed(m) }
