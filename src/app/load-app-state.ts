@@ -12,6 +12,7 @@ import { SessionManager } from '../core/session/session-manager';
 import { createSessionMiddleware } from '../core/session/session-middleware';
 import { getCredentialHeaders, loadSessionStore } from '../core/session/session-store';
 import { loadMessageDraftStore } from '../core/storage/message-draft-store';
+import { monitorWrites } from '../core/storage/monitored-storage';
 import { DraftStore } from '../features/estimate/store/draft-store';
 import type { Platform } from '../platform/platform';
 
@@ -24,11 +25,12 @@ export interface AppState {
 
 /** Reads what the phone has stored, and builds the objects that live as long as the app. */
 export async function loadAppState(platform: Platform): Promise<AppState> {
+  const { storage, unsavedKeysStore } = monitorWrites(platform.storage);
   const [sessionStore, preferencesStore, messageDraftStore, draftStore] = await Promise.all([
     loadSessionStore(platform),
-    loadPreferencesStore(platform.storage),
-    loadMessageDraftStore(platform.storage),
-    DraftStore.load(platform),
+    loadPreferencesStore(storage),
+    loadMessageDraftStore(storage),
+    DraftStore.load(platform, storage),
   ]);
   const queryClient = createQueryClient();
   const queryPersister = createQueryPersister(platform.storage);
@@ -46,7 +48,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
     eraseUserInput() {
       draftStore.discardDraft();
       messageDraftStore.setState({}, true);
-      preferencesStore.setState({ postcode: undefined });
+      preferencesStore.setState({ postcode: undefined, policy: undefined });
     },
   });
 
@@ -54,7 +56,15 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
   api.use(createSessionMiddleware(sessionStore, sessionManager));
 
   return {
-    services: { platform, api, sessionStore, sessionManager, preferencesStore, messageDraftStore },
+    services: {
+      unsavedKeysStore,
+      platform,
+      api,
+      sessionStore,
+      sessionManager,
+      preferencesStore,
+      messageDraftStore,
+    },
     draftStore,
     queryClient,
     queryPersister,

@@ -2,12 +2,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatter } from '../core/format/use-formatter';
 import { useIsOnline } from '../core/query/use-is-online';
-import { colors, sizes, spacing } from '../theme/tokens';
-import { AppText } from './app-text';
-import { Row } from './layout';
+import { Banner } from './banner';
 
 /** The parts of a TanStack query result that a screen's frame needs. */
 export interface ScreenQuery {
@@ -27,21 +24,9 @@ export function ConnectionBanner({ query }: { readonly query?: ScreenQuery }): R
 
   const dateTime = query?.dataUpdatedAt ? formatDateTime(query.dataUpdatedAt) : undefined;
   const offlineMessage = dateTime ? t('offline.bannerWithAge', { dateTime }) : t('offline.banner');
-  const Icon = isOnline ? RefreshCw : WifiOff;
-  return (
-    <Row role="alert" aria-live="polite" style={styles.banner}>
-      <Icon size={sizes.iconSmall} color={colors.warning} />
-      <AppText variant="secondaryStrong" color="warning">
-        {isOnline ? t('refreshFailed', { dateTime }) : offlineMessage}
-      </AppText>
-    </Row>
+  return isOnline ? (
+    <Banner icon={RefreshCw} message={t('refreshFailed', { dateTime })} />
+  ) : (
+    <Banner icon={WifiOff} message={offlineMessage} />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.warningTint,
-  },
-});

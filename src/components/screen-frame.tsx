@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../core/query/use-is-online';
 import { colors, spacing } from '../theme/tokens';
 import { ConnectionBanner, type ScreenQuery } from './connection-banner';
+import { StorageBanner } from './storage-banner';
 
 export const SCREEN_CONTENT_STYLE: ViewStyle = {
   flexGrow: 1,
@@ -75,6 +76,7 @@ export function ScreenFrame({
     <View style={[styles.frame, !footer && { paddingBottom: bottomInset }]}>
       <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
       <ConnectionBanner query={query} />
+      <StorageBanner />
       {children}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>

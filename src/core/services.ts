@@ -5,6 +5,7 @@ import type { PreferencesStore } from './preferences/preferences-store';
 import type { SessionManager } from './session/session-manager';
 import type { SessionStore } from './session/session-store';
 import type { MessageDraftStore } from './storage/message-draft-store';
+import type { UnsavedKeysStore } from './storage/monitored-storage';
 
 export interface Services {
   readonly platform: Platform;
@@ -13,6 +14,7 @@ export interface Services {
   readonly sessionManager: SessionManager;
   readonly preferencesStore: PreferencesStore;
   readonly messageDraftStore: MessageDraftStore;
+  readonly unsavedKeysStore: UnsavedKeysStore;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

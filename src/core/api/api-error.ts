@@ -1,6 +1,6 @@
 import type { Schemas } from './types';
 
-export type ErrorCode = Schemas['ProblemCode'] | 'timeout' | 'unreachable';
+export type ErrorCode = Schemas['ProblemCode'] | 'photo_missing' | 'timeout' | 'unreachable';
 
 interface ApiErrorDetails {
   /** Absent when no response arrived. */

@@ -14,8 +14,10 @@ export async function uploadPhoto(
   fileName: string,
   purpose: Schemas['MediaPurpose'],
 ): Promise<Schemas['Photo']> {
+  const byteSize = await platform.photoFiles.getByteSize(fileName).catch((error: unknown) => {
+    throw new ApiError('photo_missing', { detail: String(error) });
+  });
   // A 413 that arrives before the upload has finished looks like a network failure on the phone.
-  const byteSize = await platform.photoFiles.getByteSize(fileName);
   if (byteSize > MAX_PHOTO_BYTES) {
     throw new ApiError('media_too_large', {
       detail: `file size ${byteSize} exceeds maximum ${MAX_PHOTO_BYTES}`,

@@ -7,6 +7,11 @@ export const commonEn = {
     inbox: 'Inbox',
     jobs: 'Jobs',
     threads: 'Messages',
+    advice: 'Advice',
+    dashboard: 'Dashboard',
+    shop: 'Shop',
+    approvalQueue: 'Approvals',
+    articles: 'Articles',
   },
   actions: {
     back: 'Back',
@@ -28,6 +33,8 @@ export const commonEn = {
     title: 'No connection',
     message: 'This page will load as soon as you are back online.',
   },
+  storageFailed:
+    'Your changes could not be saved on this phone. Free up space before closing Galbe.',
   refreshFailed: 'Could not refresh. Last updated {{dateTime}}.',
   rating: {
     new: 'New',

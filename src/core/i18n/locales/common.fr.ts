@@ -9,6 +9,11 @@ export const commonFr: typeof commonEn = {
     inbox: 'Demandes',
     jobs: 'Travaux',
     threads: 'Messages',
+    advice: 'Conseils',
+    dashboard: 'Activité',
+    shop: 'Atelier',
+    approvalQueue: 'Agréments',
+    articles: 'Articles',
   },
   actions: {
     back: 'Retour',
@@ -30,6 +35,8 @@ export const commonFr: typeof commonEn = {
     title: 'Pas de connexion',
     message: 'Cette page se chargera dès le retour du réseau.',
   },
+  storageFailed:
+    'Vos modifications n’ont pas pu être enregistrées. Libérez de l’espace avant de fermer Galbe.',
   refreshFailed: 'Actualisation impossible. Mis à jour le {{dateTime}}.',
   rating: {
     new: 'Nouveau',

@@ -13,6 +13,7 @@ export const errorsEn: ErrorTexts = {
     cancellation_too_late: 'The drop-off is less than 24 hours away. Call the shop to change it.',
     email_in_use: 'This email already has an account. Sign in instead.',
     forbidden: 'This account cannot do that.',
+    forecast_unavailable: 'Forecast unavailable',
     internal: 'Something went wrong on our side. Try again in a moment.',
     invalid_credentials: 'The email or the password is wrong.',
     invalid_transition: 'This request has moved on, so that is no longer possible.',
@@ -24,6 +25,7 @@ export const errorsEn: ErrorTexts = {
     method_not_allowed: 'This version of Galbe is out of date. Update the app.',
     not_a_vehicle: 'No car damage found, retake',
     not_found: 'This is no longer available.',
+    photo_missing: 'This photo is no longer on the phone. Add it again.',
     postcode_invalid: 'A postcode has 5 digits, such as 06000.',
     postcode_overseas: 'Galbe covers mainland France and Corsica only.',
     postcode_unknown: 'We do not know this postcode. For a CEDEX, use the town’s own postcode.',
@@ -51,5 +53,7 @@ export const errorsEn: ErrorTexts = {
     out_of_range: 'This is outside the allowed range.',
     duplicate: 'This is already in use.',
     not_found: 'We could not find this.',
+    overlap: 'This overlaps another range.',
+    locked: 'Only Galbe’s team can change this now.',
   },
 };

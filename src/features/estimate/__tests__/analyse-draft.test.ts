@@ -189,3 +189,11 @@ test('a failed assessment still returns the stored request', async () => {
     error: SERVER_BUSY,
   });
 });
+
+test('a photo whose file is gone is marked, so that the driver can replace it', async () => {
+  platform.photoFiles.files.clear();
+
+  await runAnalysis();
+
+  expect(listPhotos()[0].rejection).toBe('photo_missing');
+});

@@ -155,3 +155,13 @@ test('a photo displays after the directory of the app has moved', async () => {
   const [fileName] = platform.photoFiles.files.keys();
   expect(listPhotos()[0].findByType(Image).props.source.uri).toBe(`file:///moved/${fileName}`);
 });
+
+test('an edit that the phone cannot store shows a warning', async () => {
+  const { platform } = await renderApp();
+  await openDamages();
+  jest.spyOn(platform.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  await pressButton('Add bonnet');
+
+  expect(await screen.findByText(/could not be saved on this phone/)).toBeOnTheScreen();
+});

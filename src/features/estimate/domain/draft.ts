@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { convertAreaToZone, convertZoneToArea, type Area } from '../../damage/domain/area';
 import type { PanelId } from './car-panels';
@@ -10,7 +11,8 @@ export const REJECTION_CODES = [
   'not_a_vehicle',
   'media_too_large',
   'media_unsupported',
-] as const satisfies Schemas['ProblemCode'][];
+  'photo_missing',
+] as const satisfies ErrorCode[];
 
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
@@ -19,7 +21,7 @@ export interface LocalPhoto {
   readonly fileName: string;
   /** The server's key, once uploaded. */
   readonly key?: string;
-  /** Why the server refused the photo. It stays on screen, and is not part of the request. */
+  /** Why the photo cannot be used. It stays on screen, and is not part of the request. */
   readonly rejection?: RejectionCode;
 }
 

@@ -28,9 +28,9 @@ export class DraftStore {
     this.platform = platform;
   }
 
-  static async load(platform: Platform): Promise<DraftStore> {
+  static async load(platform: Platform, storage = platform.storage): Promise<DraftStore> {
     const state = await loadPersistedStore<DraftState>({
-      storage: platform.storage,
+      storage,
       key: 'draft',
       initialState: { draft: null },
     });
