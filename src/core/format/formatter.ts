@@ -21,6 +21,8 @@ export interface Formatter {
   formatDistance(kilometres: number): string;
   /** `4.0`. */
   formatRating(rating: number): string;
+  /** `0.80` for 80. */
+  formatCoefficient(hundredths: number): string;
   /** `31 Jan`. */
   formatDayMonth(date: DateInput): string;
   /** `Wed 13 Jan`. */
@@ -63,6 +65,7 @@ export function createFormatter(language: Language): Formatter {
   });
   const formatRatio = createNumberFormat({ style: 'percent' });
   const formatDecimal = createNumberFormat({ maximumFractionDigits: 2 });
+  const formatTwoDecimals = createNumberFormat({ minimumFractionDigits: 2 });
   const formatDate = createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const formatTime = createDateFormat({ hour: '2-digit', minute: '2-digit' });
 
@@ -76,6 +79,7 @@ export function createFormatter(language: Language): Formatter {
         ? '<\u00A01\u00A0km'
         : `${formatDecimal(Number(kilometres.toFixed(kilometres < 10 ? 1 : 0)))}\u00A0km`,
     formatRating: createNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+    formatCoefficient: (hundredths) => formatTwoDecimals(hundredths / 100),
     formatDayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
     formatDate,
     formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),

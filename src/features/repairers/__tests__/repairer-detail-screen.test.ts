@@ -82,3 +82,14 @@ test('offline, a repairer that was never loaded shows the offline state', async 
 
   expect(await screen.findByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
 });
+
+test('offline, the quote stays readable without the profile', async () => {
+  const { setOnline } = await renderApp();
+  await openResults();
+  await screen.findByText('Atelier du Rhône');
+  await setOnline(false);
+
+  await pressButton(/Atelier du Rhône/);
+
+  expect(await screen.findByLabelText('Your estimate')).toHaveTextContent(/€378/);
+});

@@ -11,6 +11,7 @@ import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { RequestRepairerAction } from '../../cases/components/request-repairer-action';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
+import { ClaimComparisonLink } from '../../insurance/components/claim-comparison-link';
 import { QuoteBreakdown } from '../../quotes/components/quote-breakdown';
 import { LatestReviews } from '../../reviews/components/latest-reviews';
 import { OfferSummary } from '../components/offer-summary';
@@ -42,6 +43,10 @@ export function RepairerDetailScreen({
         )
       }
     >
+      {/* The quote came with the route, so it stays readable when the profile cannot load. */}
+      {estimate && !repairerQuery.data && !repairerQuery.isFetching && (
+        <QuoteBreakdown quote={estimate.quote} />
+      )}
       <QueryState
         query={repairerQuery}
         skeleton={
@@ -60,6 +65,7 @@ export function RepairerDetailScreen({
                 {t('quotes:disclaimer')}
               </AppText>
             )}
+            {estimate && <ClaimComparisonLink quote={estimate.quote} />}
             <Section title={t('servicesTitle')}>
               <Card>
                 <Row wrap>

@@ -1,0 +1,38 @@
+import type { insuranceEn } from './en';
+
+export const insuranceFr: typeof insuranceEn = {
+  title: 'Payer ou déclarer ?',
+  link: 'Comparez avec votre franchise et votre prime.',
+  fault: 'Qui est responsable ?',
+  faults: { driver: 'Moi', shared: 'Les deux', none: 'Sans malus' },
+  faultHints: {
+    driver: 'Y compris pour un mur ou un poteau frotté.',
+    shared: 'Les torts sont partagés avec un autre conducteur.',
+    none: 'Faute d’un tiers, ou bris de glace. Saisissez 0 s’il n’y a pas de franchise.',
+  },
+  fields: {
+    deductible: { label: 'Franchise', rule: 'De 0 à 10 000 €.' },
+    premium: { label: 'Prime annuelle', rule: 'De 100 à 20 000 €.' },
+    coefficient: { label: 'Coefficient de bonus-malus', rule: 'De 0,50 à 3,50, par exemple 0,80.' },
+  },
+  coefficientHint: 'Sur votre avis d’échéance. 20 % de bonus font 0,80.',
+  incomplete: 'Saisissez votre prime et votre coefficient pour voir ce qui coûte le moins.',
+  verdicts: {
+    pay: 'Payer vous-même coûte {{difference}} de moins que passer par l’assurance.',
+    claim: 'Passer par l’assurance coûte {{difference}} de moins que payer vous-même.',
+    neither: 'Les deux coûtent autant.',
+    declare: 'Déclarez cet accident : le malus peut s’appliquer même si vous payez la réparation.',
+  },
+  chart: {
+    pay: 'Payer vous-même',
+    claim: 'Assurance',
+    repair: 'Réparation',
+    deductible: 'Franchise',
+    extraPremium: 'Hausse de prime sur 3 ans',
+  },
+  coefficients:
+    'Vos trois prochains coefficients seraient {{withClaim}} au lieu de {{withoutClaim}}.',
+  declaration: 'Déclarez toujours à votre assureur un accident qui implique quelqu’un d’autre.',
+  footnote:
+    'À condition que votre contrat couvre ce dégât. Après trois ans à 0,50, le premier accident est sans malus. Vos chiffres restent sur ce téléphone.',
+};
