@@ -23,6 +23,11 @@ export async function renderShop(shopCases: readonly ShopCase[]): Promise<TestAp
   return renderApp(await createShopEnvironment(shopCases));
 }
 
+export async function openRepairerAccount(): Promise<void> {
+  await pressTab('Shop');
+  await pressButton('Account');
+}
+
 export async function openJobs(view: 'Booked' | 'Accepted' | 'Past' = 'Booked'): Promise<void> {
   await pressTab('Jobs');
   await pressControl('radio', view);

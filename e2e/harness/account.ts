@@ -29,8 +29,13 @@ export async function createDriver(api: ApiClient, name = 'Camille Martin'): Pro
   return { ...login, ...session };
 }
 
+/** Opens the account from any tab. A repairer's is behind the Shop tab. */
 export async function openAccount(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  const shopTab = page.getByRole('tab', { name: 'Shop' });
+  await page.getByRole('tab', { name: 'Account' }).or(shopTab).click();
+  if (await shopTab.isVisible()) {
+    await getButton(page, 'Account').click();
+  }
 }
 
 /** Fills in and sends the sign-in form that is on screen. */

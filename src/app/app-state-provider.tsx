@@ -7,6 +7,7 @@ import { createPersistOptions } from '../core/query/query-client';
 import { useQueryLifecycle } from '../core/query/use-query-lifecycle';
 import { ServicesContext } from '../core/services';
 import { DraftContext } from '../features/estimate/store/draft-context';
+import { OnboardingContext } from '../features/shop/store/onboarding-store';
 import type { Platform } from '../platform/platform';
 import { loadAppState, type AppState } from './load-app-state';
 
@@ -21,14 +22,16 @@ function LoadedStateProvider({ state, children }: LoadedStateProviderProps): Rea
   return (
     <ServicesContext value={state.services}>
       <DraftContext value={state.draftStore}>
-        {/* Sign-out replaces `deviceId`, so no screen keeps the state of the previous user. */}
-        <PersistQueryClientProvider
-          key={deviceId}
-          client={state.queryClient}
-          persistOptions={createPersistOptions(state.queryPersister, deviceId)}
-        >
-          {children}
-        </PersistQueryClientProvider>
+        <OnboardingContext value={state.onboardingStore}>
+          {/* Sign-out replaces `deviceId`, so no screen keeps the state of the previous user. */}
+          <PersistQueryClientProvider
+            key={deviceId}
+            client={state.queryClient}
+            persistOptions={createPersistOptions(state.queryPersister, deviceId)}
+          >
+            {children}
+          </PersistQueryClientProvider>
+        </OnboardingContext>
       </DraftContext>
     </ServicesContext>
   );

@@ -14,11 +14,17 @@ import { getCredentialHeaders, loadSessionStore } from '../core/session/session-
 import { loadMessageDraftStore } from '../core/storage/message-draft-store';
 import { monitorWrites } from '../core/storage/monitored-storage';
 import { DraftStore } from '../features/estimate/store/draft-store';
+import {
+  discardOnboarding,
+  loadOnboardingStore,
+  type OnboardingStore,
+} from '../features/shop/store/onboarding-store';
 import type { Platform } from '../platform/platform';
 
 export interface AppState {
   readonly services: Services;
   readonly draftStore: DraftStore;
+  readonly onboardingStore: OnboardingStore;
   readonly queryClient: QueryClient;
   readonly queryPersister: Persister;
 }
@@ -26,12 +32,14 @@ export interface AppState {
 /** Reads what the phone has stored, and builds the objects that live as long as the app. */
 export async function loadAppState(platform: Platform): Promise<AppState> {
   const { storage, unsavedKeysStore } = monitorWrites(platform.storage);
-  const [sessionStore, preferencesStore, messageDraftStore, draftStore] = await Promise.all([
-    loadSessionStore(platform),
-    loadPreferencesStore(storage),
-    loadMessageDraftStore(storage),
-    DraftStore.load(platform, storage),
-  ]);
+  const [sessionStore, preferencesStore, messageDraftStore, draftStore, onboardingStore] =
+    await Promise.all([
+      loadSessionStore(platform),
+      loadPreferencesStore(storage),
+      loadMessageDraftStore(storage),
+      DraftStore.load(platform, storage),
+      loadOnboardingStore(storage),
+    ]);
   const queryClient = createQueryClient();
   const queryPersister = createQueryPersister(platform.storage);
 
@@ -47,6 +55,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
     },
     eraseUserInput() {
       draftStore.discardDraft();
+      discardOnboarding(onboardingStore, platform.photoFiles);
       messageDraftStore.setState({}, true);
       preferencesStore.setState({ postcode: undefined, policy: undefined });
     },
@@ -66,6 +75,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
       messageDraftStore,
     },
     draftStore,
+    onboardingStore,
     queryClient,
     queryPersister,
   };

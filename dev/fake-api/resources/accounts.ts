@@ -34,9 +34,19 @@ export const REPAIRER_USER: User = {
   name: 'Louise Perrin',
 };
 
+export const CURATOR_USER: User = {
+  ...DRIVER,
+  id: '0d000000-0000-4000-8000-000000000004',
+  role: 'curator',
+  email: 'curator@example.com',
+  name: 'Hélène Garnier',
+};
+
 /** Users by email. */
 const createUserTable: TableFactory<User> = () =>
-  new Map([DRIVER, OTHER_DRIVER, REPAIRER_USER].map((user) => [user.email, { ...user }]));
+  new Map(
+    [DRIVER, OTHER_DRIVER, REPAIRER_USER, CURATOR_USER].map((user) => [user.email, { ...user }]),
+  );
 
 export function createSession(user: User): Schemas['Session'] {
   return { token: `token-${user.id}`, user };

@@ -3,7 +3,7 @@ import type { Language } from '../i18n/language';
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 
 // Appointments happen at the shop, so times never follow the phone's time zone.
-const TIME_ZONE = 'Europe/Paris';
+export const TIME_ZONE = 'Europe/Paris';
 
 /** An RFC 3339 instant, a calendar date (`2027-01-31`), or epoch milliseconds. */
 type DateInput = string | number;
@@ -19,12 +19,20 @@ export interface Formatter {
   formatHours(hours: number): string;
   /** `3.2 km`, `24 km` or `< 1 km`: most positions are town centres, so metres would mislead. */
   formatDistance(kilometres: number): string;
+  /** `−2°`, in whole degrees. */
+  formatTemperature(celsius: number): string;
   /** `4.0`. */
   formatRating(rating: number): string;
   /** `0.80` for 80. */
   formatCoefficient(hundredths: number): string;
   /** `31 Jan`. */
   formatDayMonth(date: DateInput): string;
+  /** `31 Jan 2027`. */
+  formatDayMonthYear(date: DateInput): string;
+  /** `Jan`. */
+  formatMonth(date: DateInput): string;
+  /** `31 Jan 2027`. */
+  formatFullDate(date: DateInput): string;
   /** `Wed 13 Jan`. */
   formatDate(date: DateInput): string;
   /** `Wednesday 13 January`. */
@@ -78,9 +86,14 @@ export function createFormatter(language: Language): Formatter {
       kilometres < 1
         ? '<\u00A01\u00A0km'
         : `${formatDecimal(Number(kilometres.toFixed(kilometres < 10 ? 1 : 0)))}\u00A0km`,
+    // Rounding -0.4 gives negative zero, which Intl prints with a sign.
+    formatTemperature: (celsius) => `${formatDecimal(Math.round(celsius) || 0)}°`,
     formatRating: createNumberFormat({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     formatCoefficient: (hundredths) => formatTwoDecimals(hundredths / 100),
     formatDayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
+    formatDayMonthYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+    formatMonth: createDateFormat({ month: 'short' }),
+    formatFullDate: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatDate,
     formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatWeekday: createDateFormat({ weekday: 'short' }),

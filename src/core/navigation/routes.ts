@@ -5,6 +5,7 @@ import type { Schemas } from '../api/types';
 export type DriverTabParams = {
   Home: undefined;
   Cases: undefined;
+  Advice: undefined;
   Account: undefined;
 };
 
@@ -12,6 +13,13 @@ export type RepairerTabParams = {
   Inbox: undefined;
   Jobs: undefined;
   Threads: undefined;
+  Dashboard: undefined;
+  Shop: undefined;
+};
+
+export type CuratorTabParams = {
+  ApprovalQueue: undefined;
+  Articles: undefined;
   Account: undefined;
 };
 
@@ -26,6 +34,7 @@ type EstimateParams = {
     /** Absent when the screen is opened from an offer. */
     estimate?: { requestId: string; quote: Schemas['Quote'] };
   };
+  ClaimComparison: { repairCents: number; isGlassOnly: boolean };
   Reviews: { repairerId: string };
 };
 
@@ -53,12 +62,33 @@ type ShopParams = {
   ShopCase: { submissionId: string };
   Acceptance: { submissionId: string };
   Decline: { submissionId: string };
+  RepairerAccount: undefined;
+  ShopProfile: undefined;
+  Calendar: undefined;
+  WeeklyTemplate: undefined;
+  Offers: undefined;
+  /** Without `offer`, it creates one. */
+  OfferEditor: { offer?: Schemas['Offer'] };
+};
+
+type AdviceParams = {
+  Article: { articleId: string };
+  Weather: undefined;
+};
+
+type CurationParams = {
+  CuratedShop: { repairerId: string };
+  /** Without `article`, it creates one. */
+  ArticleEditor: { article?: Schemas['Article'] };
 };
 
 export type RootStackParams = EstimateParams &
   CaseParams &
   AccountParams &
+  AdviceParams &
+  CurationParams &
   ShopParams & {
+    CuratorTabs: NavigatorScreenParams<CuratorTabParams> | undefined;
     DriverTabs: NavigatorScreenParams<DriverTabParams> | undefined;
     RepairerTabs: NavigatorScreenParams<RepairerTabParams> | undefined;
   };

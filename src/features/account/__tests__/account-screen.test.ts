@@ -3,6 +3,7 @@ import { DRIVER, PASSWORD, REPAIRER_USER } from '../../../../dev/fake-api/resour
 import { createSignedInEnvironment, openAccount } from '../../../../dev/testing/account-flow';
 import { createDraft } from '../../../../dev/testing/estimate-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
+import { openRepairerAccount } from '../../../../dev/testing/shop-flow';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/user-actions';
 
 async function openRow(label) {
@@ -28,7 +29,7 @@ async function deleteAccount(password) {
 test('a repairer has no vehicles', async () => {
   await renderApp(await createSignedInEnvironment(REPAIRER_USER));
 
-  await openAccount();
+  await openRepairerAccount();
 
   expect(await screen.findByText(REPAIRER_USER.name)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Vehicles' })).not.toBeOnTheScreen();

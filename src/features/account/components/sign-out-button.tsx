@@ -10,9 +10,11 @@ import { useSession } from '../../../core/session/use-session';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('account');
   const { sessionManager } = useServices();
-  const { isAttachPending } = useSession();
+  const { account, isAttachPending } = useSession();
   const { showBoundary } = useErrorBoundary();
   const [isConfirming, setIsConfirming] = useState(false);
+  const role = account?.user.role ?? 'driver';
+  const driverMessage = t(isAttachPending ? 'signOut.unattachedMessage' : 'signOut.message');
 
   return (
     <>
@@ -25,7 +27,7 @@ export function SignOutButton(): ReactElement {
       <ConfirmationSheet
         visible={isConfirming}
         title={t('signOut.title')}
-        message={t(isAttachPending ? 'signOut.unattachedMessage' : 'signOut.message')}
+        message={role === 'driver' ? driverMessage : t(`signOut.roleMessages.${role}`)}
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => void sessionManager.signOut().catch(showBoundary)}
         onClose={() => setIsConfirming(false)}

@@ -25,6 +25,8 @@ export const accountEn = {
     yearInvalid: 'Enter a year from {{minimum}} to {{maximum}}.',
   },
   guest: {
+    repairerTitle: 'I am a repairer',
+    repairerMessage: 'Register your shop and get requests',
     title: 'Keep your cases',
     message: 'Estimates need no account. With one, you can book and follow repairs on any phone.',
   },
@@ -64,6 +66,11 @@ export const accountEn = {
     label: 'Sign out',
     title: 'Sign out?',
     message: 'Your cases stay in your account. This phone forgets them, and any unsent estimate.',
+    roleMessages: {
+      repairer:
+        'Your shop and its cases stay in your account. This phone forgets them, and any unsent registration.',
+      curator: 'Your decisions and articles are kept. This phone forgets its copies.',
+    },
     unattachedMessage:
       'The requests that you made as a guest have not reached your account yet. If you sign out without a connection, they will be lost.',
     confirm: 'Yes, sign out',
@@ -112,6 +119,7 @@ export const accountEn = {
       cases: 'Open cases and future bookings are cancelled, and the other party is told.',
       data: 'Your contact details, photos and messages are erased.',
       statistics: 'Completed repairs remain in statistics, without your name.',
+      curation: 'Your contact details are erased. Your decisions and articles remain.',
       shop: 'Your shop leaves the results, and its offers end.',
     },
     passwordMessage: 'Enter your password to confirm.',

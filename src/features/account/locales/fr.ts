@@ -27,6 +27,8 @@ export const accountFr: typeof accountEn = {
     yearInvalid: 'Saisissez une année entre {{minimum}} et {{maximum}}.',
   },
   guest: {
+    repairerTitle: 'Je suis réparateur',
+    repairerMessage: 'Inscrivez votre atelier et recevez des demandes',
     title: 'Gardez vos dossiers',
     message:
       'L’estimation se fait sans compte. Avec un compte, vous réservez et suivez vos réparations sur tout téléphone.',
@@ -68,6 +70,11 @@ export const accountFr: typeof accountEn = {
     title: 'Se déconnecter ?',
     message:
       'Vos dossiers restent dans votre compte. Ce téléphone les oublie, ainsi que toute estimation non envoyée.',
+    roleMessages: {
+      repairer:
+        'Votre atelier et ses dossiers restent dans votre compte. Ce téléphone les oublie, ainsi que toute inscription non envoyée.',
+      curator: 'Vos décisions et vos articles sont conservés. Ce téléphone en oublie les copies.',
+    },
     unattachedMessage:
       'Les demandes faites sans compte n’ont pas encore rejoint le vôtre. Si vous vous déconnectez sans réseau, elles seront perdues.',
     confirm: 'Oui, me déconnecter',
@@ -119,6 +126,7 @@ export const accountFr: typeof accountEn = {
         'Les dossiers ouverts et les rendez-vous à venir sont annulés, et l’autre partie est prévenue.',
       data: 'Vos coordonnées, vos photos et vos messages sont effacés.',
       statistics: 'Les réparations terminées restent dans les statistiques, sans votre nom.',
+      curation: 'Vos coordonnées sont effacées. Vos décisions et vos articles sont conservés.',
       shop: 'Votre atelier quitte les résultats, et ses offres prennent fin.',
     },
     passwordMessage: 'Saisissez votre mot de passe pour confirmer.',

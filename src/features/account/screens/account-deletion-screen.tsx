@@ -26,17 +26,22 @@ import { currentPasswordSchema } from '../domain/credentials';
 
 const formSchema = z.object({ password: currentPasswordSchema });
 
-const CONSEQUENCES = [
+const CASE_CONSEQUENCES = [
   { name: 'cases', Icon: CalendarX },
   { name: 'data', Icon: Eraser },
   { name: 'statistics', Icon: ChartColumn },
-  { name: 'shop', Icon: Store },
 ] as const;
+
+const CONSEQUENCES_BY_ROLE = {
+  driver: CASE_CONSEQUENCES,
+  repairer: [...CASE_CONSEQUENCES, { name: 'shop', Icon: Store }],
+  curator: [{ name: 'curation', Icon: Eraser }],
+} as const;
 
 export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { api, sessionManager } = useServices();
-  const isRepairer = useUser()?.role === 'repairer';
+  const role = useUser()?.role ?? 'driver';
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: '' } });
   const mutation = useFormMutation({
     form,
@@ -57,7 +62,7 @@ export function AccountDeletionScreen(): ReactElement {
         message={t('deletion.message')}
       />
       <Card>
-        {CONSEQUENCES.filter(({ name }) => name !== 'shop' || isRepairer).map(({ name, Icon }) => (
+        {CONSEQUENCES_BY_ROLE[role].map(({ name, Icon }) => (
           <Row key={name} gap="md" align="flex-start">
             <Icon size={sizes.icon} color={colors.textSecondary} />
             <Column fill>

@@ -4,11 +4,14 @@ import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabHeader } from '../../../components/header';
+import { StackHeader, TabHeader } from '../../../components/header';
+import { IconTile } from '../../../components/icon-tile';
+import { LinkCard } from '../../../components/link-card';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { useSession } from '../../../core/session/use-session';
@@ -30,14 +33,24 @@ export function AccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { account, endReason } = useSession();
   const user = account?.user;
+  // A repairer has no Account tab, and opens this screen from the shop.
+  const Header = user?.role === 'repairer' ? StackHeader : TabHeader;
   useUserRefresh();
 
   return (
-    <Screen header={<TabHeader title={t('common:tabs.account')} />}>
+    <Screen header={<Header title={t('common:tabs.account')} />}>
       {endReason && endReason !== 'expired' && (
         <Notice tone="success" message={t(`endReasons.${endReason}`)} />
       )}
       {user ? <UserCard user={user} /> : <GuestCard />}
+      {!user && (
+        <LinkCard
+          leading={<IconTile icon={Store} />}
+          title={t('guest.repairerTitle')}
+          description={t('guest.repairerMessage')}
+          onPress={() => navigation.navigate('SignUp', { role: 'repairer' })}
+        />
+      )}
       <Menu title={t('menus.settings')}>
         {user && (
           <MenuRow

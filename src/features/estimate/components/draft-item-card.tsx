@@ -36,8 +36,10 @@ export const DraftItemCard = memo(function DraftItemCard({
 }: DraftItemCardProps): ReactElement {
   const { t } = useTranslation(['estimate', 'errors']);
   const draftStore = useDraftStore();
-  const picker = usePhotoPicker(item);
   const usablePhotoCount = listUsablePhotos(item).length;
+  const picker = usePhotoPicker(MAX_PHOTOS_PER_ITEM - usablePhotoCount, (sourceUri) =>
+    draftStore.addPhoto(item.id, sourceUri),
+  );
   const rejections = new Set(item.photos.flatMap((photo) => photo.rejection ?? []));
   const isNoteFull = item.note.length >= MAX_NOTE_LENGTH;
 

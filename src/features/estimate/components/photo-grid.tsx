@@ -82,7 +82,7 @@ export function PhotoGrid({ photos, isPicking, onAdd, onRemove }: PhotoGridProps
 
   return (
     <>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {photos.map((photo, index) => (
           <PhotoTile
             key={getPhotoId(photo)}
@@ -99,7 +99,8 @@ export function PhotoGrid({ photos, isPicking, onAdd, onRemove }: PhotoGridProps
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, minHeight: 100 },
+  // The minimum width allows three tiles a row.
+  tile: { flex: 1, minWidth: '28%', minHeight: 100 },
   photo: { flex: 1 },
   rejection: {
     ...StyleSheet.absoluteFill,

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useServices } from '../../../core/services';
-import { listUsablePhotos, MAX_PHOTOS_PER_ITEM, type DraftItem } from '../domain/draft';
-import { useDraftStore } from '../store/draft-context';
 
 export type PhotoOrigin = 'camera' | 'gallery';
 
@@ -15,14 +13,16 @@ interface PhotoPicker {
   readonly clearProblem: () => void;
 }
 
-export function usePhotoPicker(item: DraftItem): PhotoPicker {
+/** Picks up to `remainingCount` photos, and passes each temporary URI to `addPhoto`. */
+export function usePhotoPicker(
+  remainingCount: number,
+  addPhoto: (sourceUri: string) => Promise<void>,
+): PhotoPicker {
   const { imagePicker } = useServices().platform;
-  const draftStore = useDraftStore();
   const [problem, setProblem] = useState<PickerProblem>();
   const [isPicking, setIsPicking] = useState(false);
 
   async function addPhotos(origin: PhotoOrigin): Promise<PickerProblem | undefined> {
-    const remainingCount = MAX_PHOTOS_PER_ITEM - listUsablePhotos(item).length;
     if (remainingCount === 0) {
       return 'limit';
     }
@@ -33,7 +33,7 @@ export function usePhotoPicker(item: DraftItem): PhotoPicker {
       return result.status === 'cancelled' ? undefined : result.status;
     }
     for (const uri of result.uris.slice(0, remainingCount)) {
-      await draftStore.addPhoto(item.id, uri);
+      await addPhoto(uri);
     }
     return result.uris.length > remainingCount ? 'limit' : undefined;
   }

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
+import { useUser } from '../../../core/session/use-user';
 import { RequestRepairerAction } from '../../cases/components/request-repairer-action';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { ClaimComparisonLink } from '../../insurance/components/claim-comparison-link';
@@ -25,6 +26,7 @@ export function RepairerDetailScreen({
 }: ScreenProps<'RepairerDetail'>): ReactElement {
   const { repairerId, estimate } = route.params;
   const { t } = useTranslation(['repairers', 'quotes']);
+  const isRepairer = useUser()?.role === 'repairer';
   const repairerQuery = useRepairer(repairerId);
   const summary = repairerQuery.data?.summary ?? estimate?.quote.repairer;
 
@@ -39,7 +41,7 @@ export function RepairerDetailScreen({
             onQuoteChange={(quote) => navigation.setParams({ estimate: { ...estimate, quote } })}
           />
         ) : (
-          <NewEstimateButton />
+          !isRepairer && <NewEstimateButton />
         )
       }
     >

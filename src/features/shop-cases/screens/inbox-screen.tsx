@@ -6,6 +6,9 @@ import { Button } from '../../../components/button';
 import { EmptyState } from '../../../components/empty-state';
 import { TabHeader } from '../../../components/header';
 import { ListScreen } from '../../../components/list-screen';
+import { ShopIssueCard } from '../../shop/components/shop-issue-card';
+import { useShop } from '../../shop/data/shop-queries';
+import { getShopIssue } from '../../shop/domain/shop-status';
 import { RequestCard } from '../components/request-card';
 import { useShopCases } from '../data/shop-case-queries';
 
@@ -13,10 +16,12 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation(['shopCases', 'common']);
   const navigation = useNavigation();
   const inboxQuery = useShopCases('inbox');
+  const shop = useShop().data;
   return (
     <ListScreen
       query={inboxQuery}
       header={<TabHeader title={t('common:tabs.inbox')} subtitle={t('inbox.subtitle')} />}
+      listHeader={shop && getShopIssue(shop) ? <ShopIssueCard /> : undefined}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <RequestCard

@@ -1,0 +1,48 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Card } from '../../../components/card';
+import { FormTextField } from '../../../components/form-text-field';
+import { IconTile } from '../../../components/icon-tile';
+import { Column, Divider, Row } from '../../../components/layout';
+import { useShopFormContext } from '../data/use-shop-form';
+import { IdentityFields } from './identity-fields';
+
+function LockedIdentity(): ReactElement {
+  const { t } = useTranslation('shop');
+  const { businessName, regNumber } = useShopFormContext().getValues();
+  return (
+    <>
+      <Row gap="md">
+        <IconTile icon={Lock} tone="neutral" />
+        <Column gap="none" fill>
+          <AppText variant="bodyStrong">{businessName}</AppText>
+          <AppText variant="secondary">{t('siretValue', { siret: regNumber })}</AppText>
+        </Column>
+      </Row>
+      <AppText variant="secondary">{t('business.locked')}</AppText>
+      <Divider />
+    </>
+  );
+}
+
+export function BusinessSection({ isLocked }: { readonly isLocked?: boolean }): ReactElement {
+  const { t } = useTranslation('shop');
+  const { control } = useShopFormContext();
+  return (
+    <Card>
+      {isLocked ? <LockedIdentity /> : <IdentityFields />}
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('business.phone')}
+        hint={t('business.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="done"
+        errorMessages={{ invalid: t('business.phoneInvalid') }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/app-text';
+
+/** The error of a control that is not a text field. */
+export function FieldError({ message }: { readonly message: string }): ReactElement {
+  return (
+    <AppText variant="secondaryStrong" color="danger" role="alert" aria-live="polite">
+      {message}
+    </AppText>
+  );
+}

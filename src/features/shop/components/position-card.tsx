@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { Notice } from '../../../components/notice';
+import { useServices } from '../../../core/services';
+import { useShopFormContext } from '../data/use-shop-form';
+
+export function PositionCard(): ReactElement {
+  const { t } = useTranslation('shop');
+  const { geolocation } = useServices().platform;
+  const { control } = useShopFormContext();
+  const { field, fieldState } = useController({ control, name: 'coordinates' });
+  const position = useMutation({
+    mutationFn: () => geolocation.getPosition(),
+    onSuccess: (result) => {
+      if (result.status === 'found') {
+        field.onChange({ lat: result.lat, lng: result.lng });
+      }
+    },
+  });
+  const positionStatus = position.isError ? 'unavailable' : position.data?.status;
+
+  if (field.value) {
+    return (
+      <Card>
+        {fieldState.invalid ? (
+          <Notice tone="danger" message={t('position.tooFar')} />
+        ) : (
+          <Notice tone="success" message={t('position.recorded')} />
+        )}
+        <Button
+          compact
+          variant="ghost"
+          label={t('position.remove')}
+          onPress={() => field.onChange(null)}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <AppText variant="secondary">{t('position.message')}</AppText>
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('position.use')}
+        loading={position.isPending}
+        onPress={() => position.mutate()}
+      />
+      {positionStatus && positionStatus !== 'found' && (
+        <Notice tone="warning" message={t(`position.${positionStatus}`)} />
+      )}
+    </Card>
+  );
+}

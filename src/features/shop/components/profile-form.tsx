@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StackHeader } from '../../../components/header';
+import { Notice } from '../../../components/notice';
+import { Screen } from '../../../components/screen';
+import { Section } from '../../../components/section';
+import type { Schemas } from '../../../core/api/types';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useServices } from '../../../core/services';
+import { DiscardGuard } from '../../account/components/discard-guard';
+import { SubmitButton } from '../../account/components/submit-button';
+import { removePhotoFiles } from '../data/photo-files';
+import { useSaveShop } from '../data/use-save-shop';
+import { useShopForm } from '../data/use-shop-form';
+import { listSections, SECTIONS } from '../domain/sections';
+import { convertShopToForm } from '../domain/shop-form';
+import { isIdentityLocked } from '../domain/shop-status';
+import { FieldError } from './field-error';
+import { FormSection } from './form-section';
+
+export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
+  const { t } = useTranslation(['shop', 'common']);
+  const navigation = useNavigation();
+  const { photoFiles } = useServices().platform;
+  const form = useShopForm(convertShopToForm(shop, useFormatter()));
+  const saveShop = useSaveShop(form);
+  const isLocked = isIdentityLocked(shop);
+  const isRejected = shop.status === 'rejected';
+  const mutation = useFormMutation({
+    form,
+    // A curator can approve or rename the shop while this form is open.
+    mutationFn: (output) =>
+      saveShop(
+        isLocked
+          ? { ...output, businessName: shop.businessName, regNumber: shop.regNumber }
+          : output,
+      ),
+    onSuccess: () => navigation.navigate('RepairerTabs', { screen: 'Shop' }, { pop: true }),
+  });
+  const { isDirty, errors } = form.formState;
+  const invalidTitles = listSections(Object.keys(errors)).map((section) =>
+    t(`sections.${section}.title`),
+  );
+
+  useEffect(() => () => removePhotoFiles(photoFiles, form.getValues('photos')), [form, photoFiles]);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('profile.title')} />}
+      footer={
+        <>
+          {invalidTitles.length > 0 && (
+            <FieldError message={t('profile.invalid', { sections: invalidTitles.join(', ') })} />
+          )}
+          <SubmitButton
+            label={isRejected ? t('profile.resubmit') : t('common:actions.save')}
+            disabled={!isDirty && !isRejected}
+            mutation={mutation}
+          />
+        </>
+      }
+    >
+      {isRejected && shop.statusNote && (
+        <Notice tone="warning" title={t('issues.noteTitle')} message={shop.statusNote} />
+      )}
+      <FormProvider {...form}>
+        {SECTIONS.map((section) => (
+          <Section key={section} title={t(`sections.${section}.title`)}>
+            <FormSection section={section} isIdentityLocked={isLocked} />
+          </Section>
+        ))}
+      </FormProvider>
+      <DiscardGuard isDirty={isDirty} />
+    </Screen>
+  );
+}

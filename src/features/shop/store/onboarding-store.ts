@@ -1,0 +1,37 @@
+import { createContext, useContext } from 'react';
+import type { StoreApi } from 'zustand';
+import { loadPersistedStore } from '../../../core/storage/persisted-store';
+import type { KeyValueStorage, PhotoFiles } from '../../../platform/platform';
+import { removePhotoFiles } from '../data/photo-files';
+import type { SectionName } from '../domain/sections';
+import { EMPTY_SHOP_FORM, type ShopFormValues } from '../domain/shop-form';
+
+interface OnboardingDraft {
+  /** The current step. Without it, the introduction is shown. */
+  readonly section?: SectionName;
+  readonly values: ShopFormValues;
+}
+
+/** The registration in progress, stored on the phone at each edit. */
+export type OnboardingStore = StoreApi<OnboardingDraft>;
+
+const EMPTY_DRAFT: OnboardingDraft = { values: EMPTY_SHOP_FORM };
+
+export function loadOnboardingStore(storage: KeyValueStorage): Promise<OnboardingStore> {
+  return loadPersistedStore({ storage, key: 'onboarding', initialState: EMPTY_DRAFT });
+}
+
+export function discardOnboarding(store: OnboardingStore, photoFiles: PhotoFiles): void {
+  removePhotoFiles(photoFiles, store.getState().values.photos);
+  store.setState(EMPTY_DRAFT, true);
+}
+
+export const OnboardingContext = createContext<OnboardingStore | null>(null);
+
+export function useOnboardingStore(): OnboardingStore {
+  const store = useContext(OnboardingContext);
+  if (!store) {
+    throw new Error('useOnboardingStore was called outside OnboardingContext');
+  }
+  return store;
+}
