@@ -6,6 +6,8 @@ import type {
   PlatformViews,
   PositionResult,
 } from '../../src/platform/platform';
+import { BarChart } from '../preview/platform/bar-chart';
+import { DatePicker } from '../preview/platform/date-picker';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakeNetwork } from './fake-network';
 import { FakePhotoFiles } from './fake-photo-files';
@@ -33,6 +35,8 @@ export class FakePlatform implements Platform {
   /** The messages that the app has posted to a `WebPage`. */
   readonly webPageMessages: string[] = [];
   readonly views: PlatformViews = {
+    BarChart,
+    DatePicker,
     Image,
     Shimmer: ({ children }) => children,
     WebPage: createFakeWebPage(this.webPageMessages),

@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   readonly error?: string;
   /** A unit or a button inside the field. */
   readonly trailing?: ReactNode;
+  /** A fixed height, for a long multiline text. */
+  readonly inputHeight?: number;
   readonly ref?: Ref<TextInput>;
 }
 
@@ -21,6 +23,7 @@ export function TextField({
   hint,
   error,
   trailing,
+  inputHeight,
   onFocus,
   onBlur,
   ...inputProps
@@ -40,7 +43,11 @@ export function TextField({
           placeholder={inlineLabel ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={2}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            inputHeight !== undefined && { height: inputHeight, maxHeight: inputHeight },
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

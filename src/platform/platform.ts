@@ -91,7 +91,34 @@ export interface WebPageProps {
   readonly onError: () => void;
 }
 
+/** Every date is a calendar date, such as `2027-07-14`, so no time zone can shift it. */
+export interface DatePickerProps {
+  readonly visible: boolean;
+  readonly title: string;
+  readonly value: string;
+  readonly minimumDate: string;
+  readonly maximumDate?: string;
+  /** Called with the confirmed date, before `onClose`. */
+  readonly onSelect: (date: string) => void;
+  /** It must set `visible` to false. */
+  readonly onClose: () => void;
+}
+
+export interface BarChartProps {
+  readonly bars: readonly {
+    readonly label: string;
+    readonly value: number;
+    readonly color: string;
+  }[];
+  readonly width: number;
+  /** The height of the bars with their values. The labels come below it. */
+  readonly height: number;
+}
+
 export interface PlatformViews {
+  /** Has no accessible text: its parent states the values. */
+  readonly BarChart: JSXElementConstructor<BarChartProps>;
+  readonly DatePicker: JSXElementConstructor<DatePickerProps>;
   /** Displays `PhotoFiles` URIs, and remote images that need request headers. */
   readonly Image: JSXElementConstructor<PlatformImageProps>;
   readonly Shimmer: JSXElementConstructor<ShimmerProps>;

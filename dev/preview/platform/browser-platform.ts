@@ -1,5 +1,7 @@
 import type { Platform } from '../../../src/platform/platform';
+import { BarChart } from './bar-chart';
 import { BrowserImage } from './browser-image';
+import { DatePicker } from './date-picker';
 import { geolocation } from './geolocation';
 import { imagePicker } from './image-picker';
 import { network } from './network-status';
@@ -18,7 +20,13 @@ export const browserPlatform: Platform = {
   geolocation,
   network,
   reminders,
-  views: { Image: BrowserImage, Shimmer: ({ children }) => children, WebPage },
+  views: {
+    BarChart,
+    DatePicker,
+    Image: BrowserImage,
+    Shimmer: ({ children }) => children,
+    WebPage,
+  },
   createUuid: () => crypto.randomUUID(),
   getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
 };

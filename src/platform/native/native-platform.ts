@@ -5,6 +5,8 @@ import { Image } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { v4 as createUuid } from 'uuid';
 import type { Platform } from '../platform';
+import { BarChart } from './bar-chart';
+import { DatePicker } from './date-picker';
 import { geolocation } from './geolocation';
 import { imagePicker } from './image-picker';
 import { keystore } from './keystore';
@@ -24,7 +26,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     geolocation,
     network: createNetworkStatus(),
     reminders: createReminders(),
-    views: { Image, Shimmer, WebPage },
+    views: { BarChart, DatePicker, Image, Shimmer, WebPage },
     createUuid,
     getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
   };

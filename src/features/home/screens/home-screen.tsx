@@ -13,6 +13,7 @@ import { DraftSection } from '../../estimate/components/draft-section';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { PromotionSection } from '../../repairers/components/promotion-section';
 import { usePromotions } from '../../repairers/data/repairer-queries';
+import { WeatherChip } from '../../weather/components/weather-chip';
 import { HowItWorks } from '../components/how-it-works';
 
 export function HomeScreen(): ReactElement {
@@ -26,7 +27,13 @@ export function HomeScreen(): ReactElement {
         isRefetchError: promotionsQuery.isRefetchError || casesQuery.isRefetchError,
         refetch: () => Promise.all([promotionsQuery.refetch(), casesQuery.refetch()]),
       }}
-      header={<TabHeader title={t('common:appName')} leading={<Logo size={32} />} />}
+      header={
+        <TabHeader
+          title={t('common:appName')}
+          leading={<Logo size={32} />}
+          action={<WeatherChip />}
+        />
+      }
     >
       <Column gap="lg" style={styles.hero}>
         <Column gap="sm">

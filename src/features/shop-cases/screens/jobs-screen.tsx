@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../../components/segmented-control';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
+import { CalendarButton } from '../../calendar/components/calendar-button';
 import { useCommandSheet } from '../components/command-sheet';
 import { InboxButton } from '../components/inbox-button';
 import { JobCard } from '../components/job-card';
@@ -73,7 +74,7 @@ export function JobsScreen(): ReactElement {
     <>
       <ListScreen
         query={casesQuery}
-        header={<TabHeader title={t('common:tabs.jobs')} />}
+        header={<TabHeader title={t('common:tabs.jobs')} action={<CalendarButton />} />}
         listHeader={
           <SegmentedControl
             label={t('jobs.viewLabel')}

@@ -1,0 +1,111 @@
+import { useRef, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { useFormatter } from '../core/format/use-formatter';
+import { colors, radii, spacing } from '../theme/tokens';
+import { AppText } from './app-text';
+
+const TILE_WIDTH = 64;
+
+export interface StripDay {
+  readonly date: string;
+  /** The day's availability, such as "3 free". */
+  readonly caption: string;
+  readonly isAvailable: boolean;
+  readonly disabled?: boolean;
+}
+
+interface DayTileProps {
+  readonly day: StripDay;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+  readonly onLayout: (event: LayoutChangeEvent) => void;
+}
+
+function DayTile({ day, isSelected, onPress, onLayout }: DayTileProps): ReactElement {
+  const { formatLongDate, formatWeekday } = useFormatter();
+  const detailColor = isSelected ? 'textOnDark' : 'textSecondary';
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={`${formatLongDate(day.date)}, ${day.caption}`}
+      aria-checked={isSelected}
+      disabled={day.disabled}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+      style={({ pressed }) => [
+        styles.tile,
+        !day.isAvailable && styles.unavailable,
+        pressed && styles.pressed,
+        isSelected && styles.selected,
+      ]}
+    >
+      <AppText variant="secondary" color={detailColor}>
+        {formatWeekday(day.date)}
+      </AppText>
+      <AppText variant="title" color={day.isAvailable && !isSelected ? 'text' : detailColor}>
+        {Number(day.date.slice(-2))}
+      </AppText>
+      <AppText variant="secondary" color={detailColor}>
+        {day.caption}
+      </AppText>
+    </Pressable>
+  );
+}
+
+interface DateStripProps {
+  readonly label: string;
+  readonly days: readonly StripDay[];
+  readonly selectedDate: string;
+  readonly onSelect: (date: string) => void;
+}
+
+/** The days in a row, which opens scrolled to the selected one. */
+export function DateStrip({ label, days, selectedDate, onSelect }: DateStripProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = layout.x - spacing.xl - (TILE_WIDTH + spacing.sm);
+    scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {days.map((day) => (
+        <DayTile
+          key={day.date}
+          day={day}
+          isSelected={day.date === selectedDate}
+          onPress={() => onSelect(day.date)}
+          onLayout={(event) => day.date === selectedDate && scrollToTile(event)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  tile: {
+    minWidth: TILE_WIDTH,
+    alignItems: 'center',
+    padding: spacing.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.button,
+  },
+  pressed: { backgroundColor: colors.primaryTint },
+  unavailable: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+});

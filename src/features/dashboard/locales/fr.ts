@@ -1,0 +1,38 @@
+import type { dashboardEn } from './en';
+
+export const dashboardFr: typeof dashboardEn = {
+  title: 'Tableau de bord',
+  noData: 'Aucune donnée',
+  acceptance: {
+    label: 'Taux d’acceptation',
+    detail_one: '{{acceptedCount}} sur {{count}} demande',
+    detail_other: '{{acceptedCount}} sur {{count}} demandes',
+  },
+  averageTicket: 'Panier moyen',
+  conversion: {
+    label: 'Estimations réservées',
+    detail_one: '{{bookedRequestCount}} sur {{count}} affichée',
+    detail_other: '{{bookedRequestCount}} sur {{count}} affichées',
+  },
+  rating: { label: 'Note', reviews_one: '{{count}} avis', reviews_other: '{{count}} avis' },
+  chart: {
+    title: 'Dossiers par mois',
+    total_one: '{{count}} terminé',
+    total_other: '{{count}} terminés',
+    month: '{{month}} : {{caseCount}}',
+    period: 'Période',
+    months: '{{monthCount}} mois',
+  },
+  ratings: {
+    title: 'Notes',
+    row_one: '{{stars}} sur 5 : {{count}} avis',
+    row_other: '{{stars}} sur 5 : {{count}} avis',
+    empty: 'Vos clients peuvent vous noter une fois leur réparation marquée comme terminée.',
+  },
+  empty: {
+    title: 'Vos chiffres s’afficheront ici',
+    message:
+      'Ils démarrent dès qu’un automobiliste voit l’une de vos estimations. Une offre vous aide à vous démarquer.',
+    action: 'Gérer les offres',
+  },
+};

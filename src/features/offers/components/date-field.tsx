@@ -1,0 +1,84 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { AppText } from '../../../components/app-text';
+import { Column } from '../../../components/layout';
+import { useFormatter } from '../../../core/format/use-formatter';
+import { useServices } from '../../../core/services';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+
+interface DateFieldProps {
+  readonly label: string;
+  readonly value: string;
+  readonly minimumDate: string;
+  readonly error?: string;
+  readonly onChange: (date: string) => void;
+}
+
+export function DateField({
+  label,
+  value,
+  minimumDate,
+  error,
+  onChange,
+}: DateFieldProps): ReactElement {
+  const { DatePicker } = useServices().platform.views;
+  const { formatDayMonthYear } = useFormatter();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const text = formatDayMonthYear(value);
+
+  return (
+    <Column gap="none">
+      <Column gap="xs">
+        <AppText variant="secondaryStrong" aria-hidden>
+          {label}
+        </AppText>
+        <Pressable
+          role="button"
+          aria-label={`${label}, ${text}`}
+          accessibilityHint={error}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsPickerOpen(true);
+          }}
+          style={({ pressed }) => [
+            styles.frame,
+            pressed && styles.pressed,
+            Boolean(error) && styles.invalid,
+          ]}
+        >
+          <AppText>{text}</AppText>
+          <CalendarDays size={sizes.icon} color={colors.primary} />
+        </Pressable>
+        {error && (
+          <AppText variant="secondaryStrong" color="danger" role="alert">
+            {error}
+          </AppText>
+        )}
+      </Column>
+      <DatePicker
+        visible={isPickerOpen}
+        title={label}
+        value={value < minimumDate ? minimumDate : value}
+        minimumDate={minimumDate}
+        onSelect={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    borderColor: colors.borderStrong,
+    borderWidth: 1,
+    borderRadius: radii.field,
+  },
+  pressed: { backgroundColor: colors.primaryTint },
+  invalid: { borderColor: colors.danger },
+});

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { Notice } from '../../../components/notice';
+import { PostcodeField } from '../../../components/postcode-field';
+import { postcodeSchema } from '../../../core/forms/postcode';
+import { useIsOnline } from '../../../core/query/use-is-online';
+import { useServices } from '../../../core/services';
+import type { WeatherLocation } from '../domain/forecast';
+
+const formSchema = z.object({ postcode: postcodeSchema });
+
+export function LocationForm({
+  onChoose,
+}: {
+  readonly onChoose: (location: WeatherLocation) => void;
+}): ReactElement {
+  const { t } = useTranslation(['weather', 'estimate']);
+  const { geolocation } = useServices().platform;
+  const isOnline = useIsOnline();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { postcode: '' } });
+  const position = useMutation({
+    mutationFn: () => geolocation.getPosition(),
+    onSuccess: (result) => {
+      if (result.status === 'found') {
+        onChoose({ lat: result.lat, lng: result.lng });
+      }
+    },
+  });
+  const positionStatus = position.isError ? 'unavailable' : position.data?.status;
+
+  function submitPostcode(): void {
+    void form.handleSubmit(({ postcode }) => onChoose({ postcode }))();
+  }
+
+  return (
+    <Card>
+      <PostcodeField control={form.control} name="postcode" onSubmitEditing={submitPostcode} />
+      <Button label={t('location.submit')} disabled={!isOnline} onPress={submitPostcode} />
+      <Button
+        compact
+        variant="ghost"
+        icon={LocateFixed}
+        label={t('estimate:location.usePosition')}
+        disabled={!isOnline}
+        loading={position.isPending}
+        onPress={() => position.mutate()}
+      />
+      {positionStatus && positionStatus !== 'found' && (
+        <Notice tone="warning" message={t(`estimate:location.${positionStatus}`)} />
+      )}
+    </Card>
+  );
+}

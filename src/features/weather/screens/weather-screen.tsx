@@ -1,0 +1,105 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/button';
+import { EmptyState } from '../../../components/empty-state';
+import { StackHeader } from '../../../components/header';
+import { Column, Row } from '../../../components/layout';
+import { Screen } from '../../../components/screen';
+import { SkeletonCard } from '../../../components/skeleton-card';
+import { hasErrorCode } from '../../../core/api/api-error';
+import { useErrorMessage } from '../../../core/api/use-error-message';
+import { useServices } from '../../../core/services';
+import { ForecastList } from '../components/forecast-list';
+import { LocationForm } from '../components/location-form';
+import { TodayCard } from '../components/today-card';
+import { useForecast } from '../data/weather-queries';
+import type { WeatherLocation } from '../domain/forecast';
+
+export function WeatherScreen(): ReactElement {
+  const { t } = useTranslation(['weather', 'common']);
+  const { preferencesStore } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const [chosenLocation, setChosenLocation] = useState<WeatherLocation>();
+  const [isChangingLocation, setIsChangingLocation] = useState(false);
+  const { hasLocation, query, forecast } = useForecast(chosenLocation);
+  const resolvedPostcode = chosenLocation && forecast?.location.postcode;
+
+  useEffect(() => {
+    if (resolvedPostcode) {
+      preferencesStore.setState({ postcode: resolvedPostcode });
+    }
+  }, [preferencesStore, resolvedPostcode]);
+
+  function getUnavailableCause(): string {
+    if (query.isPaused) {
+      return t('common:offline.message');
+    }
+    const isMissing = !query.error || hasErrorCode(query.error, 'forecast_unavailable');
+    return isMissing ? t('unavailable.message') : getErrorMessage(query.error);
+  }
+
+  function renderState(): ReactElement {
+    if (!hasLocation) {
+      return <EmptyState icon={CloudSun} title={t('location.title')} message={t('invitation')} />;
+    }
+    if (forecast) {
+      return (
+        <Row justify="space-between">
+          <AppText variant="title" role="heading">
+            {forecast.location.city}
+          </AppText>
+          <Button
+            compact
+            variant="ghost"
+            icon={MapPin}
+            label={t(isChangingLocation ? 'common:actions.cancel' : 'common:actions.change')}
+            onPress={() => setIsChangingLocation(!isChangingLocation)}
+          />
+        </Row>
+      );
+    }
+    if (query.isFetching) {
+      return (
+        <Column accessible role="progressbar" aria-label={t('common:loading')}>
+          <SkeletonCard hasFigure lineCount={2} />
+          <SkeletonCard hasAvatar lineCount={3} />
+        </Column>
+      );
+    }
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t('unavailable.title')}
+        message={getUnavailableCause()}
+      >
+        <Button
+          variant="secondary"
+          label={t('common:actions.retry')}
+          disabled={query.isPaused}
+          onPress={() => void query.refetch()}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen query={forecast && query} header={<StackHeader title={t('title')} />}>
+      {renderState()}
+      {(!forecast || isChangingLocation) && (
+        <LocationForm
+          onChoose={(location) => {
+            setChosenLocation(location);
+            setIsChangingLocation(false);
+          }}
+        />
+      )}
+      {forecast?.today && <TodayCard day={forecast.today} />}
+      {forecast && forecast.nextDays.length > 0 && <ForecastList days={forecast.nextDays} />}
+    </Screen>
+  );
+}
