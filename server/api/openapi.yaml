@@ -841,6 +841,360 @@ paths:
               schema: { $ref: '#/components/schemas/ThreadPage' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /shop:
+    get:
+      operationId: getShop
+      summary: Read the signed-in repairer's shop
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/Shop' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: saveShop
+      summary: Register the shop, or edit its profile
+      description: |
+        The first call makes the shop `pending`, and so does a call on a rejected one. The address is
+        geocoded to its commune; `coordinates` refine it, and must lie within 30 km of it. Once
+        approved, a changed `businessName` or `regNumber` is 422 with that field `locked`. A SIRET
+        that another shop has is `duplicate`.
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShopInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Shop' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/price-preview:
+    post:
+      operationId: previewPrices
+      summary: Price typical repairs at the given rates
+      description: 'Stores nothing, and needs no registered shop.'
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Rates' }
+      responses:
+        '200':
+          description: The prices.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PricePreview' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/calendar:
+    get:
+      operationId: getCalendar
+      summary: Read the weekly template and the days off
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/Calendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/calendar/template:
+    put:
+      operationId: saveTemplate
+      summary: Replace the weekly template
+      description: |
+        No booking is cancelled. Ranges of one weekday that overlap are 422 with a field such as
+        `ranges.1.start` as `overlap`.
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TemplateInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Calendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/calendar/days-off/{date}:
+    parameters:
+      - $ref: '#/components/parameters/Date'
+    put:
+      operationId: addDayOff
+      summary: Close for a day
+      description: 'No booking is cancelled.'
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/Calendar' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: removeDayOff
+      summary: Reopen a day
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/Calendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/calendar/slots:
+    get:
+      operationId: listShopSlots
+      summary: List the slots of the next 21 days with their use
+      security:
+        - bearer: []
+      responses:
+        '200':
+          description: Today and the next 20 days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShopSlotCalendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/calendar/slots/{slotStart}/block:
+    parameters:
+      - $ref: '#/components/parameters/SlotStart'
+    put:
+      operationId: setSlotBlock
+      summary: Reserve capacity in a slot for telephone bookings
+      description: |
+        Errors: 409 `slot_taken` when bookings leave too little capacity, 409 `slot_unavailable`.
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SlotBlockInput' }
+      responses:
+        '200':
+          description: Today and the next 20 days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShopSlotCalendar' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/offers:
+    get:
+      operationId: listShopOffers
+      summary: List the shop's offers
+      description: 'Running and scheduled offers come first.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShopOfferPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/offers/{offerId}:
+    parameters:
+      - $ref: '#/components/parameters/OfferId'
+    put:
+      operationId: saveOffer
+      summary: Create or replace an offer under the client's id
+      description: 'Errors: 409 `invalid_transition` once it has ended.'
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OfferInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopOffer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/offers/{offerId}/end:
+    parameters:
+      - $ref: '#/components/parameters/OfferId'
+    post:
+      operationId: endOffer
+      summary: End an offer now
+      description: 'Submitted quotes keep it.'
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/ShopOffer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shop/dashboard:
+    get:
+      operationId: getDashboard
+      summary: Read the shop's statistics
+      security:
+        - bearer: []
+      responses:
+        '200':
+          description: The statistics.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /curation/repairers:
+    get:
+      operationId: listCuratedShops
+      summary: List shops by status
+      description: 'Pending shops come oldest first, and the others by name.'
+      security:
+        - bearer: []
+      parameters:
+        - {
+            name: status,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/RepairerStatus' },
+          }
+        - {
+            name: search,
+            in: query,
+            description: Part of the business name or of the SIRET.,
+            schema: { type: string, maxLength: 100 },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CuratedShopPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /curation/repairers/{repairerId}:
+    parameters:
+      - $ref: '#/components/parameters/RepairerId'
+    get:
+      operationId: getCuratedShop
+      summary: Read a shop with its decisions
+      security:
+        - bearer: []
+      responses:
+        '200': { $ref: '#/components/responses/CuratedShop' }
+        default: { $ref: '#/components/responses/Problem' }
+  /curation/repairers/{repairerId}/decisions:
+    parameters:
+      - $ref: '#/components/parameters/RepairerId'
+    post:
+      operationId: decideShop
+      summary: Approve, reject, suspend or reinstate a shop
+      description: 'The repairer is told by email. Errors: 409 `invalid_transition`.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DecisionInput' }
+      responses:
+        '200': { $ref: '#/components/responses/CuratedShop' }
+        default: { $ref: '#/components/responses/Problem' }
+  /curation/repairers/{repairerId}/identity:
+    parameters:
+      - $ref: '#/components/parameters/RepairerId'
+    put:
+      operationId: setShopIdentity
+      summary: Change a shop's business name or SIRET
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShopIdentity' }
+      responses:
+        '200': { $ref: '#/components/responses/CuratedShop' }
+        default: { $ref: '#/components/responses/Problem' }
+  /curation/articles:
+    get:
+      operationId: listCuratedArticles
+      summary: List every article, latest change first
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ArticlePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /curation/articles/{articleId}:
+    parameters:
+      - $ref: '#/components/parameters/ArticleId'
+    put:
+      operationId: saveArticle
+      summary: Create or replace an article under the client's id
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ArticleInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Article' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteArticle
+      summary: Delete an article
+      security:
+        - bearer: []
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /articles:
+    get:
+      operationId: listArticles
+      summary: List the published articles of one language, by category
+      description: 'Bodies are included, so that the app can keep them for offline reading.'
+      security: []
+      parameters:
+        - {
+            name: language,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Language' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ArticlePage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /weather:
+    get:
+      operationId: getWeather
+      summary: Read the stored forecast of a place's department
+      description: |
+        Takes `postcode`, or `lat` and `lng`. Errors: those of `setRequestLocation`, and 404
+        `forecast_unavailable` when there is none, or it was imported over 24 hours ago.
+      security: []
+      parameters:
+        - { name: postcode, in: query, schema: { type: string, maxLength: 20 } }
+        - {
+            name: lat,
+            in: query,
+            schema: { type: number, format: double, minimum: -90, maximum: 90 },
+          }
+        - {
+            name: lng,
+            in: query,
+            schema: { type: number, format: double, minimum: -180, maximum: 180 },
+          }
+      responses:
+        '200':
+          description: The forecast from today on.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Weather' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     bearer:
@@ -879,6 +1233,11 @@ components:
       }
     Limit:
       { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
+    OfferId: { name: offerId, in: path, required: true, schema: { type: string, format: uuid } }
+    ArticleId: { name: articleId, in: path, required: true, schema: { type: string, format: uuid } }
+    Date: { name: date, in: path, required: true, schema: { type: string, format: date } }
+    SlotStart:
+      { name: slotStart, in: path, required: true, schema: { type: string, format: date-time } }
 
   responses:
     Problem:
@@ -911,6 +1270,31 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/ShopCase' }
+    Shop:
+      description: The signed-in repairer's shop.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Shop' }
+    Calendar:
+      description: The calendar, with the bookings that it no longer covers.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Calendar' }
+    ShopOffer:
+      description: The offer.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ShopOffer' }
+    CuratedShop:
+      description: The shop, as a curator sees it.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CuratedShop' }
+    Article:
+      description: The article.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Article' }
 
   schemas:
     Problem:
@@ -934,6 +1318,7 @@ components:
         - cancellation_too_late
         - email_in_use
         - forbidden
+        - forecast_unavailable
         - internal
         - invalid_credentials
         - invalid_transition
@@ -973,11 +1358,20 @@ components:
         code: { $ref: '#/components/schemas/FieldErrorCode' }
     FieldErrorCode:
       type: string
-      enum: [required, invalid, too_short, too_long, out_of_range, duplicate, not_found]
+      enum:
+        - required
+        - invalid
+        - too_short
+        - too_long
+        - out_of_range
+        - duplicate
+        - not_found
+        - overlap
+        - locked
 
     MediaPurpose:
       type: string
-      enum: [damage]
+      enum: [damage, repairer]
     Photo:
       type: object
       required: [key, url, width, height]
@@ -1843,3 +2237,411 @@ components:
           type: array
           items: { $ref: '#/components/schemas/ShopCaseSummary' }
         nextCursor: { type: string, description: 'Absent on the last page.' }
+
+    RepairerStatus:
+      type: string
+      enum: [pending, approved, suspended, rejected]
+    Rates:
+      type: object
+      description: 'Hourly rates before tax.'
+      required: [bodyRateCents, paintRateCents, glassRateCents, markupPct]
+      properties:
+        bodyRateCents: { type: integer, format: int64, minimum: 3000, maximum: 20000 }
+        paintRateCents:
+          {
+            type: integer,
+            format: int64,
+            minimum: 5000,
+            maximum: 30000,
+            description: 'Includes paint materials.',
+          }
+        glassRateCents: { type: integer, format: int64, minimum: 3000, maximum: 20000 }
+        markupPct:
+          { type: integer, minimum: 0, maximum: 50, description: 'Added to the price of parts.' }
+    ShopIdentity:
+      type: object
+      required: [businessName, regNumber]
+      properties:
+        businessName: { type: string, minLength: 1, maxLength: 100 }
+        regNumber: { type: string, maxLength: 30, description: 'A SIRET, as people type it.' }
+    ShopInput:
+      type: object
+      required:
+        [
+          businessName,
+          regNumber,
+          phone,
+          address,
+          postcode,
+          city,
+          photoKeys,
+          rates,
+          services,
+          charterAccepted,
+        ]
+      properties:
+        businessName: { type: string, minLength: 1, maxLength: 100 }
+        regNumber: { type: string, maxLength: 30, description: 'A SIRET, as people type it.' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        address: { type: string, minLength: 1, maxLength: 200, description: 'Number and street.' }
+        postcode: { type: string, maxLength: 20 }
+        city: { type: string, minLength: 1, maxLength: 100 }
+        coordinates: { $ref: '#/components/schemas/Coordinates' }
+        photoKeys:
+          type: array
+          minItems: 1
+          maxItems: 6
+          items: { type: string, format: uuid }
+        rates: { $ref: '#/components/schemas/Rates' }
+        services:
+          type: array
+          description: 'At least one of `bodywork`, `glass` and `appraisal`.'
+          minItems: 1
+          maxItems: 7
+          items: { $ref: '#/components/schemas/Service' }
+        charterAccepted: { type: boolean, description: 'Must be true.' }
+    Shop:
+      type: object
+      description: '`coordinates` is present when the repairer gave its own position.'
+      required:
+        [
+          id,
+          status,
+          businessName,
+          regNumber,
+          phone,
+          address,
+          postcode,
+          city,
+          photos,
+          rates,
+          services,
+          hasTemplate,
+          createdAt,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/RepairerStatus' }
+        statusNote:
+          { type: string, description: "The curator's note on a rejection or a suspension." }
+        businessName: { type: string }
+        regNumber: { type: string, description: '14 digits.' }
+        phone: { type: string }
+        address: { type: string }
+        postcode: { type: string }
+        city: { type: string }
+        coordinates: { $ref: '#/components/schemas/Coordinates' }
+        photos:
+          type: array
+          items: { $ref: '#/components/schemas/Photo' }
+        rates: { $ref: '#/components/schemas/Rates' }
+        services:
+          type: array
+          items: { $ref: '#/components/schemas/Service' }
+        hasTemplate: { type: boolean, description: 'The weekly template has at least one range.' }
+        createdAt: { type: string, format: date-time }
+    PricePreview:
+      type: object
+      description: 'Totals with tax.'
+      required: [bumperRepaintCents, doorDentCents, windscreenCents]
+      properties:
+        bumperRepaintCents: { type: integer, format: int64 }
+        doorDentCents: { type: integer, format: int64 }
+        windscreenCents: { type: integer, format: int64 }
+
+    TimeOfDay:
+      type: string
+      pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$'
+      description: In Europe/Paris.
+    TemplateRange:
+      type: object
+      description: |
+        `end` leaves room for at least one slot after `start`, on the same day. A partial slot is
+        dropped.
+      required: [weekday, start, end, lengthMin, capacity]
+      properties:
+        weekday: { type: integer, minimum: 1, maximum: 7, description: '1 is Monday.' }
+        start: { $ref: '#/components/schemas/TimeOfDay' }
+        end: { $ref: '#/components/schemas/TimeOfDay' }
+        lengthMin: { type: integer, minimum: 30, maximum: 240 }
+        capacity: { type: integer, minimum: 1, maximum: 20, description: 'Cars received per slot.' }
+    TemplateInput:
+      type: object
+      required: [ranges]
+      properties:
+        ranges:
+          type: array
+          maxItems: 42
+          items: { $ref: '#/components/schemas/TemplateRange' }
+    Calendar:
+      type: object
+      required: [ranges, daysOff, conflicts]
+      properties:
+        ranges:
+          type: array
+          items: { $ref: '#/components/schemas/TemplateRange' }
+        daysOff:
+          type: array
+          description: 'From today on, up to a year ahead.'
+          items: { type: string, format: date }
+        conflicts:
+          type: array
+          description: "Future bookings on a day off, outside the template's slots, or over capacity."
+          items: { $ref: '#/components/schemas/ShopCaseSummary' }
+    ShopSlot:
+      type: object
+      required: [start, end, capacity, bookedCount, blockedCount]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        capacity: { type: integer }
+        bookedCount: { type: integer }
+        blockedCount: { type: integer }
+    ShopSlotDay:
+      type: object
+      required: [date, isDayOff, slots]
+      properties:
+        date: { type: string, format: date }
+        isDayOff: { type: boolean }
+        slots:
+          type: array
+          description: 'Those that have not ended.'
+          items: { $ref: '#/components/schemas/ShopSlot' }
+    ShopSlotCalendar:
+      type: object
+      required: [days]
+      properties:
+        days:
+          type: array
+          items: { $ref: '#/components/schemas/ShopSlotDay' }
+    SlotBlockInput:
+      type: object
+      required: [blockedCount]
+      properties:
+        blockedCount:
+          { type: integer, minimum: 0, maximum: 20, description: '0 removes the block.' }
+
+    OfferInput:
+      type: object
+      required: [title, kind, from, to]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 60 }
+        body: { type: string, maxLength: 300 }
+        kind: { $ref: '#/components/schemas/OfferKind' }
+        percent:
+          { type: integer, minimum: 1, maximum: 50, description: 'Required when `kind` is `pct`.' }
+        amountCents:
+          {
+            type: integer,
+            format: int64,
+            minimum: 100,
+            maximum: 100000,
+            description: 'Before tax. Required when `kind` is `fixed`.',
+          }
+        from: { type: string, format: date }
+        to:
+          { type: string, format: date, description: 'Inclusive, and not before `from` or today.' }
+    OfferStatus:
+      type: string
+      enum: [scheduled, running, ended]
+    ShopOffer:
+      type: object
+      required: [offer, status]
+      properties:
+        offer: { $ref: '#/components/schemas/Offer' }
+        status: { $ref: '#/components/schemas/OfferStatus' }
+    ShopOfferPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/ShopOffer' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+    MonthCount:
+      type: object
+      required: [month, caseCount]
+      properties:
+        month: { type: string, format: date, description: 'Its first day.' }
+        caseCount: { type: integer }
+    Dashboard:
+      type: object
+      required:
+        [
+          months,
+          completedCount,
+          acceptedCount,
+          answeredCount,
+          bookedRequestCount,
+          quotedRequestCount,
+          ratingCount,
+          starCounts,
+        ]
+      properties:
+        months:
+          type: array
+          description: 'Completed cases of the last 12 months, oldest first.'
+          items: { $ref: '#/components/schemas/MonthCount' }
+        completedCount: { type: integer, description: 'Of all time, like the figures below.' }
+        acceptedCount: { type: integer }
+        answeredCount: { type: integer, description: 'Accepted, declined and timed out.' }
+        averageTicketCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'The mean final total. Absent without a completed case.',
+          }
+        bookedRequestCount: { type: integer }
+        quotedRequestCount:
+          { type: integer, description: "Distinct requests in which the shop's quote was shown." }
+        ratingAvg: { type: number, format: double }
+        ratingCount: { type: integer }
+        starCounts:
+          type: array
+          description: 'Ratings of 1 to 5 stars.'
+          minItems: 5
+          maxItems: 5
+          items: { type: integer }
+
+    CharterItem:
+      type: string
+      enum:
+        [
+          active_business,
+          liability_insurance,
+          displayed_rates,
+          extra_work_consent,
+          workmanship_warranty,
+          timely_reply,
+        ]
+    DecisionKind:
+      type: string
+      description: |
+        `resubmit` records that a rejected repairer applied again. A curator cannot send it.
+      enum: [approve, reject, suspend, reinstate, resubmit]
+    DecisionInput:
+      type: object
+      required: [kind]
+      properties:
+        kind: { $ref: '#/components/schemas/DecisionKind' }
+        note: { type: string, maxLength: 1000, description: 'Required to reject or suspend.' }
+        checklist:
+          type: array
+          description: 'Every item is required to approve.'
+          maxItems: 6
+          items: { $ref: '#/components/schemas/CharterItem' }
+    Decision:
+      type: object
+      required: [kind, note, decidedAt]
+      properties:
+        kind: { $ref: '#/components/schemas/DecisionKind' }
+        note: { type: string }
+        curatorName: { type: string }
+        decidedAt: { type: string, format: date-time }
+    CuratedShop:
+      type: object
+      required:
+        [
+          shop,
+          ownerName,
+          ownerEmail,
+          decisions,
+          allowedDecisions,
+          openSubmissionCount,
+          bookingCount,
+        ]
+      properties:
+        shop: { $ref: '#/components/schemas/Shop' }
+        ownerName: { type: string }
+        ownerEmail: { type: string }
+        decisions:
+          type: array
+          description: 'Newest first.'
+          items: { $ref: '#/components/schemas/Decision' }
+        allowedDecisions:
+          type: array
+          items: { $ref: '#/components/schemas/DecisionKind' }
+        openSubmissionCount:
+          {
+            type: integer,
+            description: 'Awaiting and accepted submissions, which a suspension declines.',
+          }
+        bookingCount:
+          {
+            type: integer,
+            description: 'Booked and in-repair cases, which a suspension leaves standing.',
+          }
+    CuratedShopSummary:
+      type: object
+      required: [id, status, businessName, regNumber, postcode, city, statusChangedAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/RepairerStatus' }
+        businessName: { type: string }
+        regNumber: { type: string }
+        postcode: { type: string }
+        city: { type: string }
+        statusChangedAt: { type: string, format: date-time }
+    CuratedShopPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/CuratedShopSummary' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+
+    ArticleCategory:
+      type: string
+      enum: [sell, maintain, accident_report, safety, fault_sharing]
+    ArticleInput:
+      type: object
+      required: [category, language, title, bodyMarkdown, published]
+      properties:
+        category: { $ref: '#/components/schemas/ArticleCategory' }
+        language: { $ref: '#/components/schemas/Language' }
+        title: { type: string, minLength: 1, maxLength: 120 }
+        bodyMarkdown: { type: string, minLength: 1, maxLength: 20000 }
+        published: { type: boolean }
+    Article:
+      type: object
+      required: [id, category, language, title, bodyMarkdown, published, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        category: { $ref: '#/components/schemas/ArticleCategory' }
+        language: { $ref: '#/components/schemas/Language' }
+        title: { type: string }
+        bodyMarkdown: { type: string }
+        published: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    ArticlePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Article' }
+        nextCursor: { type: string, description: 'Absent on the last page.' }
+    WeatherCondition:
+      type: string
+      enum: [clear, partly_cloudy, cloudy, fog, rain, snow, hail, thunderstorm]
+    ForecastDay:
+      type: object
+      required: [date, condition, minTemperature, maxTemperature, precipitationProbability]
+      properties:
+        date: { type: string, format: date }
+        condition: { $ref: '#/components/schemas/WeatherCondition' }
+        minTemperature: { type: number, format: double, description: 'In degrees Celsius.' }
+        maxTemperature: { type: number, format: double }
+        precipitationProbability: { type: integer, minimum: 0, maximum: 100 }
+    Weather:
+      type: object
+      required: [location, days, importedAt]
+      properties:
+        location: { $ref: '#/components/schemas/Location' }
+        days:
+          type: array
+          minItems: 1
+          maxItems: 14
+          items: { $ref: '#/components/schemas/ForecastDay' }
+        importedAt: { type: string, format: date-time }

@@ -19,6 +19,7 @@ type options struct {
 	useFakeClassifier bool
 	resetDatabase     bool
 	loadSampleCases   bool
+	isEmpty           bool
 }
 
 func main() {
@@ -26,6 +27,7 @@ func main() {
 	flag.BoolVar(&parsed.useFakeClassifier, "fake-classifier", false, "classify photos by their average colour")
 	flag.BoolVar(&parsed.resetDatabase, "reset", false, "drop the database first; its name must end in "+resettableSuffix)
 	flag.BoolVar(&parsed.loadSampleCases, "sample-cases", false, "also seed cases in every state")
+	flag.BoolVar(&parsed.isEmpty, "empty", false, "seed nothing, as in a new installation")
 	flag.Parse()
 	app.RunMain("dev", func(ctx context.Context) error { return runServer(ctx, parsed) })
 }
@@ -64,18 +66,25 @@ func runServer(ctx context.Context, options options) error {
 	if dependencies.MediaStore, err = media.NewStore(settings.MediaDirectory); err != nil {
 		return err
 	}
-	if err := seed.LoadData(ctx, dependencies.DB, dependencies.MediaStore, dependencies.Clock.Now()); err != nil {
-		return err
-	}
-	if options.loadSampleCases {
-		if err := seed.LoadSampleCases(ctx, dependencies); err != nil {
+	if !options.isEmpty {
+		if err := seedDatabase(ctx, dependencies, options.loadSampleCases); err != nil {
 			return err
 		}
+		fmt.Print(seed.FormatLogins())
 	}
 	handler, err := app.NewHandler(dependencies)
 	if err != nil {
 		return err
 	}
-	fmt.Print(seed.FormatLogins())
 	return app.Run(ctx, settings.HTTPAddress, addClockEndpoint(handler, movableClock, dependencies.DB), dependencies)
+}
+
+func seedDatabase(ctx context.Context, dependencies app.Dependencies, loadSampleCases bool) error {
+	if err := seed.LoadData(ctx, dependencies.DB, dependencies.MediaStore, dependencies.Clock.Now()); err != nil {
+		return err
+	}
+	if err := seed.LoadSampleWeather(ctx, dependencies.DB, dependencies.Clock); err != nil || !loadSampleCases {
+		return err
+	}
+	return seed.LoadSampleCases(ctx, dependencies)
 }

@@ -6,12 +6,18 @@ CREATE TABLE repairers (
     owner_id         uuid UNIQUE REFERENCES users,
     status           text NOT NULL CHECK (status IN ('pending', 'approved', 'suspended', 'rejected', 'deleted')),
     business_name    text NOT NULL,
+    -- business_name without case, accents and separators, for searching and sorting.
+    folded_name      text NOT NULL,
+    -- A SIRET. It is erased with the account.
+    reg_number       text NOT NULL CHECK (reg_number ~ '^[0-9]{14}$' OR status = 'deleted'),
     phone            text NOT NULL,
     address          text NOT NULL,
     postcode         text NOT NULL CHECK (postcode ~ '^[0-9]{5}$'),
     city             text NOT NULL,
     lat              double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng              double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    -- The repairer gave lat and lng. Otherwise they are those of its commune.
+    has_own_position boolean NOT NULL,
     -- Hourly rates before tax. The paint rate includes paint materials.
     body_rate_cents  bigint NOT NULL CHECK (body_rate_cents BETWEEN 3000 AND 20000),
     paint_rate_cents bigint NOT NULL CHECK (paint_rate_cents BETWEEN 5000 AND 30000),
@@ -23,11 +29,14 @@ CREATE TABLE repairers (
     rating_count     integer NOT NULL DEFAULT 0,
     rating_sum       integer NOT NULL DEFAULT 0,
     created_at       timestamptz NOT NULL,
+    status_changed_at timestamptz NOT NULL,
     CHECK ((status = 'deleted') = (owner_id IS NULL)),
     CHECK (rating_sum BETWEEN rating_count AND 5 * rating_count)
 );
 
 CREATE INDEX repairers_position_idx ON repairers USING gist (point(lng, lat));
+CREATE UNIQUE INDEX repairers_reg_number_idx ON repairers (reg_number) WHERE status <> 'deleted';
+CREATE INDEX repairers_folded_name_idx ON repairers (status, folded_name, id);
 
 -- What a case shows of its repairer, whatever the status. It has the columns of approved_repairers.
 CREATE VIEW repairer_profiles AS
@@ -90,7 +99,17 @@ CREATE TABLE days_off (
     PRIMARY KEY (repairer_id, day)
 );
 
+-- Capacity that a repairer keeps for telephone bookings. The blocks of one repairer do not overlap.
+CREATE TABLE slot_blocks (
+    repairer_id   uuid NOT NULL REFERENCES repairers ON DELETE CASCADE,
+    slot_start    timestamptz NOT NULL,
+    slot_end      timestamptz NOT NULL,
+    blocked_count integer NOT NULL CHECK (blocked_count > 0),
+    PRIMARY KEY (repairer_id, slot_start),
+    CHECK (slot_start < slot_end)
+);
+
 -- +goose Down
-DROP TABLE days_off, slot_templates, offers, repairer_photos;
+DROP TABLE slot_blocks, days_off, slot_templates, offers, repairer_photos;
 DROP VIEW approved_repairers, repairer_profiles;
 DROP TABLE repairers;

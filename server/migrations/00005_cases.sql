@@ -124,6 +124,7 @@ CREATE TABLE bookings (
 
 CREATE UNIQUE INDEX bookings_one_current_idx ON bookings (submission_id) WHERE status <> 'released';
 CREATE INDEX bookings_request_id_idx ON bookings (request_id);
+CREATE INDEX bookings_repairer_id_idx ON bookings (repairer_id, request_id);
 CREATE INDEX bookings_slot_start_idx ON bookings (repairer_id, slot_start, submission_id) WHERE status = 'booked';
 
 CREATE TABLE messages (

@@ -19,6 +19,6 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newAnalyseCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateCuratorCommand(), newImportForecastCommand(), newAnalyseCommand())
 	return root
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"image"
 	"image/jpeg"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,11 +31,18 @@ const stepInterval = 47 * time.Minute
 
 var sampleShop, _ = lo.Find(shops, func(shop shop) bool { return shop.login == sampleShopLogin })
 
+type photoSubject struct {
+	driverLogin string
+	damage      sampleDamage
+}
+
 // casePlayer plays cases through the real services. It is their clock and their classifier.
 type casePlayer struct {
 	services   *httpapi.Server
 	now        time.Time
 	prediction vision.Prediction
+	// photos lets a driver attach one upload to several cases, since drawing takes most of the time.
+	photos map[photoSubject]media.Photo
 
 	// These describe the case being played.
 	driver       driver
@@ -56,13 +64,13 @@ func LoadSampleCases(ctx context.Context, dependencies app.Dependencies) error {
 	if err := db.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM requests)").Scan(&hasRequests); err != nil || hasRequests {
 		return err
 	}
-	player := &casePlayer{}
+	player := &casePlayer{photos: make(map[photoSubject]media.Photo)}
 	dependencies.Clock, dependencies.Classifier = player, player
 	var err error
 	if player.services, err = app.NewServices(dependencies); err != nil {
 		return err
 	}
-	for index, sample := range sampleCases {
+	for index, sample := range slices.Concat(generateHistory(), sampleCases) {
 		player.now = now.Add(-sample.age)
 		if err := player.playCase(ctx, sample, index); err != nil {
 			return fmt.Errorf("seed sample case %d: %w", index, err)
@@ -97,12 +105,18 @@ func (p *casePlayer) playCase(ctx context.Context, sample sampleCase, variant in
 }
 
 func (p *casePlayer) uploadPhoto(ctx context.Context, damage sampleDamage, variant int) (media.Photo, error) {
+	subject := photoSubject{p.driver.login, damage}
+	if photo, found := p.photos[subject]; found {
+		return photo, nil
+	}
 	var file bytes.Buffer
 	if err := jpeg.Encode(&file, illustration.DrawDamage(damage.panel.Zone, damage.damageType, variant), &jpeg.Options{Quality: 92}); err != nil {
 		return media.Photo{}, err
 	}
 	p.prediction = vision.Prediction{IsVehicle: true, DamageType: damage.damageType, Severity: damage.severity, Confidence: damage.confidence}
-	return p.services.Media.UploadPhoto(ctx, p.driverCaller, media.PurposeDamage, bytes.NewReader(file.Bytes()))
+	photo, err := p.services.Media.UploadPhoto(ctx, p.driverCaller, media.PurposeDamage, bytes.NewReader(file.Bytes()))
+	p.photos[subject] = photo
+	return photo, err
 }
 
 // submitDraft places the driver in the sample shop's postcode, which makes it the closest repairer.

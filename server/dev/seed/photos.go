@@ -45,7 +45,8 @@ func insertPhotos(ctx context.Context, tx database.Tx, shop shop, now time.Time)
 	for position := range illustration.Scenes {
 		key := derivePhotoKey(shop, position)
 		err := tx.InsertMedia(ctx, dbgen.InsertMediaParams{
-			Key: key, Purpose: string(media.PurposeRepairer), Width: illustration.Width, Height: illustration.Height, CreatedAt: now,
+			Key: key, Purpose: string(media.PurposeRepairer), UserID: new(deriveUserID(shop.login)),
+			Width: illustration.Width, Height: illustration.Height, CreatedAt: now,
 		})
 		if err != nil {
 			return err

@@ -23,9 +23,10 @@ var sampleReviews = []struct {
 	{5, "Dépôt en cinq minutes, suivi par message, résultat parfait."},
 }
 
-// insertReviews gives a rated shop its latest reviews. Its rating already counts them.
+// insertReviews gives a rated shop the reviews that its rating counts. Only the latest have an author and a text.
 func insertReviews(ctx context.Context, tx database.Tx, shopIndex int, now time.Time) error {
 	shop := shops[shopIndex]
+	remaining := shop.rating
 	for index := range min(reviewCountPerShop, shop.rating.Count) {
 		review, author := sampleReviews[(shopIndex+index)%len(sampleReviews)], otherDrivers[(shopIndex+index)%len(otherDrivers)]
 		err := tx.InsertReview(ctx, dbgen.InsertReviewParams{
@@ -35,6 +36,12 @@ func insertReviews(ctx context.Context, tx database.Tx, shopIndex int, now time.
 		if err != nil {
 			return err
 		}
+		remaining.Count, remaining.Sum = remaining.Count-1, remaining.Sum-review.stars
 	}
-	return nil
+	// Dividing the sum with a rising remainder gives whole stars that add up to it.
+	return discardResult(tx.Conn.Exec(ctx, `
+		INSERT INTO reviews (id, repairer_id, stars, text, created_at)
+		SELECT gen_random_uuid(), $1, $2 * number / $3 - $2 * (number - 1) / $3, '', $4::timestamptz - number * interval '3 days'
+		FROM generate_series(1, $3::integer) AS number`,
+		deriveID(shop.name), remaining.Sum, remaining.Count, now.AddDate(0, -3, 0)))
 }

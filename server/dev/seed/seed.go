@@ -13,6 +13,7 @@ import (
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
+	"galbe.fr/server/internal/form"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/repairer"
@@ -56,12 +57,15 @@ func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, index
 	if err != nil {
 		return err
 	}
-	err = tx.InsertRepairer(ctx, dbgen.InsertRepairerParams{
+	err = tx.UpsertRepairer(ctx, dbgen.UpsertRepairerParams{
 		ID:             deriveID(shop.name),
 		OwnerID:        new(deriveUserID(shop.login)),
 		Phone:          formatShopPhone(index),
 		Status:         string(cmp.Or(shop.status, repairer.StatusApproved)),
 		BusinessName:   shop.name,
+		FoldedName:     form.FoldText(shop.name),
+		RegNumber:      formatSIRET(index),
+		HasOwnPosition: true,
 		Address:        shop.address,
 		Postcode:       area.Code,
 		City:           area.City,
@@ -74,9 +78,12 @@ func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, index
 		Services:       enum.Convert[string](shop.services),
 		RatingCount:    shop.rating.Count,
 		RatingSum:      shop.rating.Sum,
-		CreatedAt:      now,
+		CreatedAt:      shop.getRegistrationTime(now),
 	})
 	if err != nil {
+		return err
+	}
+	if err := insertApproval(ctx, tx, shop, now); err != nil {
 		return err
 	}
 	if err := insertOffers(ctx, tx, shop, now); err != nil {
@@ -94,7 +101,7 @@ func insertShop(ctx context.Context, tx database.Tx, postcodes *geo.Table, index
 func insertOffers(ctx context.Context, tx database.Tx, shop shop, now time.Time) error {
 	today := clock.ToDate(now)
 	for _, offer := range shop.offers {
-		err := tx.InsertOffer(ctx, dbgen.InsertOfferParams{
+		err := tx.UpsertOffer(ctx, dbgen.UpsertOfferParams{
 			ID:         deriveID(shop.name, offer.title),
 			RepairerID: deriveID(shop.name),
 			Title:      offer.title,

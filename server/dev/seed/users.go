@@ -19,7 +19,10 @@ import (
 // Password is the password of every seeded account.
 const Password = "galbe-dev-password" //nolint:gosec // It opens fictitious accounts in development only.
 
-const emailDomain = "@galbe.test"
+const (
+	emailDomain  = "@galbe.test"
+	curatorLogin = "curator"
+)
 
 // driver is a fictitious driver. Its vehicle is saved by its first sample booking.
 type driver struct {
@@ -47,8 +50,10 @@ func FormatLogins() string {
 	return fmt.Sprintf(`Test logins, all with the password %s:
   Driver    %s
   Repairer  %s (Carrosserie des Canuts)
-  Shops     %s, each at %s
-`, Password, mainDriver.login+emailDomain, sampleShopLogin+emailDomain, strings.Join(lines, ",\n            "), emailDomain)
+  Pending   part-dieu%[5]s (Garage Part-Dieu)
+  Curator   %[6]s
+  Shops     %[4]s, each at %[5]s
+`, Password, mainDriver.login+emailDomain, sampleShopLogin+emailDomain, strings.Join(lines, ",\n            "), emailDomain, curatorLogin+emailDomain)
 }
 
 func deriveUserID(login string) uuid.UUID {
@@ -82,5 +87,5 @@ func insertUsers(ctx context.Context, tx database.Tx, now time.Time) error {
 			return err
 		}
 	}
-	return nil
+	return insertUser(auth.RoleCurator, curatorLogin, "Élise Moreau", "")
 }

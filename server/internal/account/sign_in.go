@@ -50,16 +50,21 @@ func (s *Service) SignUp(ctx context.Context, registration Registration, clientA
 		return Session{}, err
 	}
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Session, error) {
-		rowCount, err := tx.InsertUserIfAbsent(ctx, dbgen.InsertUserIfAbsentParams(user))
-		if err != nil {
-			return Session{}, database.WrapError(err, "insert user")
-		}
-		if rowCount == 0 {
-			fields := []problem.FieldError{{Field: "email", Code: problem.FieldDuplicate}}
-			return Session{}, &problem.Error{Code: problem.EmailInUse, Detail: "an account has this email", Fields: fields}
+		if err := insertUser(ctx, tx.Queries, user); err != nil {
+			return Session{}, err
 		}
 		return createSession(ctx, tx, user, now)
 	})
+}
+
+// insertUser stores a new account. Errors: EmailInUse.
+func insertUser(ctx context.Context, queries *dbgen.Queries, user dbgen.User) error {
+	rowCount, err := queries.InsertUserIfAbsent(ctx, dbgen.InsertUserIfAbsentParams(user))
+	if err == nil && rowCount == 0 {
+		fields := []problem.FieldError{{Field: "email", Code: problem.FieldDuplicate}}
+		return &problem.Error{Code: problem.EmailInUse, Detail: "an account has this email", Fields: fields}
+	}
+	return database.WrapError(err, "insert user")
 }
 
 // SignIn opens a session. Errors: InvalidCredentials, RateLimited.

@@ -10,8 +10,12 @@ import (
 	"time"
 
 	"galbe.fr/server/internal/account"
+	"galbe.fr/server/internal/article"
 	"galbe.fr/server/internal/booking"
+	"galbe.fr/server/internal/calendar"
 	"galbe.fr/server/internal/clock"
+	"galbe.fr/server/internal/curation"
+	"galbe.fr/server/internal/dashboard"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/estimate"
 	"galbe.fr/server/internal/geo"
@@ -19,12 +23,15 @@ import (
 	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/message"
+	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/repairer"
 	"galbe.fr/server/internal/review"
 	"galbe.fr/server/internal/schedule"
+	"galbe.fr/server/internal/shop"
 	"galbe.fr/server/internal/submission"
 	"galbe.fr/server/internal/vehicle"
 	"galbe.fr/server/internal/vision"
+	"galbe.fr/server/internal/weather"
 )
 
 const defaultMediaQueueTimeout = 5 * time.Second
@@ -76,6 +83,13 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 		Bookings:    booking.NewService(db, clock),
 		Messages:    message.NewService(db, clock),
 		Reviews:     review.NewService(db, clock),
+		Shops:       shop.NewService(db, postcodes, clock),
+		Calendars:   calendar.NewService(db, clock),
+		Offers:      offer.NewService(db, clock),
+		Dashboards:  dashboard.NewService(db, clock),
+		Curation:    curation.NewService(db, clock),
+		Articles:    article.NewService(db, clock),
+		Weather:     weather.NewService(db, postcodes, clock),
 
 		TrustedProxies: dependencies.TrustedProxies,
 	}, nil

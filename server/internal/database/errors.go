@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"galbe.fr/server/internal/problem"
 )
@@ -24,4 +25,10 @@ func WrapLookupError(err error, resource string, id uuid.UUID) error {
 		return problem.NewNotFoundError(resource, id)
 	}
 	return WrapError(err, "get "+resource)
+}
+
+// IsConstraintViolation reports whether err was raised by the constraint or unique index constraintName.
+func IsConstraintViolation(err error, constraintName string) bool {
+	failure, found := errors.AsType[*pgconn.PgError](err)
+	return found && failure.ConstraintName == constraintName
 }

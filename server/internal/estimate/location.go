@@ -11,7 +11,6 @@ import (
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/geo"
-	"galbe.fr/server/internal/problem"
 )
 
 // LocationInput holds exactly one of a typed postcode and a position.
@@ -23,7 +22,7 @@ type LocationInput struct {
 // SetLocation sets where to look for repairers.
 // Errors: ValidationFailed, InvalidTransition, and those of package geo.
 func (s *Service) SetLocation(ctx context.Context, caller auth.Caller, id uuid.UUID, input LocationInput) (Request, error) {
-	location, err := s.resolveLocation(input)
+	location, err := s.postcodes.ResolveLocation(input.Postcode, input.Point)
 	if err != nil {
 		return Request{}, err
 	}
@@ -37,19 +36,4 @@ func (s *Service) SetLocation(ctx context.Context, caller auth.Caller, id uuid.U
 		}
 		return nil
 	})
-}
-
-func (s *Service) resolveLocation(input LocationInput) (geo.Postcode, error) {
-	switch {
-	case input.Postcode == nil && input.Point == nil:
-		return geo.Postcode{}, problem.NewValidationError(problem.FieldError{Field: "postcode", Code: problem.FieldRequired})
-	case input.Postcode != nil && input.Point != nil:
-		return geo.Postcode{}, problem.NewValidationError(problem.FieldError{Field: "coordinates", Code: problem.FieldInvalid})
-	case input.Postcode != nil:
-		return s.postcodes.FindPostcode(*input.Postcode)
-	default:
-		location, err := s.postcodes.FindNearestPostcode(*input.Point)
-		location.Point = *input.Point
-		return location, err
-	}
 }

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
+
+	"galbe.fr/server/internal/problem"
 )
 
 // coverageRadiusKm exceeds the largest distance between a commune and its nearest postcode.
@@ -74,4 +76,21 @@ func (t *Table) FindNearestPostcode(p Point) (Postcode, error) {
 		return Postcode{}, ErrOutsideCoverage
 	}
 	return *nearest, nil
+}
+
+// ResolveLocation returns the place that exactly one of postcode and point gives. It keeps point as
+// the position. Errors: ValidationFailed, and those of FindPostcode and FindNearestPostcode.
+func (t *Table) ResolveLocation(postcode *string, point *Point) (Postcode, error) {
+	switch {
+	case postcode == nil && point == nil:
+		return Postcode{}, problem.NewFieldError("postcode", problem.FieldRequired)
+	case postcode != nil && point != nil:
+		return Postcode{}, problem.NewFieldError("coordinates", problem.FieldInvalid)
+	case postcode != nil:
+		return t.FindPostcode(*postcode)
+	default:
+		location, err := t.FindNearestPostcode(*point)
+		location.Point = *point
+		return location, err
+	}
 }

@@ -29,6 +29,7 @@ var statusesByCode = map[problem.Code]int{
 	problem.CancellationTooLate:     http.StatusConflict,
 	problem.EmailInUse:              http.StatusConflict,
 	problem.Forbidden:               http.StatusForbidden,
+	problem.ForecastUnavailable:     http.StatusNotFound,
 	problem.Internal:                http.StatusInternalServerError,
 	problem.InvalidCredentials:      http.StatusUnauthorized,
 	problem.InvalidTransition:       http.StatusConflict,

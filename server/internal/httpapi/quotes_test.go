@@ -91,7 +91,7 @@ func TestTiesGoByDistanceThenID(t *testing.T) {
 	t.Parallel()
 	fixture := newQuoteFixture(t)
 	createRepairer := func(firstByte byte, distanceKm float64) uuid.UUID {
-		return fixture.CreateRepairer(testsupport.WithDistanceKm(distanceKm), func(row *dbgen.InsertRepairerParams) { row.ID[0] = firstByte })
+		return fixture.CreateRepairer(testsupport.WithDistanceKm(distanceKm), func(row *dbgen.UpsertRepairerParams) { row.ID[0] = firstByte })
 	}
 	third, second, first := createRepairer(1, 5), createRepairer(3, 2), createRepairer(2, 2)
 
@@ -104,7 +104,7 @@ func TestRadiusIs30KmUntilWidened(t *testing.T) {
 	near, far := fixture.CreateRepairer(testsupport.WithDistanceKm(29.9)), fixture.CreateRepairer(testsupport.WithDistanceKm(30.1))
 	fixture.CreateRepairer(testsupport.WithDistanceKm(60.1))
 	// 55 km north and 54 km east: inside the bounding box of the 60 km circle.
-	fixture.CreateRepairer(testsupport.WithDistanceKm(55), func(row *dbgen.InsertRepairerParams) { row.Lng += 0.7 })
+	fixture.CreateRepairer(testsupport.WithDistanceKm(55), func(row *dbgen.UpsertRepairerParams) { row.Lng += 0.7 })
 
 	assert.Equal(t, []uuid.UUID{near}, listRepairerIDs(fixture.listQuotes("")))
 	assert.Equal(t, []uuid.UUID{near, far}, listRepairerIDs(fixture.listQuotes("radiusKm=60")))
@@ -197,7 +197,7 @@ func TestQuoteAndSearchAreStored(t *testing.T) {
 func TestOfferDatesAreInclusiveInParis(t *testing.T) {
 	t.Parallel()
 	fixture := newQuoteFixture(t)
-	fixture.CreateOffer(fixture.CreateRepairer(), func(row *dbgen.InsertOfferParams) { row.StartsOn = row.EndsOn })
+	fixture.CreateOffer(fixture.CreateRepairer(), func(row *dbgen.UpsertOfferParams) { row.StartsOn = row.EndsOn })
 	parisMidnight := time.Date(2027, time.January, 11, 23, 0, 0, 0, time.UTC)
 
 	for offset, expectedTotalCents := range map[time.Duration]int64{

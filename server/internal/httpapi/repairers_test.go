@@ -55,7 +55,7 @@ func TestFixedOfferStatesTheSavingWithTax(t *testing.T) {
 	t.Parallel()
 	server := testsupport.NewServer(t)
 	repairerID := server.CreateRepairer()
-	server.CreateOffer(repairerID, func(row *dbgen.InsertOfferParams) { row.Kind, row.Value = "fixed", 50_00 })
+	server.CreateOffer(repairerID, func(row *dbgen.UpsertOfferParams) { row.Kind, row.Value = "fixed", 50_00 })
 
 	offers := getRepairer(server, repairerID).Offers
 
@@ -70,8 +70,8 @@ func TestOnlyCurrentOffersAreListed(t *testing.T) {
 	repairerID := server.CreateRepairer()
 	server.CreateOffer(repairerID)
 	server.Clock.Advance(48 * time.Hour)
-	server.CreateOffer(repairerID, func(row *dbgen.InsertOfferParams) { row.Active = false })
-	server.CreateOffer(repairerID, func(row *dbgen.InsertOfferParams) { row.StartsOn = row.EndsOn })
+	server.CreateOffer(repairerID, func(row *dbgen.UpsertOfferParams) { row.Active = false })
+	server.CreateOffer(repairerID, func(row *dbgen.UpsertOfferParams) { row.StartsOn = row.EndsOn })
 	expected := []uuid.UUID{server.CreateOffer(repairerID)}
 
 	assert.Len(t, getRepairer(server, repairerID).Offers, 1)

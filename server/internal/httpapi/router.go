@@ -13,18 +13,25 @@ import (
 
 	"galbe.fr/server/api"
 	"galbe.fr/server/internal/account"
+	"galbe.fr/server/internal/article"
 	"galbe.fr/server/internal/booking"
+	"galbe.fr/server/internal/calendar"
+	"galbe.fr/server/internal/curation"
+	"galbe.fr/server/internal/dashboard"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/estimate"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/message"
+	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/repairer"
 	"galbe.fr/server/internal/review"
 	"galbe.fr/server/internal/schedule"
+	"galbe.fr/server/internal/shop"
 	"galbe.fr/server/internal/submission"
 	"galbe.fr/server/internal/vehicle"
+	"galbe.fr/server/internal/weather"
 )
 
 // Server implements the operations of the contract, in one file per resource.
@@ -42,6 +49,13 @@ type Server struct {
 	Bookings    *booking.Service
 	Messages    *message.Service
 	Reviews     *review.Service
+	Shops       *shop.Service
+	Calendars   *calendar.Service
+	Offers      *offer.Service
+	Dashboards  *dashboard.Service
+	Curation    *curation.Service
+	Articles    *article.Service
+	Weather     *weather.Service
 
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix

@@ -30,6 +30,10 @@ const (
 	KindNoShow               Kind = "no_show"
 	KindVehicleReady         Kind = "vehicle_ready"
 	KindPasswordReset        Kind = "password_reset"
+	KindShopApproved         Kind = "shop_approved"
+	KindShopRejected         Kind = "shop_rejected"
+	KindShopSuspended        Kind = "shop_suspended"
+	KindShopReinstated       Kind = "shop_reinstated"
 )
 
 // Email is an email before rendering. It is stored as JSON until it is sent.
@@ -74,7 +78,7 @@ type Facts struct {
 	ResponseDeadline time.Time    `json:"responseDeadline,omitzero"`
 	DeclineReason    string       `json:"declineReason,omitzero"`
 	Appointment      *Appointment `json:"appointment,omitzero"`
-	// Note is a text that the repairer typed.
+	// Note is a text that the repairer or a curator typed.
 	Note      string `json:"note,omitzero"`
 	ResetCode string `json:"resetCode,omitzero"`
 }

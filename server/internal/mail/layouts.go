@@ -75,4 +75,8 @@ var layoutsByKind = map[Kind]layout{
 	KindNoShow:               {fieldCancelledSlot, toneDanger, []field{fieldShop, fieldShopPhone, fieldReference}, nil, ""},
 	KindVehicleReady:         {fieldAgreedPrice, toneSuccess, []field{fieldShop, fieldShopAddress, fieldShopPhone, fieldReference}, nil, ""},
 	KindPasswordReset:        {fieldResetCode, tonePrimary, nil, nil, ""},
+	KindShopApproved:         {fieldNone, tonePrimary, nil, nil, ""},
+	KindShopRejected:         {fieldNone, tonePrimary, nil, nil, ""},
+	KindShopSuspended:        {fieldNone, tonePrimary, nil, nil, ""},
+	KindShopReinstated:       {fieldNone, tonePrimary, nil, nil, ""},
 }

@@ -21,6 +21,8 @@ type wording struct {
 	heading string
 	intro   string
 	outro   string
+	// noteLabel replaces the locale's, for a note that a repairer did not write.
+	noteLabel string
 }
 
 // locale holds the texts and formats of one language.

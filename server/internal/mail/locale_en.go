@@ -136,5 +136,33 @@ var english = locale{
 			intro:   "Enter this code in the Galbe app. It works once, for 30 minutes.",
 			outro:   "If you did not ask for it, ignore this email: your password has not changed.",
 		},
+		KindShopApproved: {
+			subject:   "{shop} is approved on Galbe",
+			heading:   "Your shop is approved",
+			intro:     "{shop} now appears in the results of drivers near you.",
+			outro:     "Check your opening hours under Calendar in the Galbe app, so that drivers can book a drop-off.",
+			noteLabel: "From the Galbe team",
+		},
+		KindShopRejected: {
+			subject:   "The application of {shop} needs changes",
+			heading:   "Your shop is not approved yet",
+			intro:     "We have reviewed {shop} and cannot approve it as it stands.",
+			outro:     "Correct your profile in the Galbe app and send it again. We will review it once more.",
+			noteLabel: "From the Galbe team",
+		},
+		KindShopSuspended: {
+			subject:   "{shop} is suspended on Galbe",
+			heading:   "Your shop is suspended",
+			intro:     "{shop} and its offers are hidden from drivers, and the requests that were not yet booked are declined.",
+			outro:     "Your bookings stand. You can still handle them from Jobs and Messages in the Galbe app.",
+			noteLabel: "From the Galbe team",
+		},
+		KindShopReinstated: {
+			subject:   "{shop} is back on Galbe",
+			heading:   "Your shop is reinstated",
+			intro:     "{shop} and its offers appear in drivers’ results again.",
+			outro:     "Check your opening hours under Calendar in the Galbe app, so that drivers can book a drop-off.",
+			noteLabel: "From the Galbe team",
+		},
 	},
 }

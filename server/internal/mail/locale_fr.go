@@ -136,5 +136,33 @@ var french = locale{
 			intro:   "Saisissez ce code dans l’application Galbe. Il est valable une seule fois, pendant 30 minutes.",
 			outro:   "Si vous ne l’avez pas demandé, ignorez cet e-mail\u00a0: votre mot de passe n’a pas changé.",
 		},
+		KindShopApproved: {
+			subject:   "{shop}\u00a0: votre atelier est validé",
+			heading:   "Votre atelier est validé",
+			intro:     "{shop} apparaît désormais dans les résultats des automobilistes proches de chez vous.",
+			outro:     "Vérifiez vos horaires dans l’application Galbe pour que les automobilistes puissent prendre rendez-vous.",
+			noteLabel: "Message de l’équipe Galbe",
+		},
+		KindShopRejected: {
+			subject:   "{shop}\u00a0: votre demande est à corriger",
+			heading:   "Votre atelier n’est pas encore validé",
+			intro:     "Nous avons examiné la demande de {shop} et ne pouvons pas la valider en l’état.",
+			outro:     "Corrigez votre profil dans l’application Galbe et renvoyez-le. Nous l’examinerons à nouveau.",
+			noteLabel: "Message de l’équipe Galbe",
+		},
+		KindShopSuspended: {
+			subject:   "{shop}\u00a0: votre atelier est suspendu",
+			heading:   "Votre atelier est suspendu",
+			intro:     "{shop} et ses offres ne sont plus visibles, et les demandes sans rendez-vous sont refusées.",
+			outro:     "Vos rendez-vous sont maintenus. Vous pouvez toujours les suivre et écrire à vos clients dans l’application Galbe.",
+			noteLabel: "Message de l’équipe Galbe",
+		},
+		KindShopReinstated: {
+			subject:   "{shop}\u00a0: votre atelier est rétabli",
+			heading:   "Votre atelier est rétabli",
+			intro:     "{shop} et ses offres apparaissent de nouveau dans les résultats des automobilistes.",
+			outro:     "Vérifiez vos horaires dans l’application Galbe pour que les automobilistes puissent prendre rendez-vous.",
+			noteLabel: "Message de l’équipe Galbe",
+		},
 	},
 }

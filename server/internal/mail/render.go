@@ -1,6 +1,7 @@
 package mail
 
 import (
+	"cmp"
 	"embed"
 	"errors"
 	"fmt"
@@ -78,7 +79,7 @@ func newTemplateData(email Email, layout layout) templateData {
 		Highlight:        detail{Label: locale.labels[layout.highlight], Value: values[layout.highlight]},
 		Tone:             layout.tone,
 		IsHighlightShort: len(values[layout.highlight]) <= maxShortHighlightLength,
-		Note:             detail{Label: locale.noteLabel, Value: email.Facts.Note},
+		Note:             detail{Label: cmp.Or(wording.noteLabel, locale.noteLabel), Value: email.Facts.Note},
 		Details: lo.FilterMap(detailFields, func(shown field, _ int) (detail, bool) {
 			return detail{Label: locale.labels[shown], Value: values[shown]}, values[shown] != ""
 		}),

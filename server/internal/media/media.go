@@ -22,6 +22,13 @@ const (
 	PurposeRepairer Purpose = "repairer"
 )
 
+func (p Purpose) authoriseUpload(caller auth.Caller) error {
+	if p == PurposeRepairer {
+		return caller.RequireRole(auth.RoleRepairer)
+	}
+	return caller.RequireDriverOrGuest()
+}
+
 // Photo is a stored photo.
 type Photo struct {
 	Key    uuid.UUID

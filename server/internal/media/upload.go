@@ -19,7 +19,7 @@ import (
 // classifier fails, the photo is stored without a prediction for ClassifyRequestPhotos to retry.
 // Errors: Forbidden, MediaTooLarge, MediaUnsupported, NotAVehicle, ServerBusy.
 func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose Purpose, file photo.File) (Photo, error) {
-	if err := caller.RequireDriverOrGuest(); err != nil {
+	if err := purpose.authoriseUpload(caller); err != nil {
 		return Photo{}, err
 	}
 	uploaded := Photo{Key: uuid.New()}

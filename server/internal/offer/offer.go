@@ -1,4 +1,4 @@
-// Package offer reads the promotional offers of repairers.
+// Package offer manages the promotional offers of repairers.
 package offer
 
 import (

@@ -20,6 +20,7 @@ const DefaultLimit = 20
 type Position struct {
 	Number int64     `json:"n,omitzero"`
 	Time   time.Time `json:"t,omitzero"`
+	Text   string    `json:"x,omitzero"`
 	ID     uuid.UUID `json:"i,omitzero"`
 }
 

@@ -17,6 +17,7 @@ const (
 	CancellationTooLate     Code = "cancellation_too_late"
 	EmailInUse              Code = "email_in_use"
 	Forbidden               Code = "forbidden"
+	ForecastUnavailable     Code = "forecast_unavailable"
 	Internal                Code = "internal"
 	InvalidCredentials      Code = "invalid_credentials" //nolint:gosec // A code, not a secret.
 	InvalidTransition       Code = "invalid_transition"
@@ -58,6 +59,8 @@ const (
 	FieldOutOfRange FieldCode = "out_of_range"
 	FieldDuplicate  FieldCode = "duplicate"
 	FieldNotFound   FieldCode = "not_found"
+	FieldOverlap    FieldCode = "overlap"
+	FieldLocked     FieldCode = "locked"
 )
 
 // FieldError locates a problem in the input.

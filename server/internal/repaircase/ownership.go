@@ -61,7 +61,8 @@ func EraseDriverData(ctx context.Context, tx database.Tx, owner auth.Owner, now 
 	for index := range rows {
 		rows[index].GuestEmail = nil // A guest that leaves is sent no notice.
 	}
-	if err := cancelRequests(ctx, tx, rows, now, func(request Request) bool { return request.Status.IsOpen() }); err != nil {
+	isOpen := func(request Request) bool { return request.Status.IsOpen() }
+	if err := applyToRequests(ctx, tx, rows, TriggerDeleteAccount, now, isOpen); err != nil {
 		return err
 	}
 	if err := deletePhotos(ctx, tx, ids...); err != nil {
@@ -86,7 +87,7 @@ func EraseRepairerData(ctx context.Context, tx database.Tx, repairerID uuid.UUID
 	if err := tx.DeleteShopEmails(ctx, repairerID); err != nil {
 		return database.WrapError(err, "delete pending emails")
 	}
-	err = cancelRequests(ctx, tx, rows, now, func(request Request) bool {
+	err = applyToRequests(ctx, tx, rows, TriggerDeleteAccount, now, func(request Request) bool {
 		return request.Status.HasActiveSubmission() && request.Submission.RepairerID == repairerID
 	})
 	if err != nil {
@@ -99,14 +100,29 @@ func EraseRepairerData(ctx context.Context, tx database.Tx, repairerID uuid.UUID
 	return media.DeleteUnattachedPhotos(ctx, tx, photoKeys)
 }
 
-func cancelRequests(ctx context.Context, tx database.Tx, lockedRows []dbgen.Request, now time.Time, isAffected func(Request) bool) error {
+// DeclineUnbookedRequests declines the awaiting and accepted submissions of a repairer that is being
+// suspended. tx must hold the repairer's lock.
+func DeclineUnbookedRequests(ctx context.Context, tx database.Tx, repairerID uuid.UUID, now time.Time) error {
+	rows, err := tx.LockUnbookedRequests(ctx, repairerID)
+	if err != nil {
+		return database.WrapError(err, "lock requests")
+	}
+	return applyToRequests(ctx, tx, rows, TriggerSuspend, now, func(request Request) bool {
+		return request.GetState().Allows(TriggerSuspend, now) && request.Submission.RepairerID == repairerID
+	})
+}
+
+// applyToRequests fires trigger on the requests that are affected once their deadlines are applied.
+func applyToRequests(
+	ctx context.Context, tx database.Tx, lockedRows []dbgen.Request, trigger Trigger, now time.Time, isAffected func(Request) bool,
+) error {
 	for _, row := range lockedRows {
 		if !row.IsOpen {
 			continue
 		}
 		request, err := loadRequest(ctx, tx, row, now)
 		if err == nil && isAffected(request) {
-			err = ApplyTrigger(ctx, tx, &request, TriggerDeleteAccount, now)
+			err = ApplyTrigger(ctx, tx, &request, trigger, now)
 		}
 		if err != nil {
 			return err

@@ -2,6 +2,7 @@ package schedule
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -50,10 +51,14 @@ func LoadCalendar(ctx context.Context, queries *dbgen.Queries, repairerID, exclu
 		return Calendar{}, database.WrapError(err, "list days off")
 	}
 	bookingRows, err := queries.ListBookedIntervals(ctx, dbgen.ListBookedIntervalsParams{
-		RepairerID: repairerID, StartsAfter: now, ExcludedBookingID: excludedBookingID,
+		RepairerID: repairerID, EndsAfter: now, ExcludedBookingID: excludedBookingID,
 	})
 	if err != nil {
 		return Calendar{}, database.WrapError(err, "list booked intervals")
+	}
+	blockRows, err := queries.ListSlotBlocks(ctx, dbgen.ListSlotBlocksParams{RepairerID: repairerID, EndsAfter: now})
+	if err != nil {
+		return Calendar{}, database.WrapError(err, "list slot blocks")
 	}
 	return Calendar{
 		Ranges:  lo.Map(templateRows, func(row dbgen.SlotTemplate, _ int) Range { return newRange(row) }),
@@ -61,15 +66,28 @@ func LoadCalendar(ctx context.Context, queries *dbgen.Queries, repairerID, exclu
 		Occupied: lo.Map(bookingRows, func(row dbgen.ListBookedIntervalsRow, _ int) Interval {
 			return Interval{Start: row.SlotStart, End: row.SlotEnd}
 		}),
+		Blocked: lo.FlatMap(blockRows, func(row dbgen.SlotBlock, _ int) []Interval {
+			return slices.Repeat([]Interval{{Start: row.SlotStart, End: row.SlotEnd}}, row.BlockedCount)
+		}),
 	}, nil
 }
 
 func newRange(row dbgen.SlotTemplate) Range {
 	return Range{
-		Weekday:     time.Weekday(row.Weekday % weekdayCount),
+		Weekday:     ParseISOWeekday(row.Weekday),
 		StartMinute: row.StartMinute,
 		EndMinute:   row.EndMinute,
 		SlotLength:  time.Duration(row.LengthMinutes) * time.Minute,
 		Capacity:    row.Capacity,
 	}
+}
+
+// GetISOWeekday returns the weekday as it is stored and sent: 1 for Monday, and 7 for Sunday.
+func (r Range) GetISOWeekday() int {
+	return lo.Ternary(r.Weekday == time.Sunday, weekdayCount, int(r.Weekday))
+}
+
+// ParseISOWeekday is the inverse of GetISOWeekday.
+func ParseISOWeekday(number int) time.Weekday {
+	return time.Weekday(number % weekdayCount)
 }

@@ -49,19 +49,26 @@ type Calendar struct {
 	DaysOff []time.Time
 	// Occupied has one interval per car that is expected.
 	Occupied []Interval
+	// Blocked has one interval per car that the repairer booked by telephone.
+	Blocked []Interval
 }
 
 // Slot is a drop-off appointment.
 type Slot struct {
 	Interval
 
+	Capacity     int
+	BookedCount  int
+	BlockedCount int
+	// RemainingCapacity is zero when a calendar edit left the slot over capacity.
 	RemainingCapacity int
 }
 
-// Day holds the slots of a date that are far enough ahead, full ones included.
+// Day holds the slots of a date, full ones included.
 type Day struct {
-	Date  time.Time
-	Slots []Slot
+	Date     time.Time
+	IsDayOff bool
+	Slots    []Slot
 }
 
 // ListFreeSlots returns the slots that can be booked.
@@ -69,25 +76,46 @@ func (d Day) ListFreeSlots() []Slot {
 	return lo.Filter(d.Slots, func(slot Slot, _ int) bool { return slot.RemainingCapacity > 0 })
 }
 
-// GenerateDays returns every day of the booking window at now.
+// GenerateDays returns every day of the booking window at now, with the slots that are far enough ahead.
 func (c Calendar) GenerateDays(now time.Time) []Day {
-	today, earliestStart := clock.ToDate(now), now.Add(MinimumNotice)
+	return c.generateWindow(now, func(slot Slot) bool { return slot.Start.Sub(now) >= MinimumNotice })
+}
+
+// GenerateShopDays is GenerateDays for the repairer, which sees every slot that has not ended.
+func (c Calendar) GenerateShopDays(now time.Time) []Day {
+	return c.generateWindow(now, func(slot Slot) bool { return slot.End.After(now) })
+}
+
+func (c Calendar) generateWindow(now time.Time, isListed func(Slot) bool) []Day {
 	return lo.Times(WindowDayCount, func(offset int) Day {
-		date := today.AddDate(0, 0, offset)
-		slots := slices.DeleteFunc(c.generateSlots(date), func(slot Slot) bool { return slot.Start.Before(earliestStart) })
-		return Day{Date: date, Slots: slots}
+		date := clock.ToDate(now).AddDate(0, 0, offset)
+		slots := slices.DeleteFunc(c.generateSlots(date), func(slot Slot) bool { return !isListed(slot) })
+		return Day{Date: date, IsDayOff: slices.ContainsFunc(c.DaysOff, date.Equal), Slots: slots}
+	})
+}
+
+// HasConflict reports whether a booking that begins at start has no slot, or one that is over capacity.
+func (c Calendar) HasConflict(start time.Time) bool {
+	return !slices.ContainsFunc(c.generateSlots(clock.ToDate(start)), func(slot Slot) bool {
+		return slot.Start.Equal(start) && slot.BookedCount+slot.BlockedCount <= slot.Capacity
 	})
 }
 
 // FindFreeSlot returns the bookable slot that begins at start. Errors: SlotTaken, SlotUnavailable.
 func (c Calendar) FindFreeSlot(start, now time.Time) (Slot, error) {
-	slots := lo.FlatMap(c.GenerateDays(now), func(day Day, _ int) []Slot { return day.Slots })
+	slot, err := FindSlot(c.GenerateDays(now), start)
+	if err == nil && slot.RemainingCapacity == 0 {
+		return Slot{}, problem.Errorf(problem.SlotTaken, "the slot at %s has no remaining capacity", start.Format(time.RFC3339))
+	}
+	return slot, err
+}
+
+// FindSlot returns the slot of days that begins at start. Errors: SlotUnavailable.
+func FindSlot(days []Day, start time.Time) (Slot, error) {
+	slots := lo.FlatMap(days, func(day Day, _ int) []Slot { return day.Slots })
 	slot, found := lo.Find(slots, func(slot Slot) bool { return slot.Start.Equal(start) })
 	if !found {
 		return Slot{}, problem.Errorf(problem.SlotUnavailable, "no bookable slot starts at %s", start.Format(time.RFC3339))
-	}
-	if slot.RemainingCapacity == 0 {
-		return Slot{}, problem.Errorf(problem.SlotTaken, "the slot at %s has no remaining capacity", start.Format(time.RFC3339))
 	}
 	return slot, nil
 }
@@ -104,9 +132,10 @@ func (c Calendar) generateSlots(date time.Time) []Slot {
 		}
 		start, closing := clock.ToInstant(date, opening.StartMinute), clock.ToInstant(date, opening.EndMinute)
 		for end := start.Add(opening.SlotLength); !end.After(closing); start, end = end, end.Add(opening.SlotLength) {
-			interval := Interval{Start: start, End: end}
-			remainingCapacity := max(0, opening.Capacity-lo.CountBy(c.Occupied, interval.Overlaps))
-			slots = append(slots, Slot{Interval: interval, RemainingCapacity: remainingCapacity})
+			slot := Slot{Interval: Interval{Start: start, End: end}, Capacity: opening.Capacity}
+			slot.BookedCount, slot.BlockedCount = lo.CountBy(c.Occupied, slot.Overlaps), lo.CountBy(c.Blocked, slot.Overlaps)
+			slot.RemainingCapacity = max(0, slot.Capacity-slot.BookedCount-slot.BlockedCount)
+			slots = append(slots, slot)
 		}
 	}
 	return slots

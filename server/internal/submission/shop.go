@@ -80,14 +80,8 @@ func (s *Service) CancelRepair(ctx context.Context, call ShopCall, reason string
 }
 
 func (s *Service) applyShopTrigger(ctx context.Context, call ShopCall, trigger repaircase.Trigger, input shopInput) (ShopCase, error) {
-	if err := call.Caller.RequireShop(); err != nil {
-		return ShopCase{}, err
-	}
 	now, id := s.clock.Now(), call.SubmissionID
-	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (ShopCase, error) {
-		if err := tx.LockRepairer(ctx, call.Caller.RepairerID); err != nil {
-			return ShopCase{}, database.WrapError(err, "lock repairer")
-		}
+	return database.RunShopTransaction(ctx, s.db, call.Caller, func(tx database.Tx) (ShopCase, error) {
 		request, _, err := repaircase.LockSubmission(ctx, tx, call.Caller, id, now)
 		if err != nil {
 			return ShopCase{}, err

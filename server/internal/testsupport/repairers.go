@@ -8,6 +8,7 @@ import (
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
+	"galbe.fr/server/internal/form"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/photo"
@@ -24,18 +25,20 @@ var PostcodePoint = geo.Point{Lat: 45.7612, Lng: 4.8518}
 const kilometresPerLatitudeDegree = 111.195
 
 // RepairerOption changes a repairer before CreateRepairer inserts it.
-type RepairerOption = func(*dbgen.InsertRepairerParams)
+type RepairerOption = func(*dbgen.UpsertRepairerParams)
 
 // CreateRepairer inserts an approved, unrated repairer at PostcodePoint that offers bodywork and
 // glass at the reference rates: 70, 115 and 65 euros, with a 10% markup.
 func (s *Server) CreateRepairer(options ...RepairerOption) uuid.UUID {
 	s.tb.Helper()
-	row := dbgen.InsertRepairerParams{
+	row := dbgen.UpsertRepairerParams{
 		ID:             uuid.New(),
 		OwnerID:        new(s.createUser(auth.RoleRepairer, "Dominique Témoin")),
 		Phone:          "+33465710000",
 		Status:         string(repairer.StatusApproved),
 		BusinessName:   "Carrosserie Témoin",
+		FoldedName:     form.FoldText("Carrosserie Témoin"),
+		RegNumber:      GenerateSIRET(),
 		Address:        "1 rue de la Villette",
 		Postcode:       Postcode,
 		City:           "Lyon 3e",
@@ -49,40 +52,40 @@ func (s *Server) CreateRepairer(options ...RepairerOption) uuid.UUID {
 		CreatedAt:      s.Clock.Now(),
 	}
 	applyOptions(&row, options)
-	require.NoError(s.tb, s.DB.InsertRepairer(s.tb.Context(), row))
+	require.NoError(s.tb, s.DB.UpsertRepairer(s.tb.Context(), row))
 	return row.ID
 }
 
 // WithDistanceKm places a repairer that far north of PostcodePoint.
 func WithDistanceKm(distanceKm float64) RepairerOption {
-	return func(row *dbgen.InsertRepairerParams) { row.Lat += distanceKm / kilometresPerLatitudeDegree }
+	return func(row *dbgen.UpsertRepairerParams) { row.Lat += distanceKm / kilometresPerLatitudeDegree }
 }
 
 // WithStatus sets a repairer's status.
 func WithStatus(status repairer.Status) RepairerOption {
-	return func(row *dbgen.InsertRepairerParams) { row.Status = string(status) }
+	return func(row *dbgen.UpsertRepairerParams) { row.Status = string(status) }
 }
 
 // WithServices replaces a repairer's services.
 func WithServices(services ...repairer.ServiceType) RepairerOption {
-	return func(row *dbgen.InsertRepairerParams) { row.Services = enum.Convert[string](services) }
+	return func(row *dbgen.UpsertRepairerParams) { row.Services = enum.Convert[string](services) }
 }
 
 // WithBodyRateCents sets a repairer's hourly body rate.
 func WithBodyRateCents(rateCents int64) RepairerOption {
-	return func(row *dbgen.InsertRepairerParams) { row.BodyRateCents = rateCents }
+	return func(row *dbgen.UpsertRepairerParams) { row.BodyRateCents = rateCents }
 }
 
 // WithRating sets the sum and the number of a repairer's ratings.
 func WithRating(sum, count int) RepairerOption {
-	return func(row *dbgen.InsertRepairerParams) { row.RatingSum, row.RatingCount = sum, count }
+	return func(row *dbgen.UpsertRepairerParams) { row.RatingSum, row.RatingCount = sum, count }
 }
 
 // CreateOffer inserts an active 10% offer that runs from today to tomorrow.
-func (s *Server) CreateOffer(repairerID uuid.UUID, options ...func(*dbgen.InsertOfferParams)) uuid.UUID {
+func (s *Server) CreateOffer(repairerID uuid.UUID, options ...func(*dbgen.UpsertOfferParams)) uuid.UUID {
 	s.tb.Helper()
 	today := clock.ToDate(s.Clock.Now())
-	row := dbgen.InsertOfferParams{
+	row := dbgen.UpsertOfferParams{
 		ID:         uuid.New(),
 		RepairerID: repairerID,
 		Title:      "Offre d’hiver",
@@ -95,7 +98,7 @@ func (s *Server) CreateOffer(repairerID uuid.UUID, options ...func(*dbgen.Insert
 		CreatedAt:  s.Clock.Now(),
 	}
 	applyOptions(&row, options)
-	require.NoError(s.tb, s.DB.InsertOffer(s.tb.Context(), row))
+	require.NoError(s.tb, s.DB.UpsertOffer(s.tb.Context(), row))
 	return row.ID
 }
 

@@ -1,22 +1,52 @@
 import { writeFileSync } from 'node:fs';
 import { stringify } from 'csv-stringify/sync';
-import { loadCommunes } from './communes';
+import { sort } from 'd3-array';
+import { type Commune, loadCommunes } from './communes';
 import { geocodeCommunes } from './geocoding';
+import type { Point } from './geometry';
 import { buildPostcodes } from './postcodes';
 
-const OUTPUT_URL = new URL('../../../server/internal/geo/postcodes.csv', import.meta.url);
+const OUTPUT_DIRECTORY_URL = new URL('../../../server/internal/geo/', import.meta.url);
 const COORDINATE_DECIMALS = 4;
 
+function formatLabel(commune: Commune): string {
+  return commune.name.replace(/ Arrondissement$/, '');
+}
+
+function formatPoint(point: Point | undefined): { lat: string; lng: string } {
+  return {
+    lat: point?.lat.toFixed(COORDINATE_DECIMALS) ?? '',
+    lng: point?.lng.toFixed(COORDINATE_DECIMALS) ?? '',
+  };
+}
+
+function writeTable(fileName: string, rows: Record<string, string>[]): void {
+  const url = new URL(fileName, OUTPUT_DIRECTORY_URL);
+  writeFileSync(url, stringify(rows, { header: true }));
+  console.log(`Wrote ${rows.length} rows to ${url.pathname}`);
+}
+
 const communes = loadCommunes();
-const rows = buildPostcodes(communes, geocodeCommunes(communes)).map(
-  ({ code, mainCommune, position }) => ({
-    postcode: code,
-    label: mainCommune.name.replace(/ Arrondissement$/, ''),
-    lat: position.point.lat.toFixed(COORDINATE_DECIMALS),
-    lng: position.point.lng.toFixed(COORDINATE_DECIMALS),
-    coordinate_source: position.source,
-  }),
+const geocoded = geocodeCommunes(communes);
+const pointsByInseeCode = new Map(geocoded.map((commune) => [commune.inseeCode, commune.point]));
+
+const postcodeRows = buildPostcodes(communes, geocoded).map(({ code, mainCommune, position }) => ({
+  postcode: code,
+  label: formatLabel(mainCommune),
+  ...formatPoint(position.point),
+  coordinate_source: position.source,
+}));
+const communeRows = communes.flatMap((commune) =>
+  commune.postcodes.map((postcode) => ({
+    postcode,
+    label: formatLabel(commune),
+    ...formatPoint(pointsByInseeCode.get(commune.inseeCode)),
+    department: commune.departmentCode,
+  })),
 );
 
-writeFileSync(OUTPUT_URL, stringify(rows, { header: true }));
-console.log(`Wrote ${rows.length} postcodes to ${OUTPUT_URL.pathname}`);
+writeTable('postcodes.csv', postcodeRows);
+writeTable(
+  'communes.csv',
+  sort(communeRows, (row) => row.postcode),
+);

@@ -42,7 +42,8 @@ WITH ended_offers AS (
     UPDATE submissions SET thread_closes_at = least(thread_closes_at, @now::timestamptz), last_message_sequence = NULL
     WHERE submissions.repairer_id = @repairer_id
 ), delisted AS (
-    UPDATE repairers SET status = 'deleted', owner_id = NULL, phone = '', address = '' WHERE repairers.id = @repairer_id
+    UPDATE repairers SET status = 'deleted', owner_id = NULL, reg_number = '', phone = '', address = ''
+    WHERE repairers.id = @repairer_id
 )
 DELETE FROM repairer_photos WHERE repairer_photos.repairer_id = @repairer_id RETURNING media_key;
 

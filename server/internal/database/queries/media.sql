@@ -9,6 +9,7 @@ SELECT media.user_id, media.device_hash,
            JOIN approved_repairers ON approved_repairers.id = repairer_photos.repairer_id
            WHERE repairer_photos.media_key = media.key
        ) AS is_public,
+       EXISTS (SELECT FROM repairer_photos WHERE repairer_photos.media_key = media.key) AS is_shop_photo,
        EXISTS (
            SELECT FROM submission_photos
            JOIN submissions ON submissions.id = submission_photos.submission_id

@@ -90,3 +90,8 @@ LIMIT @row_limit;
 -- name: ClaimReminder :execrows
 UPDATE submissions SET reminder_at = NULL
 WHERE request_id = @request_id AND status = 'awaiting' AND reminder_at <= @now::timestamptz;
+
+-- name: LockUnbookedRequests :many
+SELECT * FROM requests
+WHERE id IN (SELECT request_id FROM submissions WHERE repairer_id = $1 AND submissions.status IN ('awaiting', 'accepted'))
+ORDER BY id FOR NO KEY UPDATE;
