@@ -1,7 +1,6 @@
 package weather
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -22,6 +21,8 @@ import (
 var (
 	columnNames = []string{"department", "date", "condition", "min_temperature", "max_temperature", "precipitation_probability"}
 	delimiters  = []rune{',', ';', '\t'}
+	// lineEndReplacer covers the lone carriage returns of Excel's "Macintosh" format.
+	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
 // record is a row of the file that is not blank.
@@ -39,7 +40,7 @@ func ParseFile(content []byte, departments []string) ([]Forecast, error) {
 	if err != nil {
 		return nil, fmt.Errorf("decode text: %w", err)
 	}
-	records := findTable(text)
+	records := findTable(lineEndReplacer.Replace(string(text)))
 	if len(records) == 0 {
 		return nil, fmt.Errorf("line 1: no header found; expected a CSV file with the columns %s", strings.Join(columnNames, ", "))
 	}
@@ -55,7 +56,7 @@ func ParseFile(content []byte, departments []string) ([]Forecast, error) {
 
 // findTable returns the records from the header on. The header is the record that names the most
 // columns under any delimiter, and what precedes it is a title.
-func findTable(text []byte) (table []record) {
+func findTable(text string) (table []record) {
 	bestCount := 0
 	for _, delimiter := range delimiters {
 		records := readRecords(text, delimiter)
@@ -68,8 +69,8 @@ func findTable(text []byte) (table []record) {
 	return table
 }
 
-func readRecords(text []byte, delimiter rune) (records []record) {
-	reader := csv.NewReader(bytes.NewReader(text))
+func readRecords(text string, delimiter rune) (records []record) {
+	reader := csv.NewReader(strings.NewReader(text))
 	// With these options, the only error of a read is the end of the text.
 	reader.Comma, reader.FieldsPerRecord, reader.LazyQuotes = delimiter, -1, true
 	for cells, err := reader.Read(); err == nil; cells, err = reader.Read() {
