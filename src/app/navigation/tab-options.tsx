@@ -1,19 +1,22 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts, radii, spacing } from '../../theme/tokens';
 
 const TAB_BAR_HEIGHT = 62;
+// Below this width, the labels of five tabs need a smaller size to fit.
+const COMPACT_WINDOW_WIDTH = 360;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
+    tabBarLabelStyle: [styles.label, isCompact && styles.compactLabel],
     tabBarBadgeStyle: styles.badge,
     tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
   };
@@ -44,6 +47,7 @@ const styles = StyleSheet.create({
     lineHeight: 16,
     marginTop: 2,
   },
+  compactLabel: { fontSize: 11 },
   badge: { backgroundColor: colors.danger, fontFamily: fonts.bodyStrong, fontSize: 12, end: -8 },
   icon: {
     width: 48,

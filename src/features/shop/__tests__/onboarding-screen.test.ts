@@ -43,14 +43,18 @@ async function renderOnboarding() {
   return app;
 }
 
+async function completeSteps(steps) {
+  for (const fillStep of steps) {
+    await fillStep();
+    await pressButton('Continue');
+  }
+}
+
 /** Completes the steps that come before `title`. */
 async function openStep(title) {
   const app = await renderOnboarding();
   await pressButton('Get started');
-  for (const fillStep of Object.values(STEPS).slice(0, Object.keys(STEPS).indexOf(title))) {
-    await fillStep();
-    await pressButton('Continue');
-  }
+  await completeSteps(Object.values(STEPS).slice(0, Object.keys(STEPS).indexOf(title)));
   return app;
 }
 
@@ -235,6 +239,19 @@ test.each([
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('a position far from the address returns to the address step', async () => {
+  const { api } = await openStep('Address');
+  const fields = [{ field: 'coordinates', code: 'out_of_range' }];
+  api.faults.add({ operation: SAVE, result: { status: 422, code: 'validation_failed', fields } });
+  await pressButton('Use my position');
+  await completeSteps(Object.values(STEPS).slice(1, -1));
+  await STEPS['Quality charter']();
+
+  await pressButton('Send for approval');
+
+  expect(await screen.findByText(/too far from the address/)).toBeOnTheScreen();
 });
 
 test('an unreadable photo returns to the photos with the cause', async () => {

@@ -6,19 +6,22 @@ import { Card } from '../../../components/card';
 import { FormTextField } from '../../../components/form-text-field';
 import { IconTile } from '../../../components/icon-tile';
 import { Column, Divider, Row } from '../../../components/layout';
+import type { Schemas } from '../../../core/api/types';
 import { useShopFormContext } from '../data/use-shop-form';
+import { formatSiret } from '../domain/siret';
 import { IdentityFields } from './identity-fields';
 
-function LockedIdentity(): ReactElement {
+function LockedIdentity({ businessName, regNumber }: Schemas['ShopIdentity']): ReactElement {
   const { t } = useTranslation('shop');
-  const { businessName, regNumber } = useShopFormContext().getValues();
   return (
     <>
       <Row gap="md">
         <IconTile icon={Lock} tone="neutral" />
         <Column gap="none" fill>
           <AppText variant="bodyStrong">{businessName}</AppText>
-          <AppText variant="secondary">{t('siretValue', { siret: regNumber })}</AppText>
+          <AppText variant="secondary">
+            {t('siretValue', { siret: formatSiret(regNumber) })}
+          </AppText>
         </Column>
       </Row>
       <AppText variant="secondary">{t('business.locked')}</AppText>
@@ -27,12 +30,17 @@ function LockedIdentity(): ReactElement {
   );
 }
 
-export function BusinessSection({ isLocked }: { readonly isLocked?: boolean }): ReactElement {
+export interface BusinessSectionProps {
+  /** Shown read-only, instead of the name and SIRET fields. */
+  readonly lockedIdentity?: Schemas['ShopIdentity'];
+}
+
+export function BusinessSection({ lockedIdentity }: BusinessSectionProps): ReactElement {
   const { t } = useTranslation('shop');
   const { control } = useShopFormContext();
   return (
     <Card>
-      {isLocked ? <LockedIdentity /> : <IdentityFields />}
+      {lockedIdentity ? <LockedIdentity {...lockedIdentity} /> : <IdentityFields />}
       <FormTextField
         control={control}
         name="phone"

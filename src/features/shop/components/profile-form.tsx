@@ -17,7 +17,7 @@ import { useSaveShop } from '../data/use-save-shop';
 import { useShopForm } from '../data/use-shop-form';
 import { listSections, SECTIONS } from '../domain/sections';
 import { convertShopToForm } from '../domain/shop-form';
-import { isIdentityLocked } from '../domain/shop-status';
+import { getLockedIdentity } from '../domain/shop-status';
 import { FieldError } from './field-error';
 import { FormSection } from './form-section';
 
@@ -27,17 +27,12 @@ export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): React
   const { photoFiles } = useServices().platform;
   const form = useShopForm(convertShopToForm(shop, useFormatter()));
   const saveShop = useSaveShop(form);
-  const isLocked = isIdentityLocked(shop);
+  const lockedIdentity = getLockedIdentity(shop);
   const isRejected = shop.status === 'rejected';
   const mutation = useFormMutation({
     form,
     // A curator can approve or rename the shop while this form is open.
-    mutationFn: (output) =>
-      saveShop(
-        isLocked
-          ? { ...output, businessName: shop.businessName, regNumber: shop.regNumber }
-          : output,
-      ),
+    mutationFn: (output) => saveShop({ ...output, ...lockedIdentity }),
     onSuccess: () => navigation.navigate('RepairerTabs', { screen: 'Shop' }, { pop: true }),
   });
   const { isDirty, errors } = form.formState;
@@ -69,7 +64,7 @@ export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): React
       <FormProvider {...form}>
         {SECTIONS.map((section) => (
           <Section key={section} title={t(`sections.${section}.title`)}>
-            <FormSection section={section} isIdentityLocked={isLocked} />
+            <FormSection section={section} lockedIdentity={lockedIdentity} />
           </Section>
         ))}
       </FormProvider>

@@ -10,7 +10,11 @@ export function getShopIssue(shop: Schemas['Shop']): ShopIssue | undefined {
   return shop.hasTemplate ? undefined : 'no_template';
 }
 
-/** After an approval, only a curator changes the business name and the SIRET. */
-export function isIdentityLocked({ status }: Schemas['Shop']): boolean {
-  return status === 'approved' || status === 'suspended';
+/** Returns the business name and the SIRET once only a curator can change them. */
+export function getLockedIdentity({
+  status,
+  businessName,
+  regNumber,
+}: Schemas['Shop']): Schemas['ShopIdentity'] | undefined {
+  return status === 'approved' || status === 'suspended' ? { businessName, regNumber } : undefined;
 }

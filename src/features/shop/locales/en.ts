@@ -156,6 +156,8 @@ export const shopEn = {
     calendarEmptyHint: 'No opening hours yet',
     offers: 'Offers',
     offersHint: 'Discounts shown to drivers nearby',
+    account: 'My account',
+    accountHint: 'Password, language and sign-out',
     publicPage: 'Public page',
     publicPageHint: 'Your shop as drivers see it',
   },

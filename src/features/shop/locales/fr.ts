@@ -9,14 +9,14 @@ export const shopFr: typeof shopEn = {
     suspended: 'Suspendu',
   },
   onboarding: {
-    title: 'Inscrire mon atelier',
+    title: 'Inscription',
     heading: 'Recevez des demandes près de chez vous',
     message:
       'Six étapes courtes. Votre saisie reste sur ce téléphone : vous pouvez finir plus tard.',
     requirementsTitle: 'À préparer',
     requirements: {
       siret: { title: 'Votre SIRET', description: 'Il figure sur vos factures' },
-      photos: { title: 'Une photo de l’atelier', description: 'Ou prenez-la en chemin' },
+      photos: { title: 'Une photo de l’atelier', description: 'Ou prenez-la sur le moment' },
       rates: { title: 'Vos taux horaires', description: 'Carrosserie, peinture et vitrage' },
     },
     start: 'Commencer',
@@ -170,6 +170,8 @@ export const shopFr: typeof shopEn = {
     calendarEmptyHint: 'Aucun horaire pour l’instant',
     offers: 'Offres',
     offersHint: 'Remises proposées aux conducteurs',
+    account: 'Mon compte',
+    accountHint: 'Mot de passe, langue et déconnexion',
     publicPage: 'Page publique',
     publicPageHint: 'Votre atelier vu par les conducteurs',
   },

@@ -3,6 +3,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
 import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../../components/header';
@@ -48,6 +49,12 @@ function ShopMenu({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
           onPress={() => navigation.navigate('RepairerDetail', { repairerId: shop.id })}
         />
       )}
+      <MenuRow
+        icon={UserRound}
+        label={t('menu.account')}
+        value={t('menu.accountHint')}
+        onPress={() => navigation.navigate('RepairerAccount')}
+      />
     </Menu>
   );
 }
