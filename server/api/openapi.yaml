@@ -182,6 +182,12 @@ paths:
             maxItems: 7
             items: { $ref: '#/components/schemas/Service' }
         - { name: radiusKm, in: query, schema: { $ref: '#/components/schemas/RadiusKm' } }
+        - {
+            name: repairerId,
+            in: query,
+            description: 'Prices this repairer alone, under the saved radius, and leaves the saved search as it is.',
+            schema: { type: string, format: uuid },
+          }
       responses:
         '200':
           description: Up to three quotes.
@@ -530,6 +536,8 @@ paths:
       operationId: listSlots
       summary: List the free drop-off slots of the next 21 days
       security: []
+      parameters:
+        - { name: repairDays, in: query, schema: { type: integer, minimum: 1, maximum: 30 } }
       responses:
         '200':
           description: Today and the next 20 days.
@@ -760,10 +768,16 @@ paths:
     post:
       operationId: finishRepair
       summary: Record that the repair is finished
+      description: 'Errors: 422 `final_total_too_high`, 409 `price_change_pending`.'
       security:
         - bearer: []
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CompletionInput' }
       responses:
         '200': { $ref: '#/components/responses/ShopCase' }
         default: { $ref: '#/components/responses/Problem' }
@@ -1195,6 +1209,86 @@ paths:
               schema: { $ref: '#/components/schemas/Weather' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /requests/{requestId}/details:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    put:
+      operationId: setRequestDetails
+      summary: Replace the optional vehicle and deadline
+      description: |
+        A new `vehicleClass` makes earlier quotes lapse. From submission on, only `completionDeadline`
+        can change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RequestDetails' }
+      responses:
+        '200': { $ref: '#/components/responses/RepairRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /submissions/{submissionId}/price-changes:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: createPriceChange
+      summary: Ask the driver to approve extra work
+      description: 'While the car is in repair. Errors: 409 `price_change_pending`.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PriceChangeInput' }
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /price-changes/{priceChangeId}/answer:
+    parameters:
+      - $ref: '#/components/parameters/PriceChangeId'
+    post:
+      operationId: answerPriceChange
+      summary: Approve or refuse extra work
+      description: 'Repeating the same answer succeeds.'
+      security:
+        - bearer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PriceChangeAnswer' }
+      responses:
+        '200': { $ref: '#/components/responses/Case' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /cases/{requestId}/summary:
+    parameters:
+      - $ref: '#/components/parameters/RequestId'
+    get:
+      operationId: getCaseSummary
+      summary: Read a completed case as a document
+      description: The shop, the vehicle, the dates, the photos before and after, and the price history.
+      security:
+        - bearer: []
+      parameters:
+        - {
+            name: language,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Language' },
+          }
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     bearer:
@@ -1238,6 +1332,8 @@ components:
     Date: { name: date, in: path, required: true, schema: { type: string, format: date } }
     SlotStart:
       { name: slotStart, in: path, required: true, schema: { type: string, format: date-time } }
+    PriceChangeId:
+      { name: priceChangeId, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
     Problem:
@@ -1317,6 +1413,7 @@ components:
         - body_too_large
         - cancellation_too_late
         - email_in_use
+        - final_total_too_high
         - forbidden
         - forecast_unavailable
         - internal
@@ -1333,6 +1430,7 @@ components:
         - postcode_invalid
         - postcode_overseas
         - postcode_unknown
+        - price_change_pending
         - quote_changed
         - rate_limited
         - repairer_unavailable
@@ -1371,7 +1469,7 @@ components:
 
     MediaPurpose:
       type: string
-      enum: [damage, repairer]
+      enum: [damage, repairer, message]
     Photo:
       type: object
       required: [key, url, width, height]
@@ -1380,6 +1478,11 @@ components:
         url: { type: string, description: A path relative to the API's address. }
         width: { type: integer }
         height: { type: integer }
+        region: { $ref: '#/components/schemas/Region' }
+        qualityIssues:
+          type: array
+          description: 'On a `damage` photo. They are advice: the photo is stored and usable.'
+          items: { $ref: '#/components/schemas/QualityIssue' }
 
     Coordinates:
       type: object
@@ -1471,7 +1574,7 @@ components:
           items: { type: string, format: uuid }
     RepairRequest:
       type: object
-      required: [id, version, reason, status, items, createdAt, expiresAt]
+      required: [id, version, reason, status, items, createdAt, expiresAt, details, search]
       properties:
         id: { type: string, format: uuid }
         version: { type: integer }
@@ -1483,6 +1586,8 @@ components:
           items: { $ref: '#/components/schemas/DamageItem' }
         createdAt: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
+        details: { $ref: '#/components/schemas/RequestDetails' }
+        search: { $ref: '#/components/schemas/QuoteSearch' }
     DamageItem:
       type: object
       required: [id, zone, note, photos]
@@ -1578,6 +1683,15 @@ components:
           type: array
           description: The offers that are active today.
           items: { $ref: '#/components/schemas/Offer' }
+        medianReplyMinutes: { type: integer, description: 'Present from five replies on.' }
+        priceAdherenceRate:
+          {
+            type: number,
+            format: double,
+            minimum: 0,
+            maximum: 1,
+            description: 'The share of jobs whose final price was at most the quote. A job cancelled after drop-off counts against it. Present from five completed jobs on.',
+          }
     OfferKind:
       type: string
       enum: [pct, fixed]
@@ -1638,6 +1752,7 @@ components:
         - undiscountedTotalCents
         - minimumTotalCents
         - maximumTotalCents
+        - itemShares
       properties:
         id: { type: string, format: uuid }
         repairer: { $ref: '#/components/schemas/RepairerSummary' }
@@ -1658,6 +1773,16 @@ components:
           type: integer
           format: int64
           description: The highest whole-euro price within 30% of the total.
+        nextSlotStart:
+          {
+            type: string,
+            format: date-time,
+            description: 'The next free drop-off, on a quote that is not yet submitted.',
+          }
+        itemShares:
+          type: array
+          description: 'One per item. Their amounts add up to `totalCents`.'
+          items: { $ref: '#/components/schemas/ItemShare' }
     QuoteLineKind:
       type: string
       enum: [bodywork, paint, glass, part, discount, tax, rounding]
@@ -1702,7 +1827,7 @@ components:
       description: Accepted as people type it, and returned in E.164.
     User:
       type: object
-      required: [id, role, email, name, phone, language, createdAt]
+      required: [id, role, email, name, phone, language, createdAt, allowsTraining]
       properties:
         id: { type: string, format: uuid }
         role: { $ref: '#/components/schemas/Role' }
@@ -1711,6 +1836,11 @@ components:
         phone: { type: string }
         language: { $ref: '#/components/schemas/Language' }
         createdAt: { type: string, format: date-time }
+        allowsTraining:
+          {
+            type: boolean,
+            description: 'The driver lets its damage photos train the model. False until it opts in.',
+          }
     Session:
       type: object
       required: [token, user]
@@ -1752,6 +1882,7 @@ components:
         name: { $ref: '#/components/schemas/PersonName' }
         phone: { $ref: '#/components/schemas/Phone' }
         language: { $ref: '#/components/schemas/Language' }
+        allowsTraining: { type: boolean }
     PasswordChange:
       type: object
       required: [currentPassword, newPassword]
@@ -1795,7 +1926,7 @@ components:
         pendingCount:
           {
             type: integer,
-            description: "A driver's cases that await a slot or another repairer, or a repairer's inbox.",
+            description: "A driver's cases that await a slot, another repairer or its answer to a price change, or a repairer's inbox.",
           }
 
     SubmissionInput:
@@ -1850,7 +1981,18 @@ components:
     Submission:
       type: object
       description: 'One attempt with one repairer. Its quote is frozen.'
-      required: [id, status, quote, submittedAt, responseDeadline, isThreadOpen, unreadMessageCount]
+      required:
+        [
+          id,
+          status,
+          quote,
+          submittedAt,
+          responseDeadline,
+          isThreadOpen,
+          unreadMessageCount,
+          priceChanges,
+          afterPhotos,
+        ]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/SubmissionStatus' }
@@ -1869,6 +2011,21 @@ components:
         decline: { $ref: '#/components/schemas/Decline' }
         isThreadOpen: { type: boolean, description: 'Whether a message can be sent.' }
         unreadMessageCount: { type: integer, description: 'For the caller.' }
+        priceChanges:
+          type: array
+          description: 'Oldest first.'
+          items: { $ref: '#/components/schemas/PriceChange' }
+        maximumFinalTotalCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'The agreed price plus the approved changes.',
+          }
+        finalTotalCents: { type: integer, format: int64, description: 'Present once completed.' }
+        afterPhotos:
+          type: array
+          description: 'The repaired car.'
+          items: { $ref: '#/components/schemas/Photo' }
     BookingStatus:
       type: string
       enum: [booked, done, cancelled, no_show]
@@ -1895,20 +2052,21 @@ components:
     CaseEventKind:
       type: string
       enum:
-        [
-          submitted,
-          accepted,
-          declined,
-          withdrawn,
-          booked,
-          rescheduled,
-          released,
-          vehicle_received,
-          completed,
-          cancelled,
-          no_show,
-          expired,
-        ]
+        - submitted
+        - accepted
+        - declined
+        - withdrawn
+        - booked
+        - rescheduled
+        - released
+        - vehicle_received
+        - completed
+        - cancelled
+        - no_show
+        - expired
+        - price_change_requested
+        - price_change_approved
+        - price_change_refused
     Actor:
       type: string
       enum: [driver, repairer, system]
@@ -1920,7 +2078,12 @@ components:
         actor: { $ref: '#/components/schemas/Actor' }
         occurredAt: { type: string, format: date-time }
         repairerName: { type: string }
-        totalCents: { type: integer, format: int64, description: 'On `submitted` and `accepted`.' }
+        totalCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'The price on `submitted`, `accepted` and `completed`, and the extra amount on a price change.',
+          }
         slotStart:
           {
             type: string,
@@ -1932,7 +2095,17 @@ components:
     CaseAction:
       type: string
       description: 'What the driver can do now. A guest that has `book` signs in first.'
-      enum: [edit_items, choose_repairer, withdraw, book, reschedule, cancel, close, review]
+      enum:
+        - edit_items
+        - choose_repairer
+        - withdraw
+        - book
+        - reschedule
+        - cancel
+        - close
+        - review
+        - answer_price_change
+        - share_summary
     ShopContact:
       type: object
       required: [address, postcode, city, phone]
@@ -1988,7 +2161,11 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         repairerName: { type: string }
         totalCents:
-          { type: integer, format: int64, description: 'The agreed price, or else the quote.' }
+          {
+            type: integer,
+            format: int64,
+            description: 'The final total, or else the agreed price with its approved changes, or else the quote.',
+          }
         submittedAt: { type: string, format: date-time }
         slotStart: { type: string, format: date-time }
         unreadMessageCount: { type: integer }
@@ -2026,6 +2203,12 @@ components:
           type: array
           description: 'Free slots at least 24 hours ahead.'
           items: { $ref: '#/components/schemas/Slot' }
+        expectedReadyDate:
+          {
+            type: string,
+            format: date,
+            description: 'For a drop-off on this day. Present when `repairDays` is given.',
+          }
     SlotCalendar:
       type: object
       required: [days]
@@ -2075,10 +2258,15 @@ components:
 
     MessageInput:
       type: object
-      required: [submissionId, text]
+      required: [submissionId]
       properties:
         submissionId: { type: string, format: uuid }
-        text: { type: string, minLength: 1, maxLength: 2000 }
+        text: { type: string, maxLength: 2000 }
+        photoKeys:
+          type: array
+          description: 'Of purpose `message`. A message has text, photos or both.'
+          maxItems: 3
+          items: { type: string, format: uuid }
     MessageReadInput:
       type: object
       required: [messageId]
@@ -2091,7 +2279,7 @@ components:
           }
     Message:
       type: object
-      required: [id, submissionId, isOwn, text, sentAt, read]
+      required: [id, submissionId, isOwn, text, sentAt, read, photos]
       properties:
         id: { type: string, format: uuid }
         submissionId: { type: string, format: uuid }
@@ -2099,6 +2287,9 @@ components:
         text: { type: string }
         sentAt: { type: string, format: date-time }
         read: { type: boolean }
+        photos:
+          type: array
+          items: { $ref: '#/components/schemas/Photo' }
     MessagePage:
       type: object
       required: [items]
@@ -2109,10 +2300,11 @@ components:
         nextCursor: { type: string, description: 'Absent on the last page.' }
     Thread:
       type: object
-      required: [case, lastMessage]
+      required: [case, lastMessage, isOpen]
       properties:
         case: { $ref: '#/components/schemas/ShopCaseSummary' }
         lastMessage: { $ref: '#/components/schemas/Message' }
+        isOpen: { type: boolean, description: 'Whether a message can be sent.' }
     ThreadPage:
       type: object
       required: [items]
@@ -2161,7 +2353,15 @@ components:
     ShopCaseAction:
       type: string
       description: 'What the repairer can do now.'
-      enum: [accept, decline, release, receive, finish, no_show, cancel]
+      enum:
+        - accept
+        - decline
+        - release
+        - receive
+        - finish
+        - no_show
+        - cancel
+        - request_price_change
     Customer:
       type: object
       required: [name, phone, email]
@@ -2172,7 +2372,7 @@ components:
     ShopCase:
       type: object
       description: '`customer` is shared only by a booking on this submission.'
-      required: [reference, submission, reason, city, items, events, actions]
+      required: [reference, submission, reason, city, items, events, actions, details]
       properties:
         reference: { type: string }
         submission: { $ref: '#/components/schemas/Submission' }
@@ -2192,6 +2392,7 @@ components:
         actions:
           type: array
           items: { $ref: '#/components/schemas/ShopCaseAction' }
+        details: { $ref: '#/components/schemas/RequestDetails' }
     ShopCaseSummary:
       type: object
       required:
@@ -2208,6 +2409,7 @@ components:
           responseDeadline,
           unreadMessageCount,
           updatedAt,
+          actions,
         ]
       properties:
         id: { type: string, format: uuid, description: "The submission's id." }
@@ -2221,7 +2423,11 @@ components:
         city: { type: string }
         distanceKm: { type: number, format: double }
         totalCents:
-          { type: integer, format: int64, description: 'The agreed price, or else the quote.' }
+          {
+            type: integer,
+            format: int64,
+            description: 'The final total, or else the agreed price with its approved changes, or else the quote.',
+          }
         needsCheck: { type: boolean }
         responseDeadline: { type: string, format: date-time }
         customerName: { type: string }
@@ -2229,6 +2435,9 @@ components:
         slotStart: { type: string, format: date-time }
         unreadMessageCount: { type: integer }
         updatedAt: { type: string, format: date-time }
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/ShopCaseAction' }
     ShopCasePage:
       type: object
       required: [items]
@@ -2645,3 +2854,122 @@ components:
           maxItems: 14
           items: { $ref: '#/components/schemas/ForecastDay' }
         importedAt: { type: string, format: date-time }
+
+    QuoteSearch:
+      type: object
+      description: 'The latest search for quotes.'
+      required: [sort, services, radiusKm]
+      properties:
+        sort: { $ref: '#/components/schemas/QuoteSort' }
+        services:
+          type: array
+          items: { $ref: '#/components/schemas/Service' }
+        radiusKm: { $ref: '#/components/schemas/RadiusKm' }
+    Region:
+      type: object
+      description: 'Where the model found the damage, from 0 to 1 across the stored photo.'
+      required: [x0, y0, x1, y1]
+      properties:
+        x0: { type: number, format: double }
+        y0: { type: number, format: double }
+        x1: { type: number, format: double }
+        y1: { type: number, format: double }
+    QualityIssue:
+      type: string
+      enum: [blurred, dark]
+    VehicleClass:
+      type: string
+      description: 'Multiplies part prices by 0.8, 1, 1.25 or 1.7. It is `compact` when omitted.'
+      enum: [city, compact, suv, premium]
+    RequestDetails:
+      type: object
+      properties:
+        vehicleMake: { type: string, maxLength: 50 }
+        vehicleModel: { type: string, maxLength: 50 }
+        vehicleClass: { $ref: '#/components/schemas/VehicleClass' }
+        completionDeadline:
+          {
+            type: string,
+            format: date,
+            description: 'When the driver needs the car back. A new value is today or later.',
+          }
+    ItemShare:
+      type: object
+      required: [itemId, zone, amountCents]
+      properties:
+        itemId: { type: string, format: uuid }
+        zone: { $ref: '#/components/schemas/Zone' }
+        glassPanel: { $ref: '#/components/schemas/GlassPanel' }
+        amountCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'With tax and its part of the offer. 0 when another item on its panel is priced instead.',
+          }
+        totalWithoutCents:
+          {
+            type: integer,
+            format: int64,
+            description: 'The total if the item is dropped. Absent for the only item.',
+          }
+    PriceChangeStatus:
+      type: string
+      description: 'A pending change lapses when its case is closed.'
+      enum: [pending, approved, refused, lapsed]
+    PriceChangeInput:
+      type: object
+      required: [amountCents, reason, photoKeys]
+      properties:
+        amountCents:
+          {
+            type: integer,
+            format: int64,
+            minimum: 100,
+            maximum: 1000000,
+            description: 'The extra amount, with tax.',
+          }
+        reason: { type: string, minLength: 1, maxLength: 500 }
+        photoKeys:
+          type: array
+          description: 'Of purpose `message`.'
+          minItems: 1
+          maxItems: 3
+          items: { type: string, format: uuid }
+    PriceChange:
+      type: object
+      required: [id, status, amountCents, reason, photos, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/PriceChangeStatus' }
+        amountCents: { type: integer, format: int64 }
+        reason: { type: string }
+        photos:
+          type: array
+          items: { $ref: '#/components/schemas/Photo' }
+        createdAt: { type: string, format: date-time }
+        answeredAt: { type: string, format: date-time }
+    PriceChangeAnswer:
+      type: object
+      required: [approved]
+      properties:
+        approved: { type: boolean }
+    CompletionInput:
+      type: object
+      properties:
+        finalTotalCents:
+          {
+            type: integer,
+            format: int64,
+            minimum: 0,
+            description: 'With tax. It is `maximumFinalTotalCents` when omitted.',
+          }
+        afterPhotoKeys:
+          type: array
+          description: 'Of purpose `message`.'
+          maxItems: 3
+          items: { type: string, format: uuid }
+        labels:
+          type: array
+          description: 'The type and severity that the repairer confirms or corrects.'
+          maxItems: 6
+          items: { $ref: '#/components/schemas/DamageProposal' }

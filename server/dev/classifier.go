@@ -54,5 +54,6 @@ func newPrediction(damageType vision.DamageType, severity int, confidence float6
 	probabilities[damageType] = confidence
 	return vision.Prediction{
 		IsVehicle: true, DamageType: damageType, Severity: severity, Confidence: confidence, TypeProbabilities: probabilities,
+		Region: &vision.Region{X0: 0.3, Y0: 0.3, X1: 0.7, Y1: 0.7},
 	}
 }

@@ -19,6 +19,9 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateCuratorCommand(), newImportForecastCommand(), newAnalyseCommand())
+	root.AddCommand(
+		newServeCommand(), newMigrateCommand(), newCreateCuratorCommand(), newImportForecastCommand(), newAnalyseCommand(),
+		newExportTrainingDataCommand(),
+	)
 	return root
 }

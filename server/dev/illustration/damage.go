@@ -18,7 +18,11 @@ var zoneCentres = map[pricing.Zone][2]float64{
 	pricing.ZoneGlass:       {4, -146},
 }
 
+// DamageRegion encloses the damage that DrawDamage draws.
+var DamageRegion = vision.Region{X0: 0.37, Y0: 0.3, X1: 0.63, Y1: 0.7}
+
 // DrawDamage draws a close view of damage in one of the zones of zoneCentres. variant selects the paint.
+// An empty damageType draws the repaired car.
 func DrawDamage(zone pricing.Zone, damageType vision.DamageType, variant int) image.Image {
 	const scale, centreX, centreY = 4.2, Width / 2, Height / 2
 	centre := zoneCentres[zone]
@@ -29,6 +33,7 @@ func DrawDamage(zone pricing.Zone, damageType vision.DamageType, variant int) im
 
 	c.Translate(centreX, centreY)
 	switch damageType {
+	case "":
 	case vision.Dent:
 		c.drawDent()
 	case vision.Crack, vision.BrokenGlass:

@@ -20,6 +20,7 @@ import (
 	"galbe.fr/server/internal/httpapi"
 	"galbe.fr/server/internal/maintenance"
 	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/repaircase"
 	"galbe.fr/server/internal/repairer"
 	"galbe.fr/server/internal/submission"
@@ -33,7 +34,10 @@ var sampleShop, _ = lo.Find(shops, func(shop shop) bool { return shop.login == s
 
 type photoSubject struct {
 	driverLogin string
-	damage      sampleDamage
+	zone        pricing.Zone
+	// damageType is empty for the repaired car.
+	damageType vision.DamageType
+	purpose    media.Purpose
 }
 
 // casePlayer plays cases through the real services. It is their clock and their classifier.
@@ -41,7 +45,7 @@ type casePlayer struct {
 	services   *httpapi.Server
 	now        time.Time
 	prediction vision.Prediction
-	// photos lets a driver attach one upload to several cases, since drawing takes most of the time.
+	// photos lets a party attach one upload to several cases, since drawing takes most of the time.
 	photos map[photoSubject]media.Photo
 
 	// These describe the case being played.
@@ -50,6 +54,8 @@ type casePlayer struct {
 	shopCall     submission.ShopCall
 	submitted    submission.Submission
 	booking      dbgen.Booking
+	// variant selects the paint of the driver's car.
+	variant int
 }
 
 func (p *casePlayer) Now() time.Time { return p.now }
@@ -72,7 +78,7 @@ func LoadSampleCases(ctx context.Context, dependencies app.Dependencies) error {
 	}
 	for index, sample := range slices.Concat(generateHistory(), sampleCases) {
 		player.now = now.Add(-sample.age)
-		if err := player.playCase(ctx, sample, index); err != nil {
+		if err := player.playCase(ctx, sample); err != nil {
 			return fmt.Errorf("seed sample case %d: %w", index, err)
 		}
 	}
@@ -82,11 +88,15 @@ func LoadSampleCases(ctx context.Context, dependencies app.Dependencies) error {
 	return discardResult(db.Pool.Exec(ctx, "DELETE FROM pending_emails"))
 }
 
-func (p *casePlayer) playCase(ctx context.Context, sample sampleCase, variant int) error {
+func (p *casePlayer) playCase(ctx context.Context, sample sampleCase) error {
 	p.driver, p.driverCaller = sample.driver, auth.Caller{UserID: deriveUserID(sample.driver.login), Role: auth.RoleDriver}
+	p.variant = slices.Index(otherDrivers, sample.driver) + 1
 	draft := estimate.Draft{ID: uuid.New(), Version: 1, Reason: lo.Ternary(sample.damages[0] == brokenWindow, repaircase.ReasonGlass, repaircase.ReasonImpact)}
 	for _, damage := range sample.damages {
-		photo, err := p.uploadPhoto(ctx, damage, variant)
+		p.prediction = vision.Prediction{
+			IsVehicle: true, DamageType: damage.damageType, Severity: damage.severity, Confidence: damage.confidence, Region: &illustration.DamageRegion,
+		}
+		photo, err := p.uploadPhoto(ctx, media.PurposeDamage, damage.panel.Zone, damage.damageType)
 		if err != nil {
 			return err
 		}
@@ -104,17 +114,18 @@ func (p *casePlayer) playCase(ctx context.Context, sample sampleCase, variant in
 	return nil
 }
 
-func (p *casePlayer) uploadPhoto(ctx context.Context, damage sampleDamage, variant int) (media.Photo, error) {
-	subject := photoSubject{p.driver.login, damage}
+// uploadPhoto uploads a damage photo as the driver, and any other as the shop.
+func (p *casePlayer) uploadPhoto(ctx context.Context, purpose media.Purpose, zone pricing.Zone, damageType vision.DamageType) (media.Photo, error) {
+	subject := photoSubject{p.driver.login, zone, damageType, purpose}
 	if photo, found := p.photos[subject]; found {
 		return photo, nil
 	}
 	var file bytes.Buffer
-	if err := jpeg.Encode(&file, illustration.DrawDamage(damage.panel.Zone, damage.damageType, variant), &jpeg.Options{Quality: 92}); err != nil {
+	if err := jpeg.Encode(&file, illustration.DrawDamage(zone, damageType, p.variant), &jpeg.Options{Quality: 92}); err != nil {
 		return media.Photo{}, err
 	}
-	p.prediction = vision.Prediction{IsVehicle: true, DamageType: damage.damageType, Severity: damage.severity, Confidence: damage.confidence}
-	photo, err := p.services.Media.UploadPhoto(ctx, p.driverCaller, media.PurposeDamage, bytes.NewReader(file.Bytes()))
+	caller := lo.Ternary(purpose == media.PurposeDamage, p.driverCaller, p.shopCall.Caller)
+	photo, err := p.services.Media.UploadPhoto(ctx, caller, purpose, bytes.NewReader(file.Bytes()))
 	p.photos[subject] = photo
 	return photo, err
 }

@@ -5,11 +5,15 @@ import (
 	"errors"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/booking"
+	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/message"
 	"galbe.fr/server/internal/schedule"
 	"galbe.fr/server/internal/submission"
+	"galbe.fr/server/internal/vision"
 )
 
 const repairDays = 2
@@ -74,7 +78,34 @@ func receive(ctx context.Context, p *casePlayer) error {
 
 func finish(ctx context.Context, p *casePlayer) error {
 	p.now = p.now.Add(repairDays * day)
-	return discardResult(p.services.Submissions.FinishRepair(ctx, p.shopCall))
+	var completion submission.Completion
+	for _, item := range p.submitted.Items {
+		photo, err := p.uploadPhoto(ctx, media.PurposeMessage, item.Panel.Zone, "")
+		if err != nil {
+			return err
+		}
+		completion.AfterPhotoKeys = append(completion.AfterPhotoKeys, photo.Key)
+		completion.Labels = append(completion.Labels, submission.Proposal{ItemID: item.ID, Damage: item.Assess().Damage})
+	}
+	return discardResult(p.services.Submissions.FinishRepair(ctx, p.shopCall, completion))
+}
+
+func requestPriceChange(amountCents int64, reason string) step {
+	return func(ctx context.Context, p *casePlayer) error {
+		photo, err := p.uploadPhoto(ctx, media.PurposeMessage, p.submitted.Items[0].Panel.Zone, vision.Crack)
+		if err != nil {
+			return err
+		}
+		updated, err := p.services.Submissions.CreatePriceChange(ctx, p.shopCall, submission.PriceChangeInput{
+			AmountCents: amountCents, Reason: reason, PhotoKeys: []uuid.UUID{photo.Key},
+		})
+		p.submitted = updated.Submission
+		return err
+	}
+}
+
+func approvePriceChange(ctx context.Context, p *casePlayer) error {
+	return discardResult(p.services.Submissions.AnswerPriceChange(ctx, p.driverCaller, lo.LastOrEmpty(p.submitted.PriceChanges).ID, true))
 }
 
 func recordNoShow(ctx context.Context, p *casePlayer) error {
@@ -90,12 +121,12 @@ func review(stars int, text string) step {
 
 func writeAsDriver(text string) step {
 	return func(ctx context.Context, p *casePlayer) error {
-		return discardResult(p.services.Messages.SendMessage(ctx, p.driverCaller, "", p.submitted.ID, text))
+		return discardResult(p.services.Messages.SendMessage(ctx, p.driverCaller, "", message.Input{SubmissionID: p.submitted.ID, Text: text}))
 	}
 }
 
 func writeAsShop(text string) step {
 	return func(ctx context.Context, p *casePlayer) error {
-		return discardResult(p.services.Messages.SendMessage(ctx, p.shopCall.Caller, "", p.submitted.ID, text))
+		return discardResult(p.services.Messages.SendMessage(ctx, p.shopCall.Caller, "", message.Input{SubmissionID: p.submitted.ID, Text: text}))
 	}
 }

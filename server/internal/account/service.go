@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/clock"
@@ -45,6 +46,8 @@ type ProfileUpdate struct {
 	Name     *string
 	Phone    *string
 	Language *string
+	// AllowsTraining can be true for a driver only.
+	AllowsTraining *bool
 }
 
 // GetUser returns the signed-in user.
@@ -56,7 +59,10 @@ func (s *Service) GetUser(ctx context.Context, caller auth.Caller) (dbgen.User, 
 // UpdateUser changes the signed-in user's profile. Errors: ValidationFailed.
 func (s *Service) UpdateUser(ctx context.Context, caller auth.Caller, update ProfileUpdate) (dbgen.User, error) {
 	var parser form.Parser
-	row := dbgen.UpdateUserParams{ID: caller.UserID, Language: update.Language}
+	row := dbgen.UpdateUserParams{ID: caller.UserID, Language: update.Language, AllowsTraining: update.AllowsTraining}
+	if lo.FromPtr(update.AllowsTraining) && caller.Role != auth.RoleDriver {
+		parser.AddError("allowsTraining", problem.FieldInvalid)
+	}
 	if update.Name != nil {
 		row.Name = new(parser.ParseLine("name", *update.Name))
 	}

@@ -59,7 +59,10 @@ func (s *Service) SignUp(ctx context.Context, registration Registration, clientA
 
 // insertUser stores a new account. Errors: EmailInUse.
 func insertUser(ctx context.Context, queries *dbgen.Queries, user dbgen.User) error {
-	rowCount, err := queries.InsertUserIfAbsent(ctx, dbgen.InsertUserIfAbsentParams(user))
+	rowCount, err := queries.InsertUserIfAbsent(ctx, dbgen.InsertUserIfAbsentParams{
+		ID: user.ID, Role: user.Role, Email: user.Email, PasswordHash: user.PasswordHash,
+		Name: user.Name, Phone: user.Phone, Language: user.Language, CreatedAt: user.CreatedAt,
+	})
 	if err == nil && rowCount == 0 {
 		fields := []problem.FieldError{{Field: "email", Code: problem.FieldDuplicate}}
 		return &problem.Error{Code: problem.EmailInUse, Detail: "an account has this email", Fields: fields}

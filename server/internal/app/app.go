@@ -13,6 +13,7 @@ import (
 	"galbe.fr/server/internal/article"
 	"galbe.fr/server/internal/booking"
 	"galbe.fr/server/internal/calendar"
+	"galbe.fr/server/internal/casesummary"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/curation"
 	"galbe.fr/server/internal/dashboard"
@@ -69,6 +70,7 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 	mediaService := media.NewService(db, dependencies.MediaStore, dependencies.Classifier, clock, logger,
 		cmp.Or(dependencies.MediaQueueTimeout, defaultMediaQueueTimeout))
 	estimates := estimate.NewService(db, mediaService, postcodes, clock)
+	submissions := submission.NewService(db, estimates, clock)
 	return &httpapi.Server{
 		Logger:      logger,
 		DB:          db,
@@ -78,7 +80,8 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 		Repairers:   repairer.NewService(db, postcodes, clock),
 		Accounts:    account.NewService(db, clock),
 		Vehicles:    vehicle.NewService(db, clock),
-		Submissions: submission.NewService(db, estimates, clock),
+		Submissions: submissions,
+		Summaries:   casesummary.NewService(submissions, mediaService),
 		Schedules:   schedule.NewService(db, clock),
 		Bookings:    booking.NewService(db, clock),
 		Messages:    message.NewService(db, clock),

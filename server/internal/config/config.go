@@ -18,6 +18,13 @@ type Recognition struct {
 	ONNXRuntimeLibrary string `env:"ONNXRUNTIME_LIBRARY,notEmpty"`
 }
 
+// Storage locates the database and the photos.
+type Storage struct {
+	Database
+
+	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
+}
+
 // Server holds the settings of the HTTP server.
 type Server struct {
 	Database
@@ -37,6 +44,11 @@ func LoadDatabase() (Database, error) {
 // LoadRecognition reads the Recognition settings.
 func LoadRecognition() (Recognition, error) {
 	return loadSettings[Recognition]("the path of the ONNX Runtime shared library is required")
+}
+
+// LoadStorage reads the Storage settings.
+func LoadStorage() (Storage, error) {
+	return loadSettings[Storage]("a PostgreSQL database and the directory of its photos are required")
 }
 
 // LoadServer reads the Server settings.

@@ -33,8 +33,8 @@ func FindNextQuote(ctx context.Context, tx database.Tx, request Request, now tim
 	if err != nil || len(matches) == 0 {
 		return nil, err
 	}
-	quote := rankQuotes(request, matches, request.Search.Sort)[0]
-	return &quote, saveQuote(ctx, tx, request, quote, 1, now)
+	quotes := rankQuotes(request, matches, request.Search.Sort)[:1]
+	return &quotes[0], publishQuotes(ctx, tx, request, quotes, 1, now)
 }
 
 // CalculateCurrentQuote prices a quotable request at one repairer, without storing the quote. Its id
@@ -68,6 +68,8 @@ func (s *Service) RefreshQuote(ctx context.Context, caller auth.Caller, id, quot
 		if err != nil {
 			return Quote{}, err
 		}
-		return quote, saveQuote(ctx, tx, request, quote, outdated.Rank, now)
+		quotes := []Quote{quote}
+		err = publishQuotes(ctx, tx, request, quotes, outdated.Rank, now)
+		return quotes[0], err
 	})
 }

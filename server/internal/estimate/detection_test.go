@@ -37,10 +37,30 @@ func TestDetectDamage(t *testing.T) {
 			[]vision.Prediction{predict(vision.Other, 1, 0.2), predict(vision.Scratch, 2, 0.9), predict(vision.Other, 1, 0.3)},
 			newDetection(vision.Scratch, 2, 0.9),
 		},
-		"two confident photos outweigh one": {
+		"a confident close-up beats vague views whose confidences add up to more": {
 			pricing.ZoneWing,
-			[]vision.Prediction{predict(vision.Dent, 2, 0.6), predict(vision.Scratch, 1, 0.9), predict(vision.Dent, 3, 0.7)},
-			newDetection(vision.Dent, 3, 0.7),
+			[]vision.Prediction{predict(vision.Other, 1, 0.45), predict(vision.Dent, 2, 0.6), predict(vision.Other, 1, 0.45)},
+			newDetection(vision.Dent, 2, 0.6),
+		},
+		"two confident photos outweigh one, which lowers their confidence": {
+			pricing.ZoneWing,
+			[]vision.Prediction{predict(vision.Dent, 2, 0.5), predict(vision.Scratch, 1, 0.75), predict(vision.Dent, 3, 0.75)},
+			newDetection(vision.Dent, 3, 0.75*1.25/2),
+		},
+		"two photos that disagree confidently leave the item unsure": {
+			pricing.ZoneWing,
+			[]vision.Prediction{predict(vision.Dent, 2, 0.9), predict(vision.Scratch, 1, 0.9)},
+			newDetection(vision.Dent, 2, 0.45),
+		},
+		"unsure photos of an undamaged car do not add up to a confident result": {
+			pricing.ZoneWing,
+			[]vision.Prediction{predict(vision.Scratch, 1, 0.3), predict(vision.Scratch, 1, 0.4), predict(vision.Scratch, 1, 0.35)},
+			newDetection(vision.Scratch, 1, 0.4),
+		},
+		"a crack and broken glass agree in the glass zone": {
+			pricing.ZoneGlass,
+			[]vision.Prediction{predict(vision.Crack, 2, 0.7), predict(vision.BrokenGlass, 3, 0.8)},
+			newDetection(vision.BrokenGlass, 3, 0.8),
 		},
 		"glass damage in the glass zone keeps its confidence": {
 			pricing.ZoneGlass, []vision.Prediction{predict(vision.Crack, 1, 0.7)}, newDetection(vision.Crack, 1, 0.7),

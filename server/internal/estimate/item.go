@@ -26,6 +26,7 @@ type Item struct {
 // Assessment is the priced result of an item.
 type Assessment struct {
 	Damage pricing.Damage
+	// Repair has the part prices of a compact car.
 	Repair pricing.Repair
 	// NeedsCheck reports a low or missing confidence. A correction does not clear it.
 	NeedsCheck bool
@@ -41,7 +42,7 @@ func (i Item) Assess() *Assessment {
 }
 
 func (i Item) isConfident() bool {
-	return i.Detection != nil && i.Detection.Confidence >= minimumConfidence
+	return i.Detection != nil && i.Detection.isConfident()
 }
 
 // getDefaultDamage returns what is priced without a correction, or nil without a detection.

@@ -2,11 +2,11 @@ package estimate
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
@@ -24,28 +24,60 @@ type Search = repaircase.Search
 // QuoteList is the result of a Search.
 type QuoteList struct {
 	Location geo.Postcode
+	RadiusKm int
 	// MatchCount is the number of repairers before the best three were taken.
 	MatchCount int
 	Quotes     []Quote
 }
 
 // ListQuotes prices a request at the best three repairers, and stores the quotes and the search.
-// Errors: InvalidTransition, LocationRequired.
+// Its number of queries does not depend on that of repairers. Errors: InvalidTransition, LocationRequired.
 func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UUID, search Search) (QuoteList, error) {
+	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error) {
+		request.Search = search
+		err := tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
+			ID:             id,
+			SearchSort:     string(search.Sort),
+			SearchServices: enum.Convert[string](search.Services),
+			SearchRadiusKm: search.RadiusKm,
+		})
+		if err != nil {
+			return nil, fmt.Errorf("set request search: %w", err)
+		}
+		return listMatches(ctx, tx, *request, search, now)
+	})
+}
+
+// ListRepairerQuotes is ListQuotes for one repairer, under the saved radius and without filters. The
+// list is empty when that repairer is not eligible, and the saved search does not change.
+func (s *Service) ListRepairerQuotes(ctx context.Context, caller auth.Caller, id, repairerID uuid.UUID) (QuoteList, error) {
+	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error) {
+		matches, err := listMatches(ctx, tx, *request, Search{RadiusKm: request.Search.RadiusKm}, now)
+		return lo.Filter(matches, func(match repairer.Match, _ int) bool { return match.Repairer.ID == repairerID }), err
+	})
+}
+
+// quoteMatches ranks and stores the quotes of the repairers that findMatches returns.
+func (s *Service) quoteMatches(
+	ctx context.Context, caller auth.Caller, id uuid.UUID,
+	findMatches func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error),
+) (QuoteList, error) {
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (QuoteList, error) {
 		request, err := lockQuotableRequest(ctx, tx, caller, id, now)
 		if err != nil {
 			return QuoteList{}, err
 		}
-		list, err := searchQuotes(ctx, tx, request, search, now)
+		matches, err := findMatches(tx, &request, now)
 		if err != nil {
 			return QuoteList{}, err
 		}
-		if request.Status == repaircase.Analysed && len(list.Quotes) > 0 {
+		quotes := rankQuotes(request, matches, request.Search.Sort)
+		err = publishQuotes(ctx, tx, request, quotes, 1, now)
+		if err == nil && request.Status == repaircase.Analysed && len(quotes) > 0 {
 			err = repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerQuote, now)
 		}
-		return list, err
+		return QuoteList{Location: *request.Location, RadiusKm: request.Search.RadiusKm, MatchCount: len(matches), Quotes: quotes}, err
 	})
 }
 
@@ -87,52 +119,7 @@ func listMatches(ctx context.Context, tx database.Tx, request Request, search Se
 	return repairer.ListNearby(ctx, tx.Queries, criteria, now)
 }
 
-func searchQuotes(ctx context.Context, tx database.Tx, request Request, search Search, now time.Time) (QuoteList, error) {
-	matches, err := listMatches(ctx, tx, request, search, now)
-	if err != nil {
-		return QuoteList{}, err
-	}
-	quotes := rankQuotes(request, matches, search.Sort)
-	for index := range quotes {
-		if err := saveQuote(ctx, tx, request, quotes[index], index+1, now); err != nil {
-			return QuoteList{}, err
-		}
-	}
-	err = tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
-		ID:             request.ID,
-		SearchSort:     string(search.Sort),
-		SearchServices: enum.Convert[string](search.Services),
-		SearchRadiusKm: search.RadiusKm,
-	})
-	if err != nil {
-		return QuoteList{}, fmt.Errorf("set request search: %w", err)
-	}
-	return QuoteList{Location: *request.Location, MatchCount: len(matches), Quotes: quotes}, nil
-}
-
 // deriveQuoteID hashes what a quote promises, so that it keeps its id until the items or the price change.
 func deriveQuoteID(request Request, quote Quote) uuid.UUID {
 	return uuid.NewSHA1(request.ID, fmt.Append(nil, request.ItemsRevision, quote.Repairer.ID, quote.Price.Lines))
-}
-
-func saveQuote(ctx context.Context, tx database.Tx, request Request, quote Quote, rank int, now time.Time) error {
-	price, err := json.Marshal(quote.Price)
-	if err != nil {
-		return fmt.Errorf("encode quote price: %w", err)
-	}
-	err = tx.UpsertQuote(ctx, dbgen.UpsertQuoteParams{
-		ID:            quote.ID,
-		RequestID:     request.ID,
-		ItemsRevision: request.ItemsRevision,
-		RepairerID:    quote.Repairer.ID,
-		DistanceKm:    quote.DistanceKm,
-		Rank:          rank,
-		TotalCents:    quote.Price.TotalCents,
-		Price:         price,
-		CreatedAt:     now,
-	})
-	if err != nil {
-		return fmt.Errorf("upsert quote: %w", err)
-	}
-	return nil
 }

@@ -3,6 +3,7 @@ package estimate
 import (
 	"cmp"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -30,7 +31,16 @@ type Price struct {
 	pricing.Quote
 
 	// Offer is the offer that the discount line comes from, or nil.
-	Offer *offer.Offer `json:"offer,omitempty"`
+	Offer      *offer.Offer `json:"offer,omitempty"`
+	ItemShares []ItemShare  `json:"itemShares,omitempty"`
+}
+
+// ItemShare is the part of a price that one item accounts for.
+type ItemShare struct {
+	pricing.Share
+
+	ItemID uuid.UUID     `json:"itemId"`
+	Panel  pricing.Panel `json:"panel"`
 }
 
 // Quote is the price of a request at one repairer.
@@ -39,16 +49,28 @@ type Quote struct {
 	Repairer   repairer.Repairer
 	DistanceKm float64
 	Price      Price
+	// NextSlotStart is nil on a submitted quote, and when the repairer has no free slot.
+	NextSlotStart *time.Time
 }
 
 // CalculatePrice prices repairs at rates with the best of offers.
 func CalculatePrice(repairs []pricing.Repair, rates pricing.Rates, offers []offer.Offer) Price {
-	discounts := lo.Map(offers, func(current offer.Offer, _ int) pricing.Discount { return current.Discount })
-	quote, discountIndex := pricing.CalculateQuote(repairs, rates, discounts)
+	quote, discountIndex := pricing.CalculateQuote(repairs, rates, listDiscounts(offers))
 	if discountIndex == pricing.NoDiscount {
 		return Price{Quote: quote}
 	}
 	return Price{Quote: quote, Offer: &offers[discountIndex]}
+}
+
+func listDiscounts(offers []offer.Offer) []pricing.Discount {
+	return lo.Map(offers, func(current offer.Offer, _ int) pricing.Discount { return current.Discount })
+}
+
+func calculateItemShares(request Request, match repairer.Match) []ItemShare {
+	shares := pricing.CalculateShares(request.listRepairs(), match.Repairer.Rates, listDiscounts(match.Offers))
+	return lo.ZipBy2(request.Items, shares, func(item Item, share pricing.Share) ItemShare {
+		return ItemShare{Share: share, ItemID: item.ID, Panel: item.Panel}
+	})
 }
 
 // rankQuotes returns the best quotes of request under sort. Ties keep the order of matches.
@@ -72,8 +94,10 @@ func rankQuotes(request Request, matches []repairer.Match, sort Sort) []Quote {
 		}
 	})
 	quotes = lo.Slice(quotes, 0, maxQuoteCount)
-	for index := range quotes {
-		quotes[index].ID = deriveQuoteID(request, quotes[index])
+	for index, quote := range quotes {
+		match, _ := lo.Find(matches, func(match repairer.Match) bool { return match.Repairer.ID == quote.Repairer.ID })
+		quotes[index].ID = deriveQuoteID(request, quote)
+		quotes[index].Price.ItemShares = calculateItemShares(request, match)
 	}
 	return quotes
 }

@@ -37,7 +37,7 @@ func (r Request) requireEditable() error {
 
 // listRepairs needs a result for every item.
 func (r Request) listRepairs() []pricing.Repair {
-	return lo.Map(r.Items, func(item Item, _ int) pricing.Repair { return item.Assess().Repair })
+	return lo.Map(r.Items, func(item Item, _ int) pricing.Repair { return item.Assess().Repair.ScaleParts(r.Details.Vehicle.Class) })
 }
 
 // LockRequest is repaircase.LockRequest with the request's items.

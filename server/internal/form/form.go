@@ -48,6 +48,14 @@ func (p *Parser) ParseLine(field, input string) string {
 	return line
 }
 
+// ParseOptionalLine is ParseLine for a field that can be blank.
+func (p *Parser) ParseOptionalLine(field, input string) string {
+	if strings.TrimSpace(input) == "" {
+		return ""
+	}
+	return p.ParseLine(field, input)
+}
+
 // ParseEmail accepts one bare ASCII address with a dotted domain, and returns it as NormaliseEmail does.
 func (p *Parser) ParseEmail(field, input string) string {
 	email := p.ParseText(field, NormaliseEmail(input))

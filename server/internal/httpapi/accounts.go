@@ -18,7 +18,9 @@ func (s *Server) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api.G
 }
 
 func (s *Server) UpdateUser(ctx context.Context, request api.UpdateUserRequestObject) (api.UpdateUserResponseObject, error) {
-	update := account.ProfileUpdate{Name: request.Body.Name, Phone: request.Body.Phone, Language: (*string)(request.Body.Language)}
+	update := account.ProfileUpdate{
+		Name: request.Body.Name, Phone: request.Body.Phone, Language: (*string)(request.Body.Language), AllowsTraining: request.Body.AllowsTraining,
+	}
 	user, err := s.Accounts.UpdateUser(ctx, auth.GetCaller(ctx), update)
 	if err != nil {
 		return nil, err
@@ -47,12 +49,13 @@ func (s *Server) DeleteDeviceRequests(
 
 func encodeUser(user dbgen.User) api.User {
 	return api.User{
-		ID:        user.ID,
-		Role:      api.Role(user.Role),
-		Email:     user.Email,
-		Name:      user.Name,
-		Phone:     user.Phone,
-		Language:  api.Language(user.Language),
-		CreatedAt: user.CreatedAt.UTC(),
+		ID:             user.ID,
+		Role:           api.Role(user.Role),
+		Email:          user.Email,
+		Name:           user.Name,
+		Phone:          user.Phone,
+		Language:       api.Language(user.Language),
+		AllowsTraining: user.AllowsTraining,
+		CreatedAt:      user.CreatedAt.UTC(),
 	}
 }

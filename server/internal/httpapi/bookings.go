@@ -20,7 +20,9 @@ func (s *Server) ListSlots(ctx context.Context, request api.ListSlotsRequestObje
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSlots200JSONResponse{Days: convertSlice(days, encodeSlotDay)}, nil
+	return api.ListSlots200JSONResponse{Days: convertSlice(days, func(day schedule.Day) api.SlotDay {
+		return encodeSlotDay(day, request.Params.RepairDays)
+	})}, nil
 }
 
 func (s *Server) CreateBooking(ctx context.Context, request api.CreateBookingRequestObject) (api.CreateBookingResponseObject, error) {
@@ -46,11 +48,14 @@ func (s *Server) RescheduleBooking(
 	return api.RescheduleBooking200JSONResponse(encodeBooking(moved)), nil
 }
 
-func encodeSlotDay(day schedule.Day) api.SlotDay {
+func encodeSlotDay(day schedule.Day, repairDays *int) api.SlotDay {
 	freeSlots := day.ListFreeSlots()
 	return api.SlotDay{
 		Date:   types.Date{Time: day.Date},
 		IsFull: len(day.Slots) > 0 && len(freeSlots) == 0,
+		ExpectedReadyDate: convertOptional(repairDays, func(dayCount int) types.Date {
+			return types.Date{Time: schedule.CalculateReadyDate(day.Date, dayCount)}
+		}),
 		Slots: convertSlice(freeSlots, func(slot schedule.Slot) api.Slot {
 			return api.Slot{Start: slot.Start, End: slot.End, RemainingCapacity: slot.RemainingCapacity}
 		}),

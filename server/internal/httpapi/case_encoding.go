@@ -32,17 +32,19 @@ func encodeCase(loaded submission.Case) api.CaseJSONResponse {
 
 func encodeShopCase(loaded submission.ShopCase) api.ShopCaseJSONResponse {
 	submitted := loaded.Submission
+	details := repaircase.GetSubmittedDetails(submitted.Submission)
 	return api.ShopCaseJSONResponse{
 		Reference:  submitted.Reference,
 		Submission: encodeSubmission(submitted),
 		Reason:     api.Reason(submitted.Reason),
 		City:       submitted.City,
-		Items:      encodeItems(submitted.Items),
+		Items:      encodeItems(submitted.Items, details.Vehicle.Class),
+		Details:    encodeDetails(details),
 		Customer:   (*api.Customer)(submitted.Customer),
 		Booking:    convertOptional(submitted.Booking, encodeBooking),
 		Review:     convertOptional(loaded.Review, encodeReview),
 		Events:     convertSlice(loaded.Events, encodeEvent),
-		Actions:    enum.Convert[api.ShopCaseAction](loaded.Actions),
+		Actions:    enum.Convert[api.ShopCaseAction](submitted.ShopActions),
 	}
 }
 
@@ -60,8 +62,12 @@ func encodeSubmission(submitted submission.Submission) api.Submission {
 			proposals := convertSlice(submitted.Proposals, encodeProposal)
 			return api.Decline{Reason: api.DeclineReason(reason), Text: submitted.DeclineText, Proposals: proposals}
 		}),
-		IsThreadOpen:       submitted.IsThreadOpen,
-		UnreadMessageCount: submitted.UnreadMessageCount,
+		PriceChanges:           convertSlice(submitted.PriceChanges, encodePriceChange),
+		MaximumFinalTotalCents: repaircase.GetMaximumFinalTotalCents(submitted.Submission),
+		FinalTotalCents:        submitted.FinalTotalCents,
+		AfterPhotos:            convertSlice(submitted.AfterPhotos, encodePhoto),
+		IsThreadOpen:           submitted.IsThreadOpen,
+		UnreadMessageCount:     submitted.UnreadMessageCount,
 	}
 }
 
@@ -116,6 +122,7 @@ func encodeShopCaseSummary(submitted submission.Submission) api.ShopCaseSummary 
 		SlotStart:          encodeSlotStart(submitted),
 		UnreadMessageCount: submitted.UnreadMessageCount,
 		UpdatedAt:          submitted.UpdatedAt.UTC(),
+		Actions:            enum.Convert[api.ShopCaseAction](submitted.ShopActions),
 	}
 	if submitted.Customer != nil {
 		summary.CustomerName, summary.Vehicle = &submitted.Customer.Name, encodeBookedVehicle(*submitted.Booking)

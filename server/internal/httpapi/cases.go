@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 
 	"github.com/samber/lo"
@@ -15,6 +16,14 @@ func (s *Server) GetCase(ctx context.Context, request api.GetCaseRequestObject) 
 		return nil, err
 	}
 	return api.GetCase200JSONResponse{CaseJSONResponse: encodeCase(stored)}, nil
+}
+
+func (s *Server) GetCaseSummary(ctx context.Context, request api.GetCaseSummaryRequestObject) (api.GetCaseSummaryResponseObject, error) {
+	content, err := s.Summaries.RenderSummary(ctx, auth.GetCaller(ctx), request.RequestID, string(request.Params.Language))
+	if err != nil {
+		return nil, err
+	}
+	return api.GetCaseSummary200ApplicationPdfResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, nil
 }
 
 func (s *Server) ListCases(ctx context.Context, request api.ListCasesRequestObject) (api.ListCasesResponseObject, error) {

@@ -12,9 +12,11 @@ import (
 
 	"galbe.fr/server/api"
 	"galbe.fr/server/internal/auth"
+	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/photo"
 	"galbe.fr/server/internal/problem"
+	"galbe.fr/server/internal/vision"
 )
 
 // maxFormMemoryBytes is the size above which an upload waits in a temporary file.
@@ -87,5 +89,16 @@ func validateUploadForm(form *multipart.Form) []problem.FieldError {
 }
 
 func encodePhoto(stored media.Photo) api.Photo {
-	return api.Photo{Key: stored.Key, URL: "/media/" + stored.Key.String(), Width: stored.Width, Height: stored.Height}
+	return api.Photo{
+		Key:           stored.Key,
+		URL:           "/media/" + stored.Key.String(),
+		Width:         stored.Width,
+		Height:        stored.Height,
+		Region:        convertOptional(lo.FromPtr(stored.Prediction).Region, encodeRegion),
+		QualityIssues: lo.Ternary(len(stored.QualityIssues) > 0, new(enum.Convert[api.QualityIssue](stored.QualityIssues)), nil),
+	}
+}
+
+func encodeRegion(region vision.Region) api.Region {
+	return api.Region{X0: region.X0, Y0: region.Y0, X1: region.X1, Y1: region.Y1}
 }

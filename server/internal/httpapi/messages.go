@@ -12,7 +12,9 @@ import (
 
 func (s *Server) SendMessage(ctx context.Context, request api.SendMessageRequestObject) (api.SendMessageResponseObject, error) {
 	key := decodeKey(request.Params.IdempotencyKey)
-	sent, err := s.Messages.SendMessage(ctx, auth.GetCaller(ctx), key, request.Body.SubmissionID, request.Body.Text)
+	sent, err := s.Messages.SendMessage(ctx, auth.GetCaller(ctx), key, message.Input{
+		SubmissionID: request.Body.SubmissionID, Text: lo.FromPtr(request.Body.Text), PhotoKeys: lo.FromPtr(request.Body.PhotoKeys),
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -50,9 +52,12 @@ func (s *Server) ListThreads(ctx context.Context, request api.ListThreadsRequest
 func encodeMessage(stored message.Message) api.Message {
 	return api.Message{
 		ID: stored.ID, SubmissionID: stored.SubmissionID, IsOwn: stored.IsOwn, Text: stored.Text, SentAt: stored.SentAt.UTC(), Read: stored.IsRead,
+		Photos: convertSlice(stored.Photos, encodePhoto),
 	}
 }
 
 func encodeThread(thread message.Thread) api.Thread {
-	return api.Thread{Case: encodeShopCaseSummary(thread.Submission), LastMessage: encodeMessage(thread.LastMessage)}
+	return api.Thread{
+		Case: encodeShopCaseSummary(thread.Submission), LastMessage: encodeMessage(thread.LastMessage), IsOpen: thread.Submission.IsThreadOpen,
+	}
 }

@@ -14,21 +14,33 @@ import (
 )
 
 func (s *Server) ListQuotes(ctx context.Context, request api.ListQuotesRequestObject) (api.ListQuotesResponseObject, error) {
-	radiusKm := lo.FromPtrOr(request.Params.RadiusKm, repairer.DefaultRadiusKm)
-	list, err := s.Estimates.ListQuotes(ctx, auth.GetCaller(ctx), request.RequestID, estimate.Search{
-		Sort:     estimate.Sort(lo.FromPtrOr(request.Params.Sort, api.QuoteSortClosest)),
-		Services: enum.Convert[repairer.ServiceType](lo.FromPtr(request.Params.Services)),
-		RadiusKm: int(radiusKm),
-	})
+	list, err := s.findQuotes(ctx, request)
 	if err != nil {
 		return nil, err
 	}
 	return api.ListQuotes200JSONResponse{
 		Location:   encodeLocation(list.Location),
-		RadiusKm:   radiusKm,
+		RadiusKm:   api.RadiusKm(list.RadiusKm),
 		MatchCount: list.MatchCount,
 		Items:      convertSlice(list.Quotes, encodeQuote),
 	}, nil
+}
+
+func (s *Server) findQuotes(ctx context.Context, request api.ListQuotesRequestObject) (estimate.QuoteList, error) {
+	if repairerID := request.Params.RepairerID; repairerID != nil {
+		return s.Estimates.ListRepairerQuotes(ctx, auth.GetCaller(ctx), request.RequestID, *repairerID)
+	}
+	return s.Estimates.ListQuotes(ctx, auth.GetCaller(ctx), request.RequestID, estimate.Search{
+		Sort:     estimate.Sort(lo.FromPtrOr(request.Params.Sort, api.QuoteSortClosest)),
+		Services: enum.Convert[repairer.ServiceType](lo.FromPtr(request.Params.Services)),
+		RadiusKm: int(lo.FromPtrOr(request.Params.RadiusKm, repairer.DefaultRadiusKm)),
+	})
+}
+
+func encodeSearch(search estimate.Search) api.QuoteSearch {
+	return api.QuoteSearch{
+		Sort: api.QuoteSort(search.Sort), Services: enum.Convert[api.Service](search.Services), RadiusKm: api.RadiusKm(search.RadiusKm),
+	}
 }
 
 func encodeQuote(quote estimate.Quote) api.Quote {
@@ -39,12 +51,24 @@ func encodeQuote(quote estimate.Quote) api.Quote {
 		Lines:                  convertSlice(quote.Price.Lines, encodeQuoteLine),
 		TotalCents:             quote.Price.TotalCents,
 		UndiscountedTotalCents: quote.Price.UndiscountedTotalCents,
+		ItemShares:             convertSlice(quote.Price.ItemShares, encodeItemShare),
+		NextSlotStart:          encodeOptionalTime(quote.NextSlotStart),
 	}
 	encoded.MinimumTotalCents, encoded.MaximumTotalCents = pricing.CalculateAdjustmentRange(quote.Price.TotalCents)
 	if quote.Price.Offer != nil {
 		encoded.Offer = new(encodeOffer(*quote.Price.Offer))
 	}
 	return encoded
+}
+
+func encodeItemShare(share estimate.ItemShare) api.ItemShare {
+	return api.ItemShare{
+		ItemID:            share.ItemID,
+		Zone:              api.Zone(share.Panel.Zone),
+		GlassPanel:        lo.EmptyableToPtr(api.GlassPanel(share.Panel.GlassPanel)),
+		AmountCents:       share.AmountCents,
+		TotalWithoutCents: share.TotalWithoutCents,
+	}
 }
 
 func encodeQuoteLine(line pricing.Line) api.QuoteLine {

@@ -21,6 +21,9 @@ func (s *Server) GetRepairer(ctx context.Context, request api.GetRepairerRequest
 		Postcode: profile.Repairer.Postcode,
 		Photos:   convertSlice(profile.Photos, encodePhoto),
 		Offers:   convertSlice(profile.Offers, encodeOffer),
+
+		MedianReplyMinutes: profile.TrackRecord.MedianReplyMinutes,
+		PriceAdherenceRate: profile.TrackRecord.PriceAdherenceRate,
 	}, nil
 }
 

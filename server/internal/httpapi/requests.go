@@ -78,7 +78,9 @@ func encodeRequest(request estimate.Request) api.RepairRequestJSONResponse {
 		Version:   request.Version,
 		Reason:    api.Reason(request.Reason),
 		Status:    api.RequestStatus(request.Status),
-		Items:     encodeItems(request.Items),
+		Items:     encodeItems(request.Items, request.Details.Vehicle.Class),
+		Details:   encodeDetails(request.Details),
+		Search:    encodeSearch(request.Search),
 		CreatedAt: request.CreatedAt.UTC(),
 		ExpiresAt: request.ExpiresAt.UTC(),
 	}
@@ -88,22 +90,24 @@ func encodeRequest(request estimate.Request) api.RepairRequestJSONResponse {
 	return encoded
 }
 
-func encodeItems(items []estimate.Item) []api.DamageItem {
-	return convertSlice(items, func(item estimate.Item) api.DamageItem { return encodeItem(item, estimate.IsPanelShared(items, item)) })
+func encodeItems(items []estimate.Item, class pricing.VehicleClass) []api.DamageItem {
+	return convertSlice(items, func(item estimate.Item) api.DamageItem {
+		return encodeItem(item, class, estimate.IsPanelShared(items, item))
+	})
 }
 
-func encodeItem(item estimate.Item, isPanelShared bool) api.DamageItem {
+func encodeItem(item estimate.Item, class pricing.VehicleClass, isPanelShared bool) api.DamageItem {
 	return api.DamageItem{
 		ID:         item.ID,
 		Zone:       api.Zone(item.Panel.Zone),
 		GlassPanel: lo.EmptyableToPtr(api.GlassPanel(item.Panel.GlassPanel)),
 		Note:       item.Note,
 		Photos:     convertSlice(item.Photos, encodePhoto),
-		Assessment: encodeAssessment(item, isPanelShared),
+		Assessment: encodeAssessment(item, class, isPanelShared),
 	}
 }
 
-func encodeAssessment(item estimate.Item, isPanelShared bool) *api.Assessment {
+func encodeAssessment(item estimate.Item, class pricing.VehicleClass, isPanelShared bool) *api.Assessment {
 	assessment := item.Assess()
 	if assessment == nil {
 		return nil
@@ -117,7 +121,7 @@ func encodeAssessment(item estimate.Item, isPanelShared bool) *api.Assessment {
 		LaborHours:  assessment.Repair.LaborTime.Hours(),
 		PaintHours:  assessment.Repair.PaintTime.Hours(),
 		GlassHours:  assessment.Repair.GlassTime.Hours(),
-		Parts: convertSlice(assessment.Repair.Parts, func(part pricing.Part) api.Part {
+		Parts: convertSlice(assessment.Repair.ScaleParts(class).Parts, func(part pricing.Part) api.Part {
 			return api.Part{Name: api.PartName(part.Name), PriceCents: part.PriceCents}
 		}),
 	}

@@ -29,7 +29,8 @@ func TestNewRequestIsADraftForSevenDays(t *testing.T) {
 	actual := guest.SaveRequest(input)
 
 	assert.Equal(t, api.RepairRequest{
-		ID: input.ID, Version: 1, Reason: api.ReasonImpact, Status: api.RequestStatusDraft,
+		Search: api.QuoteSearch{Sort: api.QuoteSortClosest, Services: []api.Service{}, RadiusKm: 30},
+		ID:     input.ID, Version: 1, Reason: api.ReasonImpact, Status: api.RequestStatusDraft,
 		Items: []api.DamageItem{{
 			ID: item.ID, Zone: api.ZoneGlass, GlassPanel: new(api.GlassPanelWindscreen), Note: "Éclat", Photos: []api.Photo{uploaded},
 		}},

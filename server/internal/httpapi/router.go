@@ -16,6 +16,7 @@ import (
 	"galbe.fr/server/internal/article"
 	"galbe.fr/server/internal/booking"
 	"galbe.fr/server/internal/calendar"
+	"galbe.fr/server/internal/casesummary"
 	"galbe.fr/server/internal/curation"
 	"galbe.fr/server/internal/dashboard"
 	"galbe.fr/server/internal/database"
@@ -45,6 +46,7 @@ type Server struct {
 	Accounts    *account.Service
 	Vehicles    *vehicle.Service
 	Submissions *submission.Service
+	Summaries   *casesummary.Service
 	Schedules   *schedule.Service
 	Bookings    *booking.Service
 	Messages    *message.Service

@@ -79,7 +79,12 @@ func (s *Server) ReceiveVehicle(ctx context.Context, request api.ReceiveVehicleR
 }
 
 func (s *Server) FinishRepair(ctx context.Context, request api.FinishRepairRequestObject) (api.FinishRepairResponseObject, error) {
-	finished, err := s.Submissions.FinishRepair(ctx, newShopCall(ctx, request.SubmissionID, request.Params.IdempotencyKey))
+	call, body := newShopCall(ctx, request.SubmissionID, request.Params.IdempotencyKey), lo.FromPtr(request.Body)
+	finished, err := s.Submissions.FinishRepair(ctx, call, submission.Completion{
+		FinalTotalCents: body.FinalTotalCents,
+		AfterPhotoKeys:  lo.FromPtr(body.AfterPhotoKeys),
+		Labels:          convertSlice(lo.FromPtr(body.Labels), decodeProposal),
+	})
 	if err != nil {
 		return nil, err
 	}

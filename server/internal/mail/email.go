@@ -28,6 +28,9 @@ const (
 	KindAppointmentCancelled Kind = "appointment_cancelled"
 	KindCaseCancelled        Kind = "case_cancelled"
 	KindNoShow               Kind = "no_show"
+	KindPriceChangeRequested Kind = "price_change_requested"
+	KindPriceChangeApproved  Kind = "price_change_approved"
+	KindPriceChangeRefused   Kind = "price_change_refused"
 	KindVehicleReady         Kind = "vehicle_ready"
 	KindPasswordReset        Kind = "password_reset"
 	KindShopApproved         Kind = "shop_approved"
@@ -75,6 +78,7 @@ type Facts struct {
 	City             string       `json:"city,omitzero"`
 	QuotedTotalCents int64        `json:"quotedTotalCents,omitzero"`
 	TotalCents       int64        `json:"totalCents,omitzero"`
+	ExtraCents       int64        `json:"extraCents,omitzero"`
 	ResponseDeadline time.Time    `json:"responseDeadline,omitzero"`
 	DeclineReason    string       `json:"declineReason,omitzero"`
 	Appointment      *Appointment `json:"appointment,omitzero"`

@@ -21,6 +21,8 @@ const (
 	// fieldFormerEstimate is shown only when the repairer changed the price.
 	fieldFormerEstimate
 	fieldAgreedPrice
+	fieldExtraAmount
+	fieldPriceIfApproved
 	fieldResponseDeadline
 	fieldDeclineReason
 	fieldSlot
@@ -56,6 +58,7 @@ var (
 	requestDetails  = []field{fieldResponseDeadline, fieldCity, fieldReference}
 	visitDetails    = []field{fieldShop, fieldShopAddress, fieldShopPhone, fieldVehicle, fieldPlate, fieldAgreedPrice, fieldReadyDate, fieldReference}
 	customerDetails = []field{fieldCustomer, fieldCustomerPhone, fieldCustomerEmail, fieldVehicle, fieldPlate, fieldAgreedPrice, fieldReadyDate, fieldReference}
+	answerDetails   = []field{fieldAgreedPrice, fieldCustomer, fieldCustomerPhone, fieldVehicle, fieldPlate, fieldReference}
 	referenceOnly   = []field{fieldReference}
 )
 
@@ -73,6 +76,9 @@ var layoutsByKind = map[Kind]layout{
 	KindAppointmentCancelled: {fieldCancelledSlot, toneDanger, shopDetails, referenceOnly, ics.MethodCancel},
 	KindCaseCancelled:        {fieldNone, tonePrimary, shopDetails, referenceOnly, ""},
 	KindNoShow:               {fieldCancelledSlot, toneDanger, []field{fieldShop, fieldShopPhone, fieldReference}, nil, ""},
+	KindPriceChangeRequested: {fieldExtraAmount, toneWarning, []field{fieldPriceIfApproved, fieldShop, fieldShopPhone, fieldReference}, nil, ""},
+	KindPriceChangeApproved:  {fieldExtraAmount, toneSuccess, nil, answerDetails, ""},
+	KindPriceChangeRefused:   {fieldExtraAmount, toneDanger, nil, answerDetails, ""},
 	KindVehicleReady:         {fieldAgreedPrice, toneSuccess, []field{fieldShop, fieldShopAddress, fieldShopPhone, fieldReference}, nil, ""},
 	KindPasswordReset:        {fieldResetCode, tonePrimary, nil, nil, ""},
 	KindShopApproved:         {fieldNone, tonePrimary, nil, nil, ""},

@@ -7,13 +7,11 @@ import (
 	"github.com/goodsign/monday"
 	"github.com/samber/lo"
 	"golang.org/x/text/language"
-	"golang.org/x/text/message"
 
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/money"
 )
-
-const centsPerEuro = 100
 
 // wording can hold the placeholders {shop}, {customer}, {reference} and {slot}.
 type wording struct {
@@ -33,8 +31,6 @@ type locale struct {
 	timeLayout string
 	// dateTimeSeparator joins a date and a time.
 	dateTimeSeparator string
-	// priceFormat receives the formatted number of euros.
-	priceFormat string
 	// labelSeparator follows a label in the text part.
 	labelSeparator     string
 	noteLabel          string
@@ -73,8 +69,10 @@ func (l locale) formatFacts(facts Facts) map[field]string {
 		fieldVehicle:          facts.Vehicle,
 		fieldPlate:            facts.Plate,
 		fieldCity:             facts.City,
-		fieldEstimate:         l.formatPrice(facts.QuotedTotalCents),
-		fieldAgreedPrice:      l.formatPrice(facts.TotalCents),
+		fieldEstimate:         money.FormatPrice(l.tag, facts.QuotedTotalCents),
+		fieldAgreedPrice:      money.FormatPrice(l.tag, facts.TotalCents),
+		fieldExtraAmount:      money.FormatPrice(l.tag, facts.ExtraCents),
+		fieldPriceIfApproved:  money.FormatPrice(l.tag, facts.TotalCents+facts.ExtraCents),
 		fieldResponseDeadline: l.formatDateTime(facts.ResponseDeadline),
 		fieldDeclineReason:    l.declineReasons[facts.DeclineReason],
 		fieldResetCode:        facts.ResetCode,
@@ -93,13 +91,4 @@ func (l locale) formatFacts(facts Facts) map[field]string {
 func (l locale) formatDateTime(instant time.Time) string {
 	instant = instant.In(clock.Paris)
 	return monday.Format(instant, l.dateLayout, l.dateLocale) + l.dateTimeSeparator + instant.Format(l.timeLayout)
-}
-
-func (l locale) formatPrice(cents int64) string {
-	printer := message.NewPrinter(l.tag)
-	euros := printer.Sprintf("%d", cents/centsPerEuro)
-	if cents%centsPerEuro != 0 {
-		euros = printer.Sprintf("%.2f", float64(cents)/centsPerEuro)
-	}
-	return printer.Sprintf(l.priceFormat, euros)
 }

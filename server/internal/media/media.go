@@ -10,6 +10,8 @@ import (
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/enum"
+	"galbe.fr/server/internal/photoquality"
 	"galbe.fr/server/internal/vision"
 )
 
@@ -20,13 +22,19 @@ type Purpose string
 const (
 	PurposeDamage   Purpose = "damage"
 	PurposeRepairer Purpose = "repairer"
+	// PurposeMessage also covers the photos of a price change and of a finished repair.
+	PurposeMessage Purpose = "message"
 )
 
 func (p Purpose) authoriseUpload(caller auth.Caller) error {
-	if p == PurposeRepairer {
+	switch {
+	case p == PurposeRepairer:
 		return caller.RequireRole(auth.RoleRepairer)
+	case p == PurposeMessage && caller.Role == auth.RoleRepairer:
+		return caller.RequireShop()
+	default:
+		return caller.RequireDriverOrGuest()
 	}
-	return caller.RequireDriverOrGuest()
 }
 
 // Photo is a stored photo.
@@ -35,12 +43,16 @@ type Photo struct {
 	Width  int
 	Height int
 	// Prediction is nil until a damage photo is classified.
-	Prediction *vision.Prediction
+	Prediction    *vision.Prediction
+	QualityIssues []photoquality.Issue
 }
 
 // NewPhoto converts a row.
 func NewPhoto(row dbgen.Media) Photo {
-	return Photo{Key: row.Key, Width: row.Width, Height: row.Height, Prediction: row.Prediction}
+	return Photo{
+		Key: row.Key, Width: row.Width, Height: row.Height, Prediction: row.Prediction,
+		QualityIssues: enum.Convert[photoquality.Issue](row.QualityIssues),
+	}
 }
 
 // LockAttachablePhotos returns, by key, those of keys that caller uploaded for purpose. They cannot

@@ -46,14 +46,18 @@ type Content struct {
 	IsPublic bool
 }
 
-// OpenPhoto opens a photo that caller uploaded, one that was submitted to caller's shop, or one of
-// an approved repairer's shop. A curator opens those of any shop. Errors: NotFound.
+// OpenPhoto opens a photo that caller uploaded, one that was submitted to caller's shop, one that
+// was shared on caller's case, or one of an approved repairer's shop. A curator opens those of any
+// shop. Errors: NotFound.
 func (s *Service) OpenPhoto(ctx context.Context, caller auth.Caller, key uuid.UUID, size Size) (Content, error) {
-	access, err := s.db.GetMediaAccess(ctx, dbgen.GetMediaAccessParams{Key: key, RepairerID: caller.RepairerID, Now: s.clock.Now()})
+	owner := caller.ToOwner()
+	access, err := s.db.GetMediaAccess(ctx, dbgen.GetMediaAccessParams{
+		Key: key, RepairerID: caller.RepairerID, UserID: owner.UserID, DeviceHash: owner.DeviceHash, Now: s.clock.Now(),
+	})
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return Content{}, fmt.Errorf("get media access: %w", err)
 	}
-	isAuthorised := access.IsPublic || access.IsSubmitted || access.IsShopPhoto && caller.Role == auth.RoleCurator ||
+	isAuthorised := access.IsPublic || access.IsSubmitted || access.IsShared || access.IsShopPhoto && caller.Role == auth.RoleCurator ||
 		caller.IsOwner(auth.Owner{UserID: access.UserID, DeviceHash: access.DeviceHash})
 	if !isAuthorised || access.IsExpired {
 		return Content{}, problem.NewNotFoundError("photo", key)

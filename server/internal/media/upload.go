@@ -11,12 +11,14 @@ import (
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/photo"
+	"galbe.fr/server/internal/photoquality"
 	"galbe.fr/server/internal/problem"
 )
 
-// UploadPhoto normalises and stores a photo for caller. A damage photo is classified; when the
-// classifier fails, the photo is stored without a prediction for ClassifyRequestPhotos to retry.
+// UploadPhoto normalises and stores a photo for caller. A damage photo is checked and classified;
+// when the classifier fails, the photo is stored without a prediction for ClassifyRequestPhotos to retry.
 // Errors: Forbidden, MediaTooLarge, MediaUnsupported, NotAVehicle, ServerBusy.
 func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose Purpose, file photo.File) (Photo, error) {
 	if err := purpose.authoriseUpload(caller); err != nil {
@@ -33,6 +35,7 @@ func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose P
 		})
 		if purpose == PurposeDamage {
 			uploaded.Prediction = s.classifyImage(ctx, uploaded.Key, decoded)
+			uploaded.QualityIssues = photoquality.MeasureImage(decoded).ListIssues()
 		}
 		return group.Wait()
 	})
@@ -56,6 +59,7 @@ func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose P
 		Width:            uploaded.Width,
 		Height:           uploaded.Height,
 		Prediction:       uploaded.Prediction,
+		QualityIssues:    enum.Convert[string](uploaded.QualityIssues),
 		CreatedAt:        now,
 		RetentionCheckAt: new(now.Add(unattachedPhotoLifetime)),
 	})

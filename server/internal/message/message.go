@@ -3,6 +3,7 @@ package message
 
 import (
 	"context"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,8 +13,8 @@ import (
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
-	"galbe.fr/server/internal/form"
 	"galbe.fr/server/internal/idempotency"
+	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/page"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/repaircase"
@@ -35,31 +36,48 @@ func NewService(db *database.DB, clock clock.Clock) *Service {
 type Message struct {
 	dbgen.Message
 
-	IsOwn bool
+	IsOwn  bool
+	Photos []media.Photo
 }
 
-// SendMessage writes in a thread. Errors: ValidationFailed, ThreadClosed.
-func (s *Service) SendMessage(ctx context.Context, caller auth.Caller, key idempotency.Key, submissionID uuid.UUID, text string) (Message, error) {
-	var parser form.Parser
-	text = parser.ParseText("text", text)
-	if err := parser.Err(); err != nil {
-		return Message{}, err
+// Input is a new message. It has a text, photos or both.
+type Input struct {
+	SubmissionID uuid.UUID
+	Text         string
+	PhotoKeys    []uuid.UUID
+}
+
+// SendMessage writes in a thread. Errors: ValidationFailed, ThreadClosed, MediaNotFound.
+func (s *Service) SendMessage(ctx context.Context, caller auth.Caller, key idempotency.Key, input Input) (Message, error) {
+	input.Text = strings.TrimSpace(input.Text)
+	if input.Text == "" && len(input.PhotoKeys) == 0 {
+		return Message{}, problem.NewFieldError("text", problem.FieldRequired)
 	}
-	now := s.clock.Now()
+	now, submissionID := s.clock.Now(), input.SubmissionID
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Message, error) {
 		_, sender, err := repaircase.LockSubmission(ctx, tx, caller, submissionID, now)
 		if err != nil {
 			return Message{}, err
 		}
-		call := idempotency.Call{Caller: caller, Key: key, Operation: "sendMessage", Input: []any{submissionID, text}}
+		call := idempotency.Call{Caller: caller, Key: key, Operation: "sendMessage", Input: input}
 		id, err := idempotency.RunOnce(ctx, tx, call, now, func(id uuid.UUID) error {
-			return insertMessage(ctx, tx, dbgen.InsertMessageParams{ID: id, SubmissionID: submissionID, Sender: string(sender), Text: text, SentAt: now})
+			row := dbgen.InsertMessageParams{ID: id, SubmissionID: submissionID, Sender: string(sender), Text: input.Text, SentAt: now}
+			if err := insertMessage(ctx, tx, row); err != nil {
+				return err
+			}
+			return media.AttachCasePhotos(ctx, tx, caller, media.Attachment{
+				SubmissionID: submissionID, MessageID: &id, Field: "photoKeys", Keys: input.PhotoKeys,
+			})
 		})
 		if err != nil {
 			return Message{}, err
 		}
 		row, err := tx.GetMessage(ctx, dbgen.GetMessageParams{ID: id, SubmissionID: submissionID})
-		return newMessage(row, sender), database.WrapLookupError(err, "message", id)
+		if err != nil {
+			return Message{}, database.WrapLookupError(err, "message", id)
+		}
+		messages, err := loadMessages(ctx, tx.Queries, []dbgen.Message{row}, sender)
+		return messages[0], err
 	})
 }
 
@@ -77,7 +95,10 @@ func (s *Service) ListMessages(ctx context.Context, caller auth.Caller, submissi
 		rows, err := tx.ListMessages(ctx, dbgen.ListMessagesParams{
 			SubmissionID: submissionID, CursorSequence: after.Number, RowLimit: query.GetRowLimit(),
 		})
-		return newPage(query, rows, reader), database.WrapError(err, "list messages")
+		if err != nil {
+			return page.Page[Message]{}, database.WrapError(err, "list messages")
+		}
+		return loadPage(ctx, tx.Queries, query, rows, reader)
 	})
 }
 
@@ -117,11 +138,17 @@ func requireOpenThread(ctx context.Context, tx database.Tx, submissionID uuid.UU
 	return database.WrapError(err, "get submission")
 }
 
-func newMessage(row dbgen.Message, reader repaircase.Actor) Message {
-	return Message{Message: row, IsOwn: row.Sender == string(reader)}
+// loadMessages adds their photos to rows.
+func loadMessages(ctx context.Context, queries *dbgen.Queries, rows []dbgen.Message, reader repaircase.Actor) ([]Message, error) {
+	photosByMessageID, err := media.LoadCasePhotos(ctx, queries, lo.Map(rows, func(row dbgen.Message, _ int) uuid.UUID { return row.ID }))
+	return lo.Map(rows, func(row dbgen.Message, _ int) Message {
+		return Message{Message: row, IsOwn: row.Sender == string(reader), Photos: photosByMessageID[row.ID]}
+	}), err
 }
 
-func newPage(query page.Query, rows []dbgen.Message, reader repaircase.Actor) page.Page[Message] {
-	messages := lo.Map(rows, func(row dbgen.Message, _ int) Message { return newMessage(row, reader) })
-	return page.New(query, messages, func(message Message) page.Position { return page.Position{Number: message.Sequence} })
+func loadPage(
+	ctx context.Context, queries *dbgen.Queries, query page.Query, rows []dbgen.Message, reader repaircase.Actor,
+) (page.Page[Message], error) {
+	messages, err := loadMessages(ctx, queries, rows, reader)
+	return page.New(query, messages, func(message Message) page.Position { return page.Position{Number: message.Sequence} }), err
 }

@@ -41,7 +41,10 @@ func (s *Service) ListThreads(ctx context.Context, caller auth.Caller, query pag
 	if err != nil {
 		return empty, database.WrapError(err, "list last messages")
 	}
-	lastMessages := newPage(query, rows, repaircase.ActorRepairer)
+	lastMessages, err := loadPage(ctx, s.db.Queries, query, rows, repaircase.ActorRepairer)
+	if err != nil {
+		return empty, err
+	}
 	ids := lo.Map(lastMessages.Items, func(message Message, _ int) uuid.UUID { return message.SubmissionID })
 	submissions, err := submission.LoadSubmissions(ctx, s.db.Queries, ids, repaircase.ActorRepairer, now)
 	if err != nil {

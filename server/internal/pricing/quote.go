@@ -1,10 +1,6 @@
 package pricing
 
-import (
-	"slices"
-
-	"github.com/samber/lo"
-)
+import "github.com/samber/lo"
 
 // NoDiscount is the discount index of a quote to which none applies.
 const NoDiscount = -1
@@ -72,21 +68,29 @@ func CalculateQuote(repairs []Repair, rates Rates, discounts []Discount) (quote 
 	}, discountIndex
 }
 
-// selectBillableRepairs keeps, of the repairs on one unique panel, the most expensive at rates.
-func selectBillableRepairs(repairs []Repair, rates Rates) []Repair {
-	billable := make([]Repair, 0, len(repairs))
-	for _, repair := range repairs {
-		index := slices.IndexFunc(billable, func(other Repair) bool { return other.Panel == repair.Panel })
-		if index < 0 || !repair.Panel.IsUnique() {
-			billable = append(billable, repair)
-			continue
-		}
-		_, cost := itemiseRepair(repair, rates)
-		if _, otherCost := itemiseRepair(billable[index], rates); cost > otherCost {
-			billable[index] = repair
+// listBillableCosts returns the cost of each repair before discount and tax. Of the repairs on one
+// unique panel, all but the first of the most expensive cost zero.
+func listBillableCosts(repairs []Repair, rates Rates) []microcents {
+	costs := make([]microcents, len(repairs))
+	billedIndexesByPanel := make(map[Panel]int)
+	for index, repair := range repairs {
+		_, costs[index] = itemiseRepair(repair, rates)
+		billedIndex, found := billedIndexesByPanel[repair.Panel]
+		switch {
+		case !found || !repair.Panel.IsUnique():
+			billedIndexesByPanel[repair.Panel] = index
+		case costs[index] > costs[billedIndex]:
+			costs[billedIndex], billedIndexesByPanel[repair.Panel] = 0, index
+		default:
+			costs[index] = 0
 		}
 	}
-	return billable
+	return costs
+}
+
+func selectBillableRepairs(repairs []Repair, rates Rates) []Repair {
+	costs := listBillableCosts(repairs, rates)
+	return lo.Filter(repairs, func(_ Repair, index int) bool { return costs[index] > 0 })
 }
 
 func mergeRepairs(repairs []Repair) Repair {

@@ -42,6 +42,12 @@ func selectEmails(transition Transition, hasBooking bool) emailPlan {
 		plan.toDriver, plan.toRepairer = mail.KindRescheduled, mail.KindRescheduled
 	case TriggerRelease:
 		plan.toDriver, plan.toRepairer = mail.KindReleased, mail.KindAppointmentCancelled
+	case TriggerRequestPriceChange:
+		plan.toDriver = mail.KindPriceChangeRequested
+	case TriggerApprovePriceChange:
+		plan.toRepairer = mail.KindPriceChangeApproved
+	case TriggerRefusePriceChange:
+		plan.toRepairer = mail.KindPriceChangeRefused
 	case TriggerFinish:
 		plan.toDriver = mail.KindVehicleReady
 	case TriggerNoShow:
@@ -110,6 +116,9 @@ func newEmailFacts(request *Request, shop dbgen.GetShopContactRow, driver dbgen.
 		ResponseDeadline: submission.ResponseDeadline,
 		DeclineReason:    lo.FromPtr(submission.DeclineReason),
 		Note:             note,
+	}
+	if request.PriceChange != nil {
+		facts.ExtraCents = request.PriceChange.AmountCents
 	}
 	booking := request.Booking
 	if booking == nil {

@@ -93,6 +93,12 @@ func loadRequest(ctx context.Context, tx database.Tx, row dbgen.Request, now tim
 			request.Booking = &bookings[0]
 		}
 	}
-	err := applyDeadlines(ctx, tx, &request, now)
+	var err error
+	if request.Status == InRepair {
+		if request.PriceChange, err = findPendingPriceChange(ctx, tx, request.Submission.ID); err != nil {
+			return Request{}, err
+		}
+	}
+	err = applyDeadlines(ctx, tx, &request, now)
 	return request, err
 }

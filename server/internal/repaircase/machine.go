@@ -20,8 +20,9 @@ type State struct {
 	ExpiresAt time.Time
 
 	// These describe the latest submission.
-	ResponseDeadline   time.Time
-	IsRepairerApproved bool
+	ResponseDeadline      time.Time
+	IsRepairerApproved    bool
+	HasPendingPriceChange bool
 
 	// These describe its booking.
 	Slot            schedule.Interval
@@ -49,7 +50,7 @@ type Deadline struct {
 }
 
 // PlanTransition returns what trigger does at now. The deadlines up to now must have been applied.
-// Errors: InvalidTransition, CancellationTooLate, RepairerUnavailable.
+// Errors: InvalidTransition, CancellationTooLate, RepairerUnavailable, PriceChangePending.
 func (s State) PlanTransition(trigger Trigger, now time.Time) (Transition, error) {
 	rule := rulesByTrigger[trigger]
 	if !slices.Contains(rule.from, s.Status) {

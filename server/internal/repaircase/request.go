@@ -52,7 +52,8 @@ type Request struct {
 	// Location is nil until the driver gives one. Its Point is the driver's own position when known.
 	Location *geo.Postcode
 	// Search is the latest search for quotes.
-	Search Search
+	Search  Search
+	Details Details
 	// GuestEmail is where a guest is told of the reply, in GuestLanguage. It can be empty.
 	GuestEmail    string
 	GuestLanguage string
@@ -62,6 +63,8 @@ type Request struct {
 	Submission *dbgen.Submission
 	// Booking is nil unless Submission has one that was not released.
 	Booking *dbgen.Booking
+	// PriceChange is the change that was pending in this transaction, or nil.
+	PriceChange *dbgen.PriceChange
 
 	isRepairerApproved bool
 	hasDeadline        bool
@@ -79,13 +82,27 @@ func (r *Request) IsLatestSubmission(submissionID uuid.UUID) bool {
 
 // GetState returns the input of the state machine.
 func (r *Request) GetState() State {
-	state := State{Status: r.Status, IsGuest: r.IsGuest(), ExpiresAt: r.ExpiresAt, IsRepairerApproved: r.isRepairerApproved}
+	var state State
 	if r.Submission != nil {
-		state.ResponseDeadline = r.Submission.ResponseDeadline
+		hasPendingPriceChange := r.PriceChange != nil && r.PriceChange.Status == PriceChangePending
+		state = NewSubmissionState(*r.Submission, r.Booking, r.isRepairerApproved, hasPendingPriceChange)
 	}
-	if r.Booking != nil {
-		state.Slot = schedule.Interval{Start: r.Booking.SlotStart, End: r.Booking.SlotEnd}
-		state.ExpectedReadyOn = r.Booking.ExpectedReadyOn
+	state.Status, state.IsGuest, state.ExpiresAt = r.Status, r.IsGuest(), r.ExpiresAt
+	return state
+}
+
+// NewSubmissionState returns the part of a State that decides what a submission's repairer can do.
+// booking can be nil.
+func NewSubmissionState(submission dbgen.Submission, booking *dbgen.Booking, isRepairerApproved, hasPendingPriceChange bool) State {
+	state := State{
+		Status:                lo.ValueOr(lo.Invert(submissionStatusesByStatus), submission.Status, Status(submission.Status)),
+		ResponseDeadline:      submission.ResponseDeadline,
+		IsRepairerApproved:    isRepairerApproved,
+		HasPendingPriceChange: hasPendingPriceChange,
+	}
+	if booking != nil {
+		state.Slot = schedule.Interval{Start: booking.SlotStart, End: booking.SlotEnd}
+		state.ExpectedReadyOn = booking.ExpectedReadyOn
 	}
 	return state
 }
@@ -135,6 +152,7 @@ func newRequest(row dbgen.Request) Request {
 		Search: Search{
 			Sort: Sort(row.SearchSort), Services: enum.Convert[repairer.ServiceType](row.SearchServices), RadiusKm: row.SearchRadiusKm,
 		},
+		Details:       newDetails(row.VehicleMake, row.VehicleModel, row.VehicleClass, row.CompletionDeadline),
 		GuestEmail:    lo.FromPtr(row.GuestEmail),
 		GuestLanguage: lo.FromPtr(row.GuestLanguage),
 		CreatedAt:     row.CreatedAt,

@@ -34,6 +34,10 @@ const (
 	TriggerCloseCancelled Trigger = "close_cancelled"
 	TriggerDeleteAccount  Trigger = "delete_account"
 	TriggerExpire         Trigger = "expire"
+
+	TriggerRequestPriceChange Trigger = "request_price_change"
+	TriggerApprovePriceChange Trigger = "approve_price_change"
+	TriggerRefusePriceChange  Trigger = "refuse_price_change"
 )
 
 const (
@@ -74,7 +78,7 @@ var rulesByTrigger = map[Trigger]rule{
 	TriggerReschedule:     {[]Status{Booked}, Booked, ActorDriver, EventRescheduled, []guard{requireChangeNotice, requireApprovedRepairer}},
 	TriggerRelease:        {[]Status{Booked}, Accepted, ActorRepairer, EventReleased, nil},
 	TriggerReceive:        {[]Status{Booked}, InRepair, ActorRepairer, EventVehicleReceived, []guard{requireSlotDay}},
-	TriggerFinish:         {[]Status{InRepair}, Completed, ActorRepairer, EventCompleted, nil},
+	TriggerFinish:         {[]Status{InRepair}, Completed, ActorRepairer, EventCompleted, []guard{requireNoPendingPriceChange}},
 	TriggerCancel:         {append([]Status{Booked}, statusesBeforeBooking...), Cancelled, ActorDriver, EventCancelled, []guard{requireChangeNotice}},
 	TriggerNoShow:         {[]Status{Booked}, Cancelled, ActorRepairer, EventNoShow, []guard{requireSlotEnd}},
 	TriggerCancelRepair:   {[]Status{InRepair}, Cancelled, ActorRepairer, EventCancelled, nil},
@@ -82,6 +86,10 @@ var rulesByTrigger = map[Trigger]rule{
 	TriggerCloseCancelled: {[]Status{Booked, InRepair}, Cancelled, ActorDriver, EventCancelled, []guard{requireClosureDelay}},
 	TriggerDeleteAccount:  {openStatuses, Cancelled, ActorServer, EventCancelled, nil},
 	TriggerExpire:         {statusesBeforeBooking, Expired, ActorServer, EventExpired, []guard{requireDeadline(TriggerExpire)}},
+
+	TriggerRequestPriceChange: {[]Status{InRepair}, InRepair, ActorRepairer, EventPriceChangeRequested, []guard{requireNoPendingPriceChange}},
+	TriggerApprovePriceChange: {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeApproved, []guard{requirePendingPriceChange}},
+	TriggerRefusePriceChange:  {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeRefused, []guard{requirePendingPriceChange}},
 }
 
 func requireAccount(state State, _ time.Time) error {
@@ -94,6 +102,20 @@ func requireAccount(state State, _ time.Time) error {
 func requireApprovedRepairer(state State, _ time.Time) error {
 	if !state.IsRepairerApproved {
 		return problem.Errorf(problem.RepairerUnavailable, "the repairer is not approved")
+	}
+	return nil
+}
+
+func requireNoPendingPriceChange(state State, _ time.Time) error {
+	if state.HasPendingPriceChange {
+		return problem.Errorf(problem.PriceChangePending, "the driver has not answered the pending price change")
+	}
+	return nil
+}
+
+func requirePendingPriceChange(state State, _ time.Time) error {
+	if !state.HasPendingPriceChange {
+		return problem.Errorf(problem.InvalidTransition, "no price change is pending")
 	}
 	return nil
 }

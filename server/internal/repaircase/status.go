@@ -90,6 +90,10 @@ const (
 	EventCancelled       EventKind = "cancelled"
 	EventNoShow          EventKind = "no_show"
 	EventExpired         EventKind = "expired"
+
+	EventPriceChangeRequested EventKind = "price_change_requested"
+	EventPriceChangeApproved  EventKind = "price_change_approved"
+	EventPriceChangeRefused   EventKind = "price_change_refused"
 )
 
 // The stored statuses of a booking. The contract has no released booking.

@@ -1,6 +1,7 @@
 package repaircase
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -29,6 +30,11 @@ func ApplyTrigger(ctx context.Context, tx database.Tx, request *Request, trigger
 // what the use case has changed in request.Submission and request.Booking since planning it.
 func RecordTransition(ctx context.Context, tx database.Tx, request *Request, transition Transition) error {
 	request.Status, request.ExpiresAt = transition.To, transition.ExpiresAt
+	if request.GetState().HasPendingPriceChange {
+		if err := settlePriceChange(ctx, tx, request, transition); err != nil {
+			return err
+		}
+	}
 	if transition.From.hasActiveBooking() {
 		if err := updateBooking(ctx, tx, request.Booking, transition); err != nil {
 			return err
@@ -105,25 +111,27 @@ func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Sub
 		submission.DeclineReason = new(lo.Ternary(transition.Trigger == TriggerTimeOut, DeclineTimeout, DeclineSuspended))
 	}
 	if transition.To == Completed {
-		submission.FinalTotalCents, submission.CompletedAt = submission.AgreedTotalCents, &now
+		submission.FinalTotalCents, submission.CompletedAt = new(GetTotalCents(*submission)), &now
 		submission.ThreadClosesAt = new(now.Add(completedThreadLifetime))
 	} else if !transition.To.HasActiveSubmission() {
 		submission.ThreadClosesAt = &now
 	}
 	return database.WrapError(tx.UpdateSubmission(ctx, dbgen.UpdateSubmissionParams{
-		ID:               submission.ID,
-		Status:           submission.Status,
-		RespondedAt:      submission.RespondedAt,
-		AgreedTotalCents: submission.AgreedTotalCents,
-		AdjustmentReason: submission.AdjustmentReason,
-		RepairDays:       submission.RepairDays,
-		DeclineReason:    submission.DeclineReason,
-		DeclineText:      submission.DeclineText,
-		DeclineProposals: submission.DeclineProposals,
-		FinalTotalCents:  submission.FinalTotalCents,
-		CompletedAt:      submission.CompletedAt,
-		ThreadClosesAt:   submission.ThreadClosesAt,
-		UpdatedAt:        now,
+		ID:                   submission.ID,
+		Status:               submission.Status,
+		RespondedAt:          submission.RespondedAt,
+		AgreedTotalCents:     submission.AgreedTotalCents,
+		AdjustmentReason:     submission.AdjustmentReason,
+		RepairDays:           submission.RepairDays,
+		DeclineReason:        submission.DeclineReason,
+		DeclineText:          submission.DeclineText,
+		DeclineProposals:     submission.DeclineProposals,
+		FinalTotalCents:      submission.FinalTotalCents,
+		CompletedAt:          submission.CompletedAt,
+		ThreadClosesAt:       submission.ThreadClosesAt,
+		ApprovedChangesCents: submission.ApprovedChangesCents,
+		RepairerLabels:       submission.RepairerLabels,
+		UpdatedAt:            now,
 	}), "update submission")
 }
 
@@ -141,8 +149,10 @@ func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventP
 		row.SubmissionID, row.DeclineReason = &request.Submission.ID, request.Submission.DeclineReason
 	}
 	switch transition.Kind {
-	case EventSubmitted, EventAccepted:
+	case EventSubmitted, EventAccepted, EventCompleted:
 		row.TotalCents = new(GetTotalCents(*request.Submission))
+	case EventPriceChangeRequested, EventPriceChangeApproved, EventPriceChangeRefused:
+		row.TotalCents = &request.PriceChange.AmountCents
 	case EventBooked, EventRescheduled, EventReleased:
 		row.SlotStart = &request.Booking.SlotStart
 	default:
@@ -150,9 +160,10 @@ func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventP
 	return row
 }
 
-// GetTotalCents returns the agreed price of a submission, or else its quote.
+// GetTotalCents returns what the driver of a submission pays as things stand: the final total, or
+// else the agreed price with the approved changes, or else the quote.
 func GetTotalCents(submission dbgen.Submission) int64 {
-	return lo.FromPtrOr(submission.AgreedTotalCents, submission.TotalCents)
+	return *cmp.Or(submission.FinalTotalCents, GetMaximumFinalTotalCents(submission), &submission.TotalCents)
 }
 
 // IsThreadOpen reports whether a message can be sent on a submission at now.

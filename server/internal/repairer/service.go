@@ -29,9 +29,10 @@ func NewService(db *database.DB, postcodes *geo.Table, clock clock.Clock) *Servi
 
 // Profile is what any driver can read about a repairer.
 type Profile struct {
-	Repairer Repairer
-	Photos   []media.Photo
-	Offers   []offer.Offer
+	Repairer    Repairer
+	Photos      []media.Photo
+	Offers      []offer.Offer
+	TrackRecord TrackRecord
 }
 
 // GetProfile returns an approved repairer's profile. Errors: NotFound.
@@ -49,10 +50,12 @@ func (s *Service) GetProfile(ctx context.Context, repairerID uuid.UUID) (Profile
 		if err != nil {
 			return Profile{}, err
 		}
+		trackRecord, err := loadTrackRecord(ctx, tx, repairerID)
 		return Profile{
-			Repairer: newRepairer(row),
-			Photos:   lo.Map(photoRows, func(row dbgen.Media, _ int) media.Photo { return media.NewPhoto(row) }),
-			Offers:   offersByRepairerID[repairerID],
-		}, nil
+			Repairer:    newRepairer(row),
+			Photos:      lo.Map(photoRows, func(row dbgen.Media, _ int) media.Photo { return media.NewPhoto(row) }),
+			Offers:      offersByRepairerID[repairerID],
+			TrackRecord: trackRecord,
+		}, err
 	})
 }

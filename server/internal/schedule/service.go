@@ -42,34 +42,52 @@ func (s *Service) ListDays(ctx context.Context, repairerID uuid.UUID) ([]Day, er
 // LoadCalendar reads a repairer's calendar from now on. The booking excludedBookingID, which is being
 // moved, occupies nothing. A caller that books from the result must hold the repairer's lock.
 func LoadCalendar(ctx context.Context, queries *dbgen.Queries, repairerID, excludedBookingID uuid.UUID, now time.Time) (Calendar, error) {
-	templateRows, err := queries.ListSlotTemplates(ctx, repairerID)
+	calendars, err := loadCalendars(ctx, queries, []uuid.UUID{repairerID}, excludedBookingID, now)
 	if err != nil {
-		return Calendar{}, database.WrapError(err, "list slot templates")
+		return Calendar{}, err
 	}
-	daysOff, err := queries.ListDaysOff(ctx, dbgen.ListDaysOffParams{RepairerID: repairerID, FirstDay: clock.ToDate(now)})
+	return calendars[0], nil
+}
+
+// ListNextSlotStarts is Calendar.FindNextSlotStart for each of repairerIDs, in that order.
+// It runs four queries, whatever their number.
+func ListNextSlotStarts(ctx context.Context, queries *dbgen.Queries, repairerIDs []uuid.UUID, now time.Time) ([]*time.Time, error) {
+	calendars, err := loadCalendars(ctx, queries, repairerIDs, uuid.Nil, now)
+	return lo.Map(calendars, func(calendar Calendar, _ int) *time.Time { return calendar.FindNextSlotStart(now) }), err
+}
+
+func loadCalendars(
+	ctx context.Context, queries *dbgen.Queries, repairerIDs []uuid.UUID, excludedBookingID uuid.UUID, now time.Time,
+) ([]Calendar, error) {
+	templateRows, err := queries.ListSlotTemplates(ctx, repairerIDs)
 	if err != nil {
-		return Calendar{}, database.WrapError(err, "list days off")
+		return nil, database.WrapError(err, "list slot templates")
+	}
+	dayOffRows, err := queries.ListDaysOff(ctx, dbgen.ListDaysOffParams{RepairerIds: repairerIDs, FirstDay: clock.ToDate(now)})
+	if err != nil {
+		return nil, database.WrapError(err, "list days off")
 	}
 	bookingRows, err := queries.ListBookedIntervals(ctx, dbgen.ListBookedIntervalsParams{
-		RepairerID: repairerID, EndsAfter: now, ExcludedBookingID: excludedBookingID,
+		RepairerIds: repairerIDs, EndsAfter: now, ExcludedBookingID: excludedBookingID,
 	})
 	if err != nil {
-		return Calendar{}, database.WrapError(err, "list booked intervals")
+		return nil, database.WrapError(err, "list booked intervals")
 	}
-	blockRows, err := queries.ListSlotBlocks(ctx, dbgen.ListSlotBlocksParams{RepairerID: repairerID, EndsAfter: now})
+	blockRows, err := queries.ListSlotBlocks(ctx, dbgen.ListSlotBlocksParams{RepairerIds: repairerIDs, EndsAfter: now})
 	if err != nil {
-		return Calendar{}, database.WrapError(err, "list slot blocks")
+		return nil, database.WrapError(err, "list slot blocks")
 	}
-	return Calendar{
-		Ranges:  lo.Map(templateRows, func(row dbgen.SlotTemplate, _ int) Range { return newRange(row) }),
-		DaysOff: daysOff,
-		Occupied: lo.Map(bookingRows, func(row dbgen.ListBookedIntervalsRow, _ int) Interval {
-			return Interval{Start: row.SlotStart, End: row.SlotEnd}
-		}),
-		Blocked: lo.FlatMap(blockRows, func(row dbgen.SlotBlock, _ int) []Interval {
-			return slices.Repeat([]Interval{{Start: row.SlotStart, End: row.SlotEnd}}, row.BlockedCount)
-		}),
-	}, nil
+	ranges := lo.GroupByMap(templateRows, func(row dbgen.SlotTemplate) (uuid.UUID, Range) { return row.RepairerID, newRange(row) })
+	daysOff := lo.GroupByMap(dayOffRows, func(row dbgen.DaysOff) (uuid.UUID, time.Time) { return row.RepairerID, row.Day })
+	occupied := lo.GroupByMap(bookingRows, func(row dbgen.ListBookedIntervalsRow) (uuid.UUID, Interval) {
+		return row.RepairerID, Interval{Start: row.SlotStart, End: row.SlotEnd}
+	})
+	blocked := lo.GroupByMap(blockRows, func(row dbgen.SlotBlock) (uuid.UUID, []Interval) {
+		return row.RepairerID, slices.Repeat([]Interval{{Start: row.SlotStart, End: row.SlotEnd}}, row.BlockedCount)
+	})
+	return lo.Map(repairerIDs, func(id uuid.UUID, _ int) Calendar {
+		return Calendar{Ranges: ranges[id], DaysOff: daysOff[id], Occupied: occupied[id], Blocked: lo.Flatten(blocked[id])}
+	}), nil
 }
 
 func newRange(row dbgen.SlotTemplate) Range {

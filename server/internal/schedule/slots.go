@@ -120,6 +120,16 @@ func FindSlot(days []Day, start time.Time) (Slot, error) {
 	return slot, nil
 }
 
+// FindNextSlotStart returns the start of the first bookable slot, or nil when the window has none.
+func (c Calendar) FindNextSlotStart(now time.Time) *time.Time {
+	for _, day := range c.GenerateDays(now) {
+		if slots := day.ListFreeSlots(); len(slots) > 0 {
+			return &slots[0].Start
+		}
+	}
+	return nil
+}
+
 // generateSlots divides each range by elapsed time, so a slot keeps its length across a clock change.
 func (c Calendar) generateSlots(date time.Time) []Slot {
 	if slices.ContainsFunc(c.DaysOff, date.Equal) {
@@ -139,16 +149,4 @@ func (c Calendar) generateSlots(date time.Time) []Slot {
 		}
 	}
 	return slots
-}
-
-// CalculateReadyDate returns the date repairDays working days, Monday to Friday, after a drop-off.
-func CalculateReadyDate(slotStart time.Time, repairDays int) time.Time {
-	date := clock.ToDate(slotStart)
-	for repairDays > 0 {
-		date = date.AddDate(0, 0, 1)
-		if date.Weekday() != time.Saturday && date.Weekday() != time.Sunday {
-			repairDays--
-		}
-	}
-	return date
 }

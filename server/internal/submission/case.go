@@ -24,6 +24,7 @@ const (
 	actionEditItems      Action = "edit_items"
 	actionChooseRepairer Action = "choose_repairer"
 	actionReview         Action = "review"
+	actionShareSummary   Action = "share_summary"
 )
 
 type triggerAction struct {
@@ -37,6 +38,7 @@ var (
 		{repaircase.TriggerBook, "book"},
 		{repaircase.TriggerReschedule, "reschedule"},
 		{repaircase.TriggerCancel, "cancel"},
+		{repaircase.TriggerApprovePriceChange, "answer_price_change"},
 		{repaircase.TriggerCloseCompleted, "close"},
 	}
 	repairerActions = []triggerAction{
@@ -45,6 +47,7 @@ var (
 		{repaircase.TriggerRelease, "release"},
 		{repaircase.TriggerReceive, "receive"},
 		{repaircase.TriggerFinish, "finish"},
+		{repaircase.TriggerRequestPriceChange, "request_price_change"},
 		{repaircase.TriggerNoShow, "no_show"},
 		{repaircase.TriggerCancelRepair, "cancel"},
 	}
@@ -58,7 +61,6 @@ type ShopCase struct {
 	Submission Submission
 	Review     *review.Review
 	Events     []Event
-	Actions    []Action
 }
 
 // Case is a request with its latest submission and its whole history, as its driver sees it.
@@ -66,6 +68,7 @@ type Case struct {
 	ShopCase
 
 	Request estimate.Request
+	Actions []Action
 	// Shop is nil until the repairer accepts, and once it has declined or deleted its account.
 	Shop *repairer.Repairer
 	// NextQuote is set on a declined request while another repairer remains.
@@ -86,12 +89,9 @@ func loadHistory(ctx context.Context, tx database.Tx, id uuid.UUID, reader repai
 }
 
 // loadShopCase leaves out everything that happened outside the submission id.
-func loadShopCase(ctx context.Context, tx database.Tx, request repaircase.Request, id uuid.UUID, now time.Time) (ShopCase, error) {
+func loadShopCase(ctx context.Context, tx database.Tx, id uuid.UUID, now time.Time) (ShopCase, error) {
 	shopCase, err := loadHistory(ctx, tx, id, repaircase.ActorRepairer, now)
 	shopCase.Events = lo.Filter(shopCase.Events, func(event Event, _ int) bool { return lo.FromPtr(event.CaseEvent.SubmissionID) == id })
-	if request.IsLatestSubmission(id) {
-		shopCase.Actions = listAllowedActions(request.GetState(), repairerActions, now)
-	}
 	return shopCase, err
 }
 
@@ -131,6 +131,9 @@ func listDriverActions(request repaircase.Request, isReviewed bool, now time.Tim
 	actions = append(actions, listAllowedActions(state, driverActions, now)...)
 	if request.Status == repaircase.Completed && !isReviewed {
 		actions = append(actions, actionReview)
+	}
+	if request.Status == repaircase.Completed {
+		actions = append(actions, actionShareSummary)
 	}
 	return actions
 }

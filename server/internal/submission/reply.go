@@ -50,7 +50,7 @@ type Decline struct {
 	Proposals []Proposal
 }
 
-func (d Decline) applyTo(submission *dbgen.Submission, transition *repaircase.Transition) error {
+func (d Decline) applyTo(submission *dbgen.Submission, transition *repaircase.Transition) (err error) {
 	var parser form.Parser
 	switch d.Reason {
 	case repaircase.DeclineTimeout, repaircase.DeclineSuspended:
@@ -58,7 +58,10 @@ func (d Decline) applyTo(submission *dbgen.Submission, transition *repaircase.Tr
 	case repaircase.DeclineOther:
 		parser.ParseText("text", d.Text)
 	case repaircase.DeclineUnderestimated:
-		if err := d.applyProposals(&parser, submission); err != nil {
+		if len(d.Proposals) == 0 {
+			parser.AddError("proposals", problem.FieldRequired)
+		}
+		if submission.DeclineProposals, err = encodeProposals(&parser, "proposals", d.Proposals, *submission); err != nil {
 			return err
 		}
 	}
@@ -67,22 +70,19 @@ func (d Decline) applyTo(submission *dbgen.Submission, transition *repaircase.Tr
 	return parser.Err()
 }
 
-func (d Decline) applyProposals(parser *form.Parser, submission *dbgen.Submission) (err error) {
+// encodeProposals checks that each proposal names another item of submission, and returns their stored form.
+func encodeProposals(parser *form.Parser, field string, proposals []Proposal, submission dbgen.Submission) ([]byte, error) {
 	var items []estimate.Item
 	if err := json.Unmarshal(submission.ItemsSnapshot, &items); err != nil {
-		return fmt.Errorf("decode items of submission %s: %w", submission.ID, err)
+		return nil, fmt.Errorf("decode items of submission %s: %w", submission.ID, err)
 	}
-	if len(d.Proposals) == 0 {
-		parser.AddError("proposals", problem.FieldRequired)
-	}
-	for index, proposal := range d.Proposals {
-		field := fmt.Sprintf("proposals.%d.itemId", index)
+	for index, proposal := range proposals {
+		itemField := fmt.Sprintf("%s.%d.itemId", field, index)
 		if !slices.ContainsFunc(items, func(item estimate.Item) bool { return item.ID == proposal.ItemID }) {
-			parser.AddError(field, problem.FieldNotFound)
-		} else if slices.ContainsFunc(d.Proposals[:index], func(earlier Proposal) bool { return earlier.ItemID == proposal.ItemID }) {
-			parser.AddError(field, problem.FieldDuplicate)
+			parser.AddError(itemField, problem.FieldNotFound)
+		} else if slices.ContainsFunc(proposals[:index], func(earlier Proposal) bool { return earlier.ItemID == proposal.ItemID }) {
+			parser.AddError(itemField, problem.FieldDuplicate)
 		}
 	}
-	submission.DeclineProposals, err = json.Marshal(d.Proposals)
-	return err
+	return json.Marshal(lo.CoalesceSliceOrEmpty(proposals))
 }

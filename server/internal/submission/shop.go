@@ -29,6 +29,15 @@ type shopInput interface {
 	applyTo(submission *dbgen.Submission, transition *repaircase.Transition) error
 }
 
+// shopAction is a trigger and what it writes beside its transition.
+type shopAction struct {
+	trigger repaircase.Trigger
+	// input is the body, which is part of an idempotency key's scope.
+	input any
+	// apply runs between the planning and the recording of the transition.
+	apply func(tx database.Tx, request *repaircase.Request, transition *repaircase.Transition) error
+}
+
 // GetShopCase returns a submission to its repairer.
 func (s *Service) GetShopCase(ctx context.Context, caller auth.Caller, id uuid.UUID) (ShopCase, error) {
 	if err := caller.RequireShop(); err != nil {
@@ -36,11 +45,10 @@ func (s *Service) GetShopCase(ctx context.Context, caller auth.Caller, id uuid.U
 	}
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (ShopCase, error) {
-		request, _, err := repaircase.LockSubmission(ctx, tx, caller, id, now)
-		if err != nil {
+		if _, _, err := repaircase.LockSubmission(ctx, tx, caller, id, now); err != nil {
 			return ShopCase{}, err
 		}
-		return loadShopCase(ctx, tx, request, id, now)
+		return loadShopCase(ctx, tx, id, now)
 	})
 }
 
@@ -64,11 +72,6 @@ func (s *Service) ReceiveVehicle(ctx context.Context, call ShopCall) (ShopCase, 
 	return s.applyShopTrigger(ctx, call, repaircase.TriggerReceive, nil)
 }
 
-// FinishRepair completes the case at the agreed price.
-func (s *Service) FinishRepair(ctx context.Context, call ShopCall) (ShopCase, error) {
-	return s.applyShopTrigger(ctx, call, repaircase.TriggerFinish, nil)
-}
-
 // RecordNoShow cancels a case whose driver did not come.
 func (s *Service) RecordNoShow(ctx context.Context, call ShopCall) (ShopCase, error) {
 	return s.applyShopTrigger(ctx, call, repaircase.TriggerNoShow, nil)
@@ -80,35 +83,43 @@ func (s *Service) CancelRepair(ctx context.Context, call ShopCall, reason string
 }
 
 func (s *Service) applyShopTrigger(ctx context.Context, call ShopCall, trigger repaircase.Trigger, input shopInput) (ShopCase, error) {
+	apply := func(_ database.Tx, request *repaircase.Request, transition *repaircase.Transition) error {
+		if input == nil {
+			return nil
+		}
+		return input.applyTo(request.Submission, transition)
+	}
+	return s.runShopAction(ctx, call, shopAction{trigger: trigger, input: input, apply: apply})
+}
+
+func (s *Service) runShopAction(ctx context.Context, call ShopCall, action shopAction) (ShopCase, error) {
 	now, id := s.clock.Now(), call.SubmissionID
 	return database.RunShopTransaction(ctx, s.db, call.Caller, func(tx database.Tx) (ShopCase, error) {
 		request, _, err := repaircase.LockSubmission(ctx, tx, call.Caller, id, now)
 		if err != nil {
 			return ShopCase{}, err
 		}
-		scope := idempotency.Call{Caller: call.Caller, Key: call.Key, Operation: string(trigger), Input: []any{id, input}}
+		scope := idempotency.Call{Caller: call.Caller, Key: call.Key, Operation: string(action.trigger), Input: []any{id, action.input}}
 		_, err = idempotency.RunOnce(ctx, tx, scope, now, func(uuid.UUID) error {
 			// The request's status is withheld, since it can describe another repairer's submission.
 			if !request.IsLatestSubmission(id) || !request.Status.HasActiveSubmission() {
 				return problem.Errorf(problem.InvalidTransition, "submission %s is closed", id)
 			}
-			return applyShopInput(ctx, tx, &request, trigger, input, now)
+			return applyShopAction(ctx, tx, &request, action, now)
 		})
 		if err != nil {
 			return ShopCase{}, err
 		}
-		return loadShopCase(ctx, tx, request, id, now)
+		return loadShopCase(ctx, tx, id, now)
 	})
 }
 
-func applyShopInput(
-	ctx context.Context, tx database.Tx, request *repaircase.Request, trigger repaircase.Trigger, input shopInput, now time.Time,
-) error {
-	transition, err := request.GetState().PlanTransition(trigger, now)
-	if err == nil && input != nil {
-		err = input.applyTo(request.Submission, &transition)
-	}
+func applyShopAction(ctx context.Context, tx database.Tx, request *repaircase.Request, action shopAction, now time.Time) error {
+	transition, err := request.GetState().PlanTransition(action.trigger, now)
 	if err != nil {
+		return err
+	}
+	if err := action.apply(tx, request, &transition); err != nil {
 		return err
 	}
 	return repaircase.RecordTransition(ctx, tx, request, transition)

@@ -44,6 +44,12 @@ type Submission struct {
 	Quote     estimate.Quote
 	Items     []estimate.Item
 	Proposals []Proposal
+	// Labels are the repairer's reading of the items that it repaired.
+	Labels       []Proposal
+	PriceChanges []PriceChange
+	AfterPhotos  []media.Photo
+	// ShopActions are what the repairer can do now.
+	ShopActions []Action
 	// Booking is nil when there is none, or it was released.
 	Booking *dbgen.Booking
 	// Customer is nil without a Booking, and once the driver's account is deleted.
@@ -66,7 +72,7 @@ type Customer struct {
 }
 
 // LoadSubmissions returns the submissions ids, in that order, with the unread counts of reader.
-// It runs three queries, whatever their number.
+// It runs five queries, whatever their number.
 func LoadSubmissions(ctx context.Context, queries *dbgen.Queries, ids []uuid.UUID, reader repaircase.Actor, now time.Time) ([]Submission, error) {
 	rows, err := queries.ListSubmissionDetails(ctx, dbgen.ListSubmissionDetailsParams{Ids: ids, Reader: string(reader)})
 	if err != nil {
@@ -80,32 +86,40 @@ func LoadSubmissions(ctx context.Context, queries *dbgen.Queries, ids []uuid.UUI
 	if err != nil {
 		return nil, database.WrapError(err, "list bookings")
 	}
+	changesBySubmissionID, afterPhotosBySubmissionID, err := loadRepairRecords(ctx, queries, ids)
+	if err != nil {
+		return nil, err
+	}
 	type itemKey struct{ submissionID, itemID uuid.UUID }
 	photosByItem := lo.GroupByMap(photoRows, func(row dbgen.ListSubmissionPhotosRow) (itemKey, media.Photo) {
-		return itemKey{row.SubmissionID, row.ItemID}, media.Photo{Key: row.Key, Width: row.Width, Height: row.Height}
+		return itemKey{row.SubmissionID, row.ItemID}, media.NewPhoto(row.Media)
 	})
 	bookingsBySubmissionID := lo.KeyBy(lo.ToSlicePtr(bookings), func(booking *dbgen.Booking) uuid.UUID { return booking.SubmissionID })
 
 	submissions := make([]Submission, len(rows))
 	for index, row := range rows {
-		submission, err := newSubmission(row, bookingsBySubmissionID[row.Submission.ID], now)
+		submission, err := newSubmission(row, bookingsBySubmissionID[row.Submission.ID], changesBySubmissionID[row.Submission.ID], now)
 		if err != nil {
 			return nil, fmt.Errorf("decode submission %s: %w", row.Submission.ID, err)
 		}
 		for itemIndex, item := range submission.Items {
 			submission.Items[itemIndex].Photos = photosByItem[itemKey{submission.ID, item.ID}]
 		}
+		submission.AfterPhotos = afterPhotosBySubmissionID[submission.ID]
 		submissions[index] = submission
 	}
 	return submissions, nil
 }
 
-func newSubmission(row dbgen.ListSubmissionDetailsRow, booking *dbgen.Booking, now time.Time) (Submission, error) {
+func newSubmission(row dbgen.ListSubmissionDetailsRow, booking *dbgen.Booking, changes []PriceChange, now time.Time) (Submission, error) {
 	stored := row.Submission
+	state := repaircase.NewSubmissionState(stored, booking, row.IsRepairerApproved, lo.SomeBy(changes, PriceChange.isPending))
 	submission := Submission{
 		Submission:         stored,
 		Reference:          repaircase.FormatReference(row.RequestNumber),
 		Quote:              estimate.Quote{ID: stored.QuoteID, Repairer: repairer.NewFromProfile(row.RepairerProfile), DistanceKm: stored.DistanceKm},
+		PriceChanges:       changes,
+		ShopActions:        listAllowedActions(state, repairerActions, now),
 		Booking:            booking,
 		IsThreadOpen:       repaircase.IsThreadOpen(stored, now),
 		UnreadMessageCount: int(row.UnreadMessageCount),
@@ -117,6 +131,7 @@ func newSubmission(row dbgen.ListSubmissionDetailsRow, booking *dbgen.Booking, n
 		json.Unmarshal(stored.PriceSnapshot, &submission.Quote.Price),
 		json.Unmarshal(stored.ItemsSnapshot, &submission.Items),
 		json.Unmarshal(stored.DeclineProposals, &submission.Proposals),
+		json.Unmarshal(stored.RepairerLabels, &submission.Labels),
 	)
 	return submission, err
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
@@ -114,6 +115,11 @@ func insertSnapshot(
 		SubmittedAt:      now,
 		ResponseDeadline: now.Add(repaircase.ResponseTimeout),
 		ReminderAt:       new(now.Add(repaircase.ReminderDelay)),
+
+		VehicleMake:        request.Details.Vehicle.Make,
+		VehicleModel:       request.Details.Vehicle.Model,
+		VehicleClass:       lo.EmptyableToPtr(string(request.Details.Vehicle.Class)),
+		CompletionDeadline: request.Details.CompletionDeadline,
 	})
 	if err != nil {
 		return dbgen.Submission{}, database.WrapError(err, "insert submission")

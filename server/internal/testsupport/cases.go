@@ -116,7 +116,7 @@ func (c *Case) Review(stars int) *Response {
 
 // SendMessage writes in the thread as sender.
 func (c *Case) SendMessage(sender *Client, text string) *Response {
-	return sender.Post("/messages", api.MessageInput{SubmissionID: c.SubmissionID, Text: text})
+	return sender.Post("/messages", api.MessageInput{SubmissionID: c.SubmissionID, Text: &text})
 }
 
 // PostAsDriver calls /requests/{id}/{action}.

@@ -3,7 +3,7 @@ package testsupport
 import (
 	"encoding/json"
 	"net/http"
-	"strings"
+	"slices"
 	"sync"
 	"testing"
 
@@ -76,7 +76,7 @@ func (r *Response) requireContract(request *http.Request) {
 		Header:                 r.Header,
 		Options: &openapi3filter.Options{
 			IncludeResponseStatus: true,
-			ExcludeResponseBody:   strings.HasPrefix(r.Header.Get("Content-Type"), "image/"),
+			ExcludeResponseBody:   slices.Contains([]string{"image/jpeg", "application/pdf"}, r.Header.Get("Content-Type")),
 		},
 	}
 	require.NoError(r.tb, openapi3filter.ValidateResponse(r.tb.Context(), input.SetBodyBytes(r.Body)))

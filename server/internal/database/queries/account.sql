@@ -20,7 +20,8 @@ SELECT * FROM users WHERE id = $1 FOR UPDATE;
 UPDATE users
 SET name = coalesce(sqlc.narg(name), name),
     phone = coalesce(sqlc.narg(phone), phone),
-    language = coalesce(sqlc.narg(language)::text, language)
+    language = coalesce(sqlc.narg(language)::text, language),
+    allows_training = coalesce(sqlc.narg(allows_training), allows_training)
 WHERE id = @id
 RETURNING *;
 

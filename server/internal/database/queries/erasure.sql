@@ -5,8 +5,12 @@ WITH item_photos AS (
     DELETE FROM submission_photos
     WHERE submission_id IN (SELECT id FROM submissions WHERE request_id = ANY (@request_ids::uuid[]))
     RETURNING media_key
+), shared_photos AS (
+    DELETE FROM case_photos
+    WHERE submission_id IN (SELECT id FROM submissions WHERE request_id = ANY (@request_ids::uuid[]))
+    RETURNING media_key
 )
-SELECT media_key FROM item_photos UNION SELECT media_key FROM submitted_photos;
+SELECT media_key FROM item_photos UNION SELECT media_key FROM submitted_photos UNION SELECT media_key FROM shared_photos;
 
 -- name: AnonymiseRequests :exec
 WITH deleted_items AS (
@@ -19,12 +23,14 @@ WITH deleted_items AS (
 ), anonymised_submissions AS (
     UPDATE submissions
     SET items_snapshot = (SELECT jsonb_agg(item - 'note') FROM jsonb_array_elements(items_snapshot) AS item),
+        vehicle_make = '', vehicle_model = '', completion_deadline = NULL,
         thread_closes_at = least(thread_closes_at, @now::timestamptz), last_message_sequence = NULL
     WHERE request_id = ANY (@request_ids::uuid[])
 )
 UPDATE requests
 SET user_id = NULL, device_hash = NULL, guest_email = NULL, guest_language = NULL,
-    postcode = NULL, city = NULL, lat = NULL, lng = NULL, deadline_at = NULL
+    postcode = NULL, city = NULL, lat = NULL, lng = NULL, deadline_at = NULL,
+    vehicle_make = '', vehicle_model = '', completion_deadline = NULL
 WHERE id = ANY (@request_ids::uuid[]);
 
 -- name: LockSubmittedRequests :many
@@ -38,6 +44,9 @@ WITH ended_offers AS (
 ), deleted_messages AS (
     DELETE FROM messages
     WHERE sender = 'repairer' AND submission_id IN (SELECT id FROM submissions WHERE submissions.repairer_id = @repairer_id)
+), detached_repair_photos AS (
+    DELETE FROM case_photos
+    WHERE message_id IS NULL AND submission_id IN (SELECT id FROM submissions WHERE submissions.repairer_id = @repairer_id)
 ), closed_threads AS (
     UPDATE submissions SET thread_closes_at = least(thread_closes_at, @now::timestamptz), last_message_sequence = NULL
     WHERE submissions.repairer_id = @repairer_id

@@ -4,6 +4,16 @@ UPDATE requests SET reason = $2, version = $3, items_revision = $4 WHERE id = $1
 -- name: SetRequestLocation :exec
 UPDATE requests SET postcode = $2, city = $3, lat = $4, lng = $5 WHERE id = $1;
 
+-- name: SetRequestDetails :exec
+WITH active_submission AS (
+    UPDATE submissions SET completion_deadline = @completion_deadline
+    WHERE request_id = @id AND submissions.status IN ('awaiting', 'accepted', 'booked', 'in_repair')
+)
+UPDATE requests
+SET vehicle_make = @vehicle_make, vehicle_model = @vehicle_model, vehicle_class = @vehicle_class,
+    completion_deadline = @completion_deadline
+WHERE requests.id = @id;
+
 -- name: SetRequestSearch :exec
 UPDATE requests SET search_sort = $2, search_services = $3, search_radius_km = $4
 WHERE id = $1 AND (search_sort <> $2 OR search_services <> $3 OR search_radius_km <> $4);
@@ -30,9 +40,10 @@ INSERT INTO damage_items (
 -- name: InsertDamageItemPhotos :copyfrom
 INSERT INTO damage_item_photos (request_id, item_id, position, media_key) VALUES ($1, $2, $3, $4);
 
--- name: UpsertQuote :exec
+-- name: UpsertQuotes :exec
 INSERT INTO quotes (id, request_id, items_revision, repairer_id, distance_km, rank, total_cents, price, created_at)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+SELECT unnest(@ids::uuid[]), @request_id, @items_revision, unnest(@repairer_ids::uuid[]), unnest(@distances_km::float8[]),
+       unnest(@ranks::integer[]), unnest(@totals_cents::bigint[]), unnest(@prices::jsonb[]), @created_at
 ON CONFLICT (id) DO UPDATE
 SET distance_km = excluded.distance_km, rank = excluded.rank, price = excluded.price;
 

@@ -1,6 +1,6 @@
 -- name: InsertMedia :exec
-INSERT INTO media (key, purpose, user_id, device_hash, width, height, prediction, created_at, retention_check_at)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
+INSERT INTO media (key, purpose, user_id, device_hash, width, height, prediction, quality_issues, created_at, retention_check_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 
 -- name: GetMediaAccess :one
 SELECT media.user_id, media.device_hash,
@@ -15,6 +15,13 @@ SELECT media.user_id, media.device_hash,
            JOIN submissions ON submissions.id = submission_photos.submission_id
            WHERE submission_photos.media_key = media.key AND submissions.repairer_id = @repairer_id
        ) AS is_submitted,
+       EXISTS (
+           SELECT FROM case_photos
+           JOIN submissions ON submissions.id = case_photos.submission_id
+           JOIN requests ON requests.id = submissions.request_id
+           WHERE case_photos.media_key = media.key
+             AND (submissions.repairer_id = @repairer_id OR requests.user_id = @user_id OR requests.device_hash = @device_hash)
+       ) AS is_shared,
        coalesce((
            SELECT bool_and(requests.user_id IS NULL AND requests.expires_at <= @now)
            FROM request_media
@@ -27,6 +34,16 @@ WHERE media.key = @key;
 -- name: LockMedia :many
 -- The lock keeps the rows from being deleted before the transaction attaches them.
 SELECT * FROM media WHERE key = ANY (@keys::uuid[]) AND purpose = @purpose FOR KEY SHARE;
+
+-- name: InsertCasePhotos :copyfrom
+INSERT INTO case_photos (submission_id, message_id, price_change_id, position, media_key) VALUES ($1, $2, $3, $4, $5);
+
+-- name: ListCasePhotos :many
+SELECT case_photos.parent_id, sqlc.embed(media)
+FROM case_photos
+JOIN media ON media.key = case_photos.media_key
+WHERE case_photos.parent_id = ANY (@parent_ids::uuid[])
+ORDER BY case_photos.position;
 
 -- name: ListUnclassifiedRequestMedia :many
 SELECT * FROM media

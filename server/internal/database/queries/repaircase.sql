@@ -52,7 +52,7 @@ WHERE submissions.id = $1;
 UPDATE submissions
 SET status = $2, responded_at = $3, agreed_total_cents = $4, adjustment_reason = $5, repair_days = $6,
     decline_reason = $7, decline_text = $8, decline_proposals = $9, final_total_cents = $10, completed_at = $11,
-    thread_closes_at = $12, updated_at = $13
+    thread_closes_at = $12, approved_changes_cents = $13, repairer_labels = $14, updated_at = $15
 WHERE id = $1;
 
 -- name: InsertCaseEvent :exec

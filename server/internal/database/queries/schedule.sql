@@ -3,14 +3,14 @@ INSERT INTO slot_templates (repairer_id, weekday, start_minute, end_minute, leng
 VALUES ($1, $2, $3, $4, $5, $6);
 
 -- name: ListSlotTemplates :many
-SELECT * FROM slot_templates WHERE repairer_id = $1 ORDER BY weekday, start_minute;
+SELECT * FROM slot_templates WHERE repairer_id = ANY (@repairer_ids::uuid[]) ORDER BY weekday, start_minute;
 
 -- name: ListDaysOff :many
-SELECT day FROM days_off WHERE repairer_id = @repairer_id AND day >= @first_day ORDER BY day;
+SELECT * FROM days_off WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND day >= @first_day ORDER BY day;
 
 -- name: ListBookedIntervals :many
-SELECT slot_start, slot_end FROM bookings
-WHERE repairer_id = @repairer_id AND status = 'booked' AND slot_end > @ends_after AND id <> @excluded_booking_id;
+SELECT repairer_id, slot_start, slot_end FROM bookings
+WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND status = 'booked' AND slot_end > @ends_after AND id <> @excluded_booking_id;
 
 -- name: ListFutureBookings :many
 SELECT bookings.submission_id, bookings.slot_start FROM bookings
@@ -28,7 +28,7 @@ INSERT INTO days_off (repairer_id, day) VALUES ($1, $2) ON CONFLICT DO NOTHING;
 DELETE FROM days_off WHERE repairer_id = $1 AND day = $2;
 
 -- name: ListSlotBlocks :many
-SELECT * FROM slot_blocks WHERE repairer_id = @repairer_id AND slot_end > @ends_after;
+SELECT * FROM slot_blocks WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND slot_end > @ends_after;
 
 -- name: DeleteOverlappingSlotBlocks :many
 DELETE FROM slot_blocks

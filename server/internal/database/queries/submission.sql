@@ -1,10 +1,12 @@
 -- name: InsertSubmission :one
 INSERT INTO submissions (
     id, request_id, repairer_id, quote_id, status, items_revision, reason, city, distance_km,
-    items_snapshot, price_snapshot, total_cents, submitted_at, updated_at, response_deadline, reminder_at
+    items_snapshot, price_snapshot, total_cents, submitted_at, updated_at, response_deadline, reminder_at,
+    vehicle_make, vehicle_model, vehicle_class, completion_deadline
 ) VALUES (
     @id, @request_id, @repairer_id, @quote_id, 'awaiting', @items_revision, @reason, @city, @distance_km,
-    @items_snapshot, @price_snapshot, @total_cents, @submitted_at, @submitted_at, @response_deadline, @reminder_at
+    @items_snapshot, @price_snapshot, @total_cents, @submitted_at, @submitted_at, @response_deadline, @reminder_at,
+    @vehicle_make, @vehicle_model, @vehicle_class, @completion_deadline
 )
 RETURNING *;
 
@@ -15,6 +17,7 @@ SELECT @submission_id, item_id, position, media_key FROM damage_item_photos WHER
 -- name: ListSubmissionDetails :many
 SELECT sqlc.embed(submissions), sqlc.embed(repairer_profiles), requests.number AS request_number,
        users.name AS driver_name, users.phone AS driver_phone, users.email AS driver_email,
+       EXISTS (SELECT FROM approved_repairers WHERE approved_repairers.id = submissions.repairer_id) AS is_repairer_approved,
        (
            SELECT count(*) FROM messages
            WHERE messages.submission_id = submissions.id AND messages.sender <> @reader AND NOT messages.is_read
@@ -27,7 +30,7 @@ WHERE submissions.id = ANY (@ids::uuid[])
 ORDER BY array_position(@ids::uuid[], submissions.id);
 
 -- name: ListSubmissionPhotos :many
-SELECT submission_photos.submission_id, submission_photos.item_id, media.key, media.width, media.height
+SELECT submission_photos.submission_id, submission_photos.item_id, sqlc.embed(media)
 FROM submission_photos
 JOIN media ON media.key = submission_photos.media_key
 WHERE submission_photos.submission_id = ANY (@submission_ids::uuid[])
@@ -70,7 +73,9 @@ ORDER BY updated_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: CountDriverBadges :one
-SELECT count(*) FILTER (WHERE requests.status IN ('accepted', 'declined')) AS pending_count,
+SELECT count(*) FILTER (WHERE requests.status IN ('accepted', 'declined') OR EXISTS (
+           SELECT FROM price_changes WHERE price_changes.submission_id = requests.submission_id AND price_changes.status = 'pending'
+       )) AS pending_count,
        coalesce(sum((
            SELECT count(*) FROM messages
            WHERE messages.submission_id = requests.submission_id AND messages.sender = 'repairer' AND NOT messages.is_read
