@@ -3,6 +3,7 @@ const UNCOMPILED_PACKAGES = [
   '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
+  'gifted-charts-core',
   'is-network-error',
   'lucide-react-native',
   'p-map',

@@ -11,6 +11,7 @@ import {
   enableAirplaneMode,
   expect,
   fillAccountGate,
+  finishRepair,
   getAnalysisCards,
   getButton,
   getCase,
@@ -22,6 +23,7 @@ import {
   getRadio,
   getSlotTime,
   getText,
+  listSlots,
   openCase,
   openGuestGate,
   openInboxCase,
@@ -29,8 +31,10 @@ import {
   PHOTO_WIDTH,
   pickPhotos,
   POSTCODES,
+  receiveVehicle,
   SHOP_LOGIN,
   showPrices,
+  signIn,
   startEstimate,
   test,
   unwrapResponse,
@@ -251,6 +255,39 @@ test('10. offline, Analyse is disabled and the draft survives a restart', async 
   for (const image of await images.all()) {
     await expect(image).toHaveJSProperty('naturalWidth', PHOTO_WIDTH);
   }
+});
+
+test('11. the chart of a repairer with 5 completed cases totals 5', async ({
+  page,
+  server,
+  createApi,
+  shopApi,
+}) => {
+  const submissionIds: string[] = [];
+  let lastSlotStart = '';
+  for (let index = 0; index < 5; index++) {
+    const api = createApi(await createDriver(createApi()));
+    const repairCase = await createAcceptedCase(api, shopApi);
+    const [slot] = await listSlots(api, repairCase);
+    lastSlotStart = (await bookCase(api, repairCase, slot.start)).slotStart;
+    submissionIds.push(repairCase.submission.id);
+  }
+  await advanceClock(server, Math.ceil((Date.parse(lastSlotStart) - Date.now()) / 3_600_000));
+  for (const submissionId of submissionIds) {
+    await receiveVehicle(shopApi, submissionId);
+    await finishRepair(shopApi, submissionId);
+  }
+
+  await signIn(page, SHOP_LOGIN);
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+
+  const chart = getGroup(page, 'Cases per month');
+  await getRadio(chart, '12 months').click();
+  await expect(getText(chart, '5 completed')).toBeVisible();
+  const description = await chart.getByRole('img').getAttribute('aria-label');
+  const caseCounts = [...description.matchAll(/: (\d+)/g)].map(([, count]) => Number(count));
+  expect(caseCounts).toHaveLength(12);
+  expect(caseCounts.reduce((sum, count) => sum + count)).toBe(5);
 });
 
 test('12. a pending repairer never appears in Results', async ({ page, server, createApi }) => {

@@ -16,6 +16,8 @@ export const DRIVER_PASSWORD = 'correct horse battery';
 /** The seed's login of Carrosserie des Canuts, to which `createSubmittedCase` submits. */
 export const SHOP_LOGIN: Login = { email: 'canuts@galbe.test', password: 'galbe-dev-password' };
 
+export const CURATOR_LOGIN: Login = { ...SHOP_LOGIN, email: 'curator@galbe.test' };
+
 export async function createDriver(api: ApiClient, name = 'Camille Martin'): Promise<TestAccount> {
   const login = {
     email: `driver-${randomUUID().slice(0, 8)}@example.com`,

@@ -63,9 +63,13 @@ export function getSlotTime(page: Page, slotStart: string): Locator {
   return page.getByRole('radio', { name: formatSlotTime(slotStart) });
 }
 
-export async function selectSlot(page: Page, slotStart: string): Promise<void> {
+export async function selectDay(page: Page, slotStart: string): Promise<void> {
   const day = formatInParis(slotStart, { day: 'numeric', month: 'long' });
   await page.getByRole('radio', { name: new RegExp(`\\b${day}`) }).click();
+}
+
+export async function selectSlot(page: Page, slotStart: string): Promise<void> {
+  await selectDay(page, slotStart);
   await getSlotTime(page, slotStart).click();
 }
 

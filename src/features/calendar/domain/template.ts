@@ -37,6 +37,11 @@ function createTimeSchema(parse: typeof parseTime, maximum: number): z.ZodType<n
     .pipe(z.number('invalid').max(maximum, 'invalid'));
 }
 
+// By default, zod also compares the values that it has already refused.
+function hasNoIssue({ issues }: z.core.ParsePayload): boolean {
+  return issues.length === 0;
+}
+
 /** Outputs `start` and `end` as minutes since midnight. */
 export const rangeSchema = z
   .object({
@@ -46,10 +51,15 @@ export const rangeSchema = z
     lengthMin: createIntegerSchema(30, 240, 'min'),
     capacity: createIntegerSchema(1, 20),
   })
-  .refine(({ start, end }) => end > start, { path: ['end'], error: 'out_of_range', abort: true })
+  .refine(({ start, end }) => end > start, {
+    path: ['end'],
+    error: 'out_of_range',
+    when: hasNoIssue,
+  })
   .refine(({ start, end, lengthMin }) => end - start >= lengthMin, {
     path: ['end'],
     error: 'too_short',
+    when: hasNoIssue,
   });
 
 type Range = z.output<typeof rangeSchema>;
@@ -70,7 +80,7 @@ function reportOverlaps(ranges: Range[], context: z.RefinementCtx): void {
 }
 
 export const templateSchema: z.ZodType<Schemas['TemplateInput'], TemplateValues> = z
-  .object({ ranges: z.array(rangeSchema).superRefine(reportOverlaps) })
+  .object({ ranges: z.array(rangeSchema).superRefine(reportOverlaps, { when: hasNoIssue }) })
   .transform(({ ranges }) => ({
     ranges: ranges.map((range) => ({
       ...range,

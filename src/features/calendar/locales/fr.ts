@@ -65,7 +65,7 @@ export const calendarFr: typeof calendarEn = {
     pick: { start: 'Heure de début', end: 'Heure de fin' },
     length: 'Durée du créneau',
     minutes: 'min',
-    capacity: 'Véhicules reçus',
+    capacity: 'Places/créneau',
     slotCount_one: '{{count}} créneau, à {{time}}',
     slotCount_other: '{{count}} créneaux, le dernier à {{time}}',
     add: 'Ajouter une plage',

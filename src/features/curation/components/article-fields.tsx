@@ -30,6 +30,8 @@ export function ArticleFields({
           control={control}
           name="title"
           label={t('editor.title')}
+          multiline
+          submitBehavior="blurAndSubmit"
           errorMessages={{ too_long: t('editor.titleTooLong') }}
         />
         <FormTextField

@@ -4,15 +4,15 @@ export const dashboardFr: typeof dashboardEn = {
   title: 'Tableau de bord',
   noData: 'Aucune donnée',
   acceptance: {
-    label: 'Taux d’acceptation',
+    label: 'Acceptation',
     detail_one: '{{acceptedCount}} sur {{count}} demande',
     detail_other: '{{acceptedCount}} sur {{count}} demandes',
   },
   averageTicket: 'Panier moyen',
   conversion: {
-    label: 'Estimations réservées',
-    detail_one: '{{bookedRequestCount}} sur {{count}} affichée',
-    detail_other: '{{bookedRequestCount}} sur {{count}} affichées',
+    label: 'Conversion',
+    detail_one: '{{bookedRequestCount}} sur {{count}} estimation',
+    detail_other: '{{bookedRequestCount}} sur {{count}} estimations',
   },
   rating: { label: 'Note', reviews_one: '{{count}} avis', reviews_other: '{{count}} avis' },
   chart: {

@@ -34,7 +34,7 @@ export function WeatherChip(): ReactElement {
         </AppText>
         {temperature && (
           <AppText variant="secondaryStrong" style={styles.fixed}>
-            {temperature}
+            {`· ${temperature}`}
           </AppText>
         )}
       </Row>
