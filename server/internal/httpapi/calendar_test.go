@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"net/url"
 	"testing"
 	"time"
 
@@ -32,7 +33,8 @@ func saveTemplate(shop testsupport.Shop, ranges ...api.TemplateRange) api.Calend
 }
 
 func blockSlot(shop testsupport.Shop, start time.Time, blockedCount int) *testsupport.Response {
-	return shop.Put("/shop/calendar/slots/"+start.Format(time.RFC3339)+"/block", api.SlotBlockInput{BlockedCount: blockedCount})
+	// The app percent-encodes the colons.
+	return shop.Put("/shop/calendar/slots/"+url.QueryEscape(start.Format(time.RFC3339))+"/block", api.SlotBlockInput{BlockedCount: blockedCount})
 }
 
 func listConflictIDs(calendar api.Calendar) []uuid.UUID {

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"net/url"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -55,6 +56,14 @@ func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handl
 }
 
 func validateParameters(r *http.Request, route *routers.Route, pathParameters map[string]string) error {
+	// The contract's router returns the parameters as they were sent, such as 16%3A00 for 16:00.
+	for name, encodedValue := range pathParameters {
+		value, err := url.PathUnescape(encodedValue)
+		if err != nil {
+			return fmt.Errorf("decode path parameter %s: %w", name, err)
+		}
+		pathParameters[name] = value
+	}
 	// The validator reads the whole body while it checks credentials, so it receives none.
 	bodilessRequest := r.WithContext(r.Context())
 	bodilessRequest.Body = http.NoBody
