@@ -31,8 +31,11 @@ func publishQuotes(ctx context.Context, tx database.Tx, request Request, quotes 
 		return database.WrapError(err, "upsert quotes")
 	}
 	starts, err := schedule.ListNextSlotStarts(ctx, tx.Queries, rows.RepairerIds, now)
-	for index, start := range starts {
-		quotes[index].NextSlotStart = start
+	if err != nil {
+		return err
 	}
-	return err
+	for index := range quotes {
+		quotes[index].NextSlotStart = starts[index]
+	}
+	return nil
 }

@@ -9,6 +9,9 @@ import (
 // analysisSidePixels makes blur relative to the frame, whatever the photo's resolution.
 const analysisSidePixels = 400
 
+// JPEG's luma weights, in 256ths.
+const redWeight, greenWeight, blueWeight = 77, 150, 29
+
 // lumaPlane holds levels from 0 to 255, row by row.
 type lumaPlane struct {
 	levels        []float32
@@ -45,7 +48,8 @@ func readLumaRow(source image.Image, y int, row []uint8) {
 	case *image.RGBA:
 		pixels := typed.Pix[typed.PixOffset(left, y):]
 		for x := range row {
-			row[x], _, _ = color.RGBToYCbCr(pixels[4*x], pixels[4*x+1], pixels[4*x+2])
+			pixel := pixels[4*x : 4*x+3]
+			row[x] = uint8((redWeight*uint(pixel[0]) + greenWeight*uint(pixel[1]) + blueWeight*uint(pixel[2])) >> 8)
 		}
 	default:
 		for x := range row {

@@ -18,7 +18,7 @@ const (
 )
 
 const (
-	minimumSharpness  = 0.17
+	minimumSharpness  = 0.14
 	minimumBrightness = 60
 
 	brightnessSamplesPerSide = 96

@@ -67,6 +67,18 @@ func TestReadyDateSkipsTheWeekend(t *testing.T) {
 	assert.Equal(t, "2027-01-18", schedule.CalculateReadyDate(parseParisTime("2027-01-14 09:00"), 2).Format(time.DateOnly))
 }
 
+func TestReadyDateSkipsPublicHolidays(t *testing.T) {
+	for name, testCase := range map[string]struct{ dropOff, expected string }{
+		"Easter Monday":                      {"2027-03-25 09:00", "2027-03-30"},
+		"Ascension":                          {"2027-05-05 09:00", "2027-05-10"},
+		"14 July":                            {"2027-07-12 09:00", "2027-07-15"},
+		"a holiday on a Saturday, not moved": {"2027-04-29 09:00", "2027-05-03"},
+		"a drop-off on a holiday":            {"2027-11-11 09:00", "2027-11-15"},
+	} {
+		assert.Equal(t, testCase.expected, schedule.CalculateReadyDate(parseParisTime(testCase.dropOff), 2).Format(time.DateOnly), name)
+	}
+}
+
 // checkSlots calls check with random calendars, around both clock changes and midsummer.
 func checkSlots(t *testing.T, check func(t *rapid.T, calendar schedule.Calendar, now time.Time, slots []schedule.Slot)) {
 	t.Helper()

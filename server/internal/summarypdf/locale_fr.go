@@ -53,8 +53,8 @@ var french = locale{
 		vision.Scratch:     "Rayure",
 		vision.Dent:        "Bosse",
 		vision.Crack:       "Fissure",
-		vision.BrokenGlass: "Bris de glace",
+		vision.BrokenGlass: "Verre brisé",
 		vision.Paint:       "Peinture abîmée",
-		vision.Other:       "Autre dommage",
+		vision.Other:       "Autre dégât",
 	},
 }

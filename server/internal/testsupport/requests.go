@@ -20,8 +20,19 @@ func FormatRequestPath(requestID uuid.UUID, suffix string) string {
 // UploadFile sends content as a damage photo named photo.jpg.
 func (c *Client) UploadFile(content []byte) *Response {
 	c.server.tb.Helper()
+	return c.uploadFile(api.MediaPurposeDamage, content)
+}
+
+// UploadMessagePhoto uploads a small photo for a message, a price change or a finished repair.
+func (c *Client) UploadMessagePhoto() api.Photo {
+	c.server.tb.Helper()
+	return Decode[api.Photo](c.uploadFile(api.MediaPurposeMessage, EncodeJPEG(c.server.tb, GenerateImage(64, 48))), http.StatusCreated)
+}
+
+func (c *Client) uploadFile(purpose api.MediaPurpose, content []byte) *Response {
+	c.server.tb.Helper()
 	return c.PostForm("/media",
-		FormPart{Name: "purpose", Content: []byte(api.MediaPurposeDamage)},
+		FormPart{Name: "purpose", Content: []byte(purpose)},
 		FormPart{Name: "file", FileName: "photo.jpg", Content: content})
 }
 
