@@ -5,6 +5,6 @@ import { resolveApiUrl } from './src/platform/native/api-url';
 import { createNativePlatform } from './src/platform/native/native-platform';
 
 // Babel replaces process.env.GALBE_API_URL with its value at bundle time.
-const platform = createNativePlatform(resolveApiUrl(process.env.GALBE_API_URL, __DEV__));
+const platform = createNativePlatform(resolveApiUrl(process.env.GALBE_API_URL));
 
 AppRegistry.registerComponent(appName, () => () => <App platform={platform} />);

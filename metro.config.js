@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { env } = require('node:process');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const IGNORED_DIRECTORIES = ['.dev', 'build', 'screenshots', 'server', 'test-results', 'tools'];
@@ -8,11 +9,27 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${escapedPath}([\\\\/]|$)`);
 }
 
+// A release sends credentials, so it requires HTTPS. API paths are appended to the address.
+function validateReleaseApiUrl(apiUrl = '') {
+  if (!/^https:\/\/[^\s?#@]+$/.test(apiUrl) || !URL.canParse(apiUrl)) {
+    throw new Error(`GALBE_API_URL "${apiUrl}" must have the form https://host[:port][/path]`);
+  }
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
   // Babel inlines GALBE_API_URL, so a cached transform is valid for one value only.
-  cacheVersion: process.env.GALBE_API_URL ?? 'default',
+  cacheVersion: env.GALBE_API_URL ?? 'default',
+  transformer: {
+    // Gradle, Xcode and the command line all pass through here, before any file is transformed.
+    getTransformOptions(entryFiles, options, getDependenciesOf) {
+      if (!options.dev) {
+        validateReleaseApiUrl(env.GALBE_API_URL);
+      }
+      return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependenciesOf);
+    },
+  },
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,

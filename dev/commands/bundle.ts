@@ -1,5 +1,9 @@
 import { mkdirSync, rmSync } from 'node:fs';
+import { checkAutolinking, checkBundleSources, checkCodegen } from './native-checks';
 import { runCommand } from './run-command';
+
+// The domain .invalid is reserved, so a bundle with this address reaches no server.
+const UNREACHABLE_API_URL = 'https://api.galbe.invalid';
 
 const HERMES_DIRECTORIES: Partial<Record<string, string>> = {
   'linux-x64': 'linux64-bin',
@@ -23,6 +27,8 @@ function bundlePlatform(platform: string): void {
   const outputDirectory = `build/${platform}`;
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
+  checkAutolinking(platform);
+  checkCodegen(platform, `${outputDirectory}/codegen`);
   runCommand('react-native', [
     'bundle',
     `--platform=${platform}`,
@@ -31,12 +37,15 @@ function bundlePlatform(platform: string): void {
     // Hermes does its own minification, as in the native release builds.
     '--minify=false',
     `--bundle-output=${outputDirectory}/index.js`,
+    `--sourcemap-output=${outputDirectory}/index.js.map`,
     `--assets-dest=${outputDirectory}`,
   ]);
+  checkBundleSources(`${outputDirectory}/index.js.map`);
   compileBytecode(`${outputDirectory}/index.js`, `${outputDirectory}/index.hbc`);
 }
 
 if (!process.env.GALBE_API_URL) {
-  console.warn('GALBE_API_URL is not set: the bundles will compile, but not start on a phone.');
+  console.warn(`GALBE_API_URL is not set: the bundles use ${UNREACHABLE_API_URL}.`);
+  process.env.GALBE_API_URL = UNREACHABLE_API_URL;
 }
 ['ios', 'android'].forEach(bundlePlatform);
