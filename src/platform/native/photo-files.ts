@@ -12,7 +12,8 @@ function getUri(fileName: string): string {
 export const photoFiles: PhotoFiles = {
   getUri,
   save(sourceUri, fileName) {
-    return FileSystem.cp(sourceUri, getPath(fileName));
+    // A copy would leave the picker's file on the phone after the photo is removed.
+    return FileSystem.mv(sourceUri, getPath(fileName));
   },
   async remove(fileName) {
     if (await FileSystem.exists(getPath(fileName))) {

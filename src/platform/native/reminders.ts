@@ -1,4 +1,5 @@
 import notifee, {
+  AuthorizationStatus,
   EventType,
   TriggerType,
   type Event,
@@ -8,6 +9,8 @@ import { colors } from '../../theme/tokens';
 import type { Reminder, Reminders } from '../platform';
 
 const CHANNEL_ID = 'reminders';
+// notifee's notifications are silent unless they name a sound.
+const SOUND = 'default';
 
 // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
 async function scheduleReminder({ id, requestId, title, body, dueAt }: Reminder): Promise<void> {
@@ -17,7 +20,9 @@ async function scheduleReminder({ id, requestId, title, body, dueAt }: Reminder)
       title,
       body,
       data: { requestId },
+      ios: { sound: SOUND },
       android: {
+        sound: SOUND,
         channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         color: colors.primary,
@@ -32,6 +37,8 @@ async function scheduleReminder({ id, requestId, title, body, dueAt }: Reminder)
 export function createReminders(): Reminders {
   let pressListener: ((requestId: string) => void) | undefined;
   let undeliveredRequestId: string | undefined;
+  let hasReadInitialPress = false;
+  let hasRequestedPermission = false;
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   function deliverPress(notification: Notification | undefined): void {
@@ -49,6 +56,15 @@ export function createReminders(): Reminders {
     }
   }
 
+  // Android repeats a prompt that was refused once, and reports "never asked" as a refusal.
+  async function requestPermissionOnce(): Promise<void> {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    if (authorizationStatus !== AuthorizationStatus.AUTHORIZED && !hasRequestedPermission) {
+      hasRequestedPermission = true;
+      await notifee.requestPermission();
+    }
+  }
+
   /** Keeps the call order: scheduling waits for the permission prompt, and cancelling for both. */
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
     const result = lastWrite.then(write, write);
@@ -60,14 +76,11 @@ export function createReminders(): Reminders {
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
 
   return {
-    requestPermission: () =>
-      enqueueWrite(async () => {
-        await notifee.requestPermission();
-      }),
+    requestPermission: () => enqueueWrite(requestPermissionOnce),
     replaceAll: (reminders, channelName) =>
       enqueueWrite(async () => {
         await notifee.cancelTriggerNotifications();
-        await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+        await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: SOUND });
         await Promise.all(
           // notifee rejects a timestamp in the past.
           reminders.filter(({ dueAt }) => dueAt > Date.now()).map(scheduleReminder),
@@ -80,8 +93,13 @@ export function createReminders(): Reminders {
         listener(undeliveredRequestId);
         undeliveredRequestId = undefined;
       }
-      // Android reports the press that started the app here, and only once.
-      void notifee.getInitialNotification().then((initial) => deliverPress(initial?.notification));
+      // Android reports the press that started the app at every call, also after a sign-out.
+      if (!hasReadInitialPress) {
+        hasReadInitialPress = true;
+        notifee
+          .getInitialNotification()
+          .then((initial) => deliverPress(initial?.notification), console.warn);
+      }
       return () => {
         pressListener = undefined;
       };

@@ -3,7 +3,7 @@ import { photoFiles } from '../photo-files';
 
 jest.mock('react-native-file-access', () => ({
   Dirs: {},
-  FileSystem: { cp: jest.fn(), exists: jest.fn(), stat: jest.fn(), unlink: jest.fn() },
+  FileSystem: { mv: jest.fn(), exists: jest.fn(), stat: jest.fn(), unlink: jest.fn() },
 }));
 
 beforeEach(() => {
@@ -11,14 +11,14 @@ beforeEach(() => {
   Dirs.DocumentDir = '/documents';
 });
 
-test('a picked file is copied to the document directory', async () => {
+test('a picked file is moved to the document directory', async () => {
   await photoFiles.save('file:///tmp/picked.jpg', 'a.jpg');
 
-  expect(FileSystem.cp).toHaveBeenCalledWith('file:///tmp/picked.jpg', '/documents/a.jpg');
+  expect(FileSystem.mv).toHaveBeenCalledWith('file:///tmp/picked.jpg', '/documents/a.jpg');
 });
 
-test('a failed copy rejects', async () => {
-  FileSystem.cp.mockRejectedValue(new Error('ENOSPC'));
+test('a failed move rejects', async () => {
+  FileSystem.mv.mockRejectedValue(new Error('ENOSPC'));
 
   await expect(photoFiles.save('file:///tmp/picked.jpg', 'a.jpg')).rejects.toThrow('ENOSPC');
 });

@@ -1,4 +1,4 @@
-import notifee, { EventType, TriggerType } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
 import { createReminders } from '../reminders';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -82,4 +82,38 @@ test('the notification that started the app is reported as a press', async () =>
   const requestId = await new Promise((resolve) => createReminders().subscribeToPress(resolve));
 
   expect(requestId).toBe('request-1');
+});
+
+test('the press that started the app is not repeated for the next subscriber', async () => {
+  mockedNotifee.getInitialNotification.mockResolvedValue({ notification });
+  const reminders = createReminders();
+  await new Promise((resolve) => reminders.subscribeToPress(resolve));
+  const listener = jest.fn();
+
+  reminders.subscribeToPress(listener);
+  await Promise.resolve();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a reminder plays the default sound', async () => {
+  await createReminders().replaceAll([createReminder()], 'Reminders');
+
+  expect(mockedNotifee.createChannel.mock.lastCall[0].sound).toBe('default');
+  expect(mockedNotifee.createTriggerNotification.mock.lastCall[0].ios.sound).toBe('default');
+});
+
+test.each([
+  ['NOT_DETERMINED', 1],
+  ['DENIED', 1],
+  ['AUTHORIZED', 0],
+])('two permission requests with the status %s prompt %d times', async (status, expectedCount) => {
+  mockedNotifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+  const reminders = createReminders();
+
+  await Promise.all([reminders.requestPermission(), reminders.requestPermission()]);
+
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(expectedCount);
 });
