@@ -4,6 +4,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -20,7 +21,10 @@ import (
 
 //go:generate go tool -modfile=../../tools/generate/go.mod sqlc generate
 
-const connectTimeout = 10 * time.Second
+const (
+	connectTimeout = 10 * time.Second
+	pingTimeout    = 2 * time.Second
+)
 
 // DB is a connection pool. Its queries each run in a transaction of their own.
 type DB struct {
@@ -48,6 +52,10 @@ func ParseURL(databaseURL string) (*pgxpool.Config, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	// By default pgx waits 2 minutes for a connection, and without limit for the ping of an idle one.
+	// After a failover that drops packets, both outlast the app's request.
+	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, connectTimeout)
+	config.PingTimeout = cmp.Or(config.PingTimeout, pingTimeout)
 	return config, nil
 }
 

@@ -3,6 +3,7 @@ package database_test
 import (
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -41,4 +42,24 @@ func TestFailedTransactionRollsBack(t *testing.T) {
 	require.ErrorIs(t, err, expectedErr)
 	_, err = db.GetMediaAccess(t.Context(), dbgen.GetMediaAccessParams{Key: key})
 	assert.ErrorIs(t, err, pgx.ErrNoRows)
+}
+
+func TestPoolTimeoutsHaveDefaults(t *testing.T) {
+	t.Parallel()
+
+	config, err := database.ParseURL("postgres://galbe@127.0.0.1/galbe")
+
+	require.NoError(t, err)
+	assert.Equal(t, 10*time.Second, config.ConnConfig.ConnectTimeout)
+	assert.Equal(t, 2*time.Second, config.PingTimeout)
+}
+
+func TestURLOverridesPoolTimeouts(t *testing.T) {
+	t.Parallel()
+
+	config, err := database.ParseURL("postgres://galbe@127.0.0.1/galbe?connect_timeout=3&pool_ping_timeout=5s")
+
+	require.NoError(t, err)
+	assert.Equal(t, 3*time.Second, config.ConnConfig.ConnectTimeout)
+	assert.Equal(t, 5*time.Second, config.PingTimeout)
 }
