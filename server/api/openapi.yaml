@@ -238,8 +238,10 @@ paths:
     post:
       operationId: signUp
       summary: Create an account
-      description: 'Errors: 409 `email_in_use`.'
+      description: 'A retry with the same `Idempotency-Key` opens another session. Errors: 409 `email_in_use`.'
       security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -292,8 +294,10 @@ paths:
       summary: Set a new password with the emailed code
       description: |
         A code lasts 30 minutes and 5 attempts. Every earlier session is revoked. Errors: 422
-        `reset_code_invalid`.
+        `reset_code_invalid`. A retry with the same `Idempotency-Key` opens another session.
       security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -329,7 +333,7 @@ paths:
     put:
       operationId: changePassword
       summary: Change the password and revoke the other sessions
-      description: 'A wrong `currentPassword` is 422 with that field `invalid`.'
+      description: 'A wrong `currentPassword` is 422 with that field `invalid`, unless `newPassword` is already the password.'
       security:
         - bearer: []
       requestBody:
@@ -474,6 +478,7 @@ paths:
     post:
       operationId: withdrawSubmission
       summary: Withdraw from the current repairer to choose another
+      description: Repeating it succeeds.
       responses:
         '200': { $ref: '#/components/responses/Case' }
         default: { $ref: '#/components/responses/Problem' }
@@ -483,7 +488,7 @@ paths:
     post:
       operationId: cancelRequest
       summary: Cancel the case and its booking
-      description: 'Errors: 409 `cancellation_too_late` within 24 hours of the slot.'
+      description: 'Repeating it succeeds. Errors: 409 `cancellation_too_late` within 24 hours of the slot.'
       responses:
         '200': { $ref: '#/components/responses/Case' }
         default: { $ref: '#/components/responses/Problem' }
@@ -493,6 +498,7 @@ paths:
     post:
       operationId: closeRequest
       summary: Record the outcome that the repairer left open
+      description: Repeating the same outcome succeeds.
       security:
         - bearer: []
       requestBody:

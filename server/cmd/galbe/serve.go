@@ -6,12 +6,14 @@ import (
 	"os"
 
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"galbe.fr/server/internal/app"
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/config"
 	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/metrics"
 )
 
 func newServeCommand() *cobra.Command {
@@ -46,12 +48,14 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	registry := metrics.NewRegistry(db)
 	dependencies := app.Dependencies{
 		DB:             db,
 		MediaStore:     store,
 		Classifier:     model,
 		MailSender:     sender,
 		TrustedProxies: settings.TrustedProxies,
+		Metrics:        registry,
 		Clock:          clock.System{},
 		Logger:         slog.New(slog.NewJSONHandler(os.Stderr, nil)),
 	}
@@ -59,5 +63,12 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return app.Run(ctx, settings.HTTPAddress, handler, dependencies)
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return app.Run(ctx, settings.HTTPAddress, handler, dependencies) })
+	if settings.MetricsAddress != "" {
+		group.Go(func() error {
+			return app.ServeHTTP(ctx, "METRICS_ADDRESS", settings.MetricsAddress, metrics.NewHandler(registry), dependencies.Logger)
+		})
+	}
+	return group.Wait()
 }

@@ -11,11 +11,12 @@ import (
 	"galbe.fr/server/internal/problem"
 )
 
-// ChangePassword replaces the password and revokes the other sessions.
+// ChangePassword replaces the password and revokes the other sessions. Repeating it succeeds.
 // Errors: ValidationFailed, RateLimited.
 func (s *Service) ChangePassword(ctx context.Context, caller auth.Caller, currentPassword, newPassword string) error {
 	const field = "currentPassword"
-	verifiedHash, err := s.checkPassword(ctx, caller, field, currentPassword)
+	// After a call whose response was lost, newPassword is the current one.
+	verifiedHash, err := s.checkPassword(ctx, caller, field, currentPassword, newPassword)
 	if err != nil {
 		return err
 	}
@@ -35,8 +36,8 @@ func (s *Service) ChangePassword(ctx context.Context, caller auth.Caller, curren
 	})
 }
 
-// checkPassword returns the stored hash when password is caller's, and an error on field otherwise.
-func (s *Service) checkPassword(ctx context.Context, caller auth.Caller, field, password string) (string, error) {
+// checkPassword returns the stored hash when one of candidates is caller's password, and an error on field otherwise.
+func (s *Service) checkPassword(ctx context.Context, caller auth.Caller, field string, candidates ...string) (string, error) {
 	if err := passwordCheckLimit.CountAttempt(ctx, s.db.Queries, s.clock.Now(), caller.UserID.String()); err != nil {
 		return "", err
 	}
@@ -44,11 +45,12 @@ func (s *Service) checkPassword(ctx context.Context, caller auth.Caller, field, 
 	if err != nil {
 		return "", err
 	}
-	isMatch, err := s.hasher.VerifyPassword(ctx, password, user.PasswordHash)
-	if err == nil && !isMatch {
-		err = problem.NewFieldError(field, problem.FieldInvalid)
+	for _, candidate := range candidates {
+		if isMatch, err := s.hasher.VerifyPassword(ctx, candidate, user.PasswordHash); err != nil || isMatch {
+			return user.PasswordHash, err
+		}
 	}
-	return user.PasswordHash, err
+	return "", problem.NewFieldError(field, problem.FieldInvalid)
 }
 
 // setPassword also revokes any reset code, and every session but keptSessionHash, which can be nil.

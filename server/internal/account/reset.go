@@ -15,6 +15,7 @@ import (
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/idempotency"
 	"galbe.fr/server/internal/mail"
 	"galbe.fr/server/internal/problem"
 )
@@ -65,17 +66,26 @@ func (s *Service) RequestPasswordReset(ctx context.Context, email, clientAddress
 
 // ConfirmPasswordReset sets a new password, revokes every session and opens a new one.
 // Errors: ResetCodeInvalid, RateLimited.
-func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, password, clientAddress string) (Session, error) {
+func (s *Service) ConfirmPasswordReset(ctx context.Context, key idempotency.Key, email, code, password, clientAddress string) (Session, error) {
+	email, code = form.NormaliseEmail(email), form.RemoveSeparators(code)
+	call := sessionCall{idempotency.Call{Key: key, Operation: "confirmPasswordReset", Input: []string{email, code}}, email, password, clientAddress}
+	session, err := s.resetPassword(ctx, call, code)
+	if problem.HasCode(err, problem.ResetCodeInvalid) {
+		return s.signInIfRepeated(ctx, call, err)
+	}
+	return session, err
+}
+
+func (s *Service) resetPassword(ctx context.Context, call sessionCall, code string) (Session, error) {
 	now := s.clock.Now()
-	email = form.NormaliseEmail(email)
-	if err := s.countAttempt(ctx, resetConfirmLimit, email, clientAddress, now); err != nil {
+	if err := s.countAttempt(ctx, resetConfirmLimit, call.email, call.clientAddress, now); err != nil {
 		return Session{}, err
 	}
-	reset, err := s.checkResetCode(ctx, email, form.RemoveSeparators(code), now)
+	reset, err := s.checkResetCode(ctx, call.email, code, now)
 	if err != nil {
 		return Session{}, err
 	}
-	passwordHash, err := s.hasher.HashPassword(ctx, password)
+	passwordHash, err := s.hasher.HashPassword(ctx, call.password)
 	if err != nil {
 		return Session{}, err
 	}
@@ -94,7 +104,10 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, passwor
 		if err := setPassword(ctx, tx, user.ID, passwordHash, nil); err != nil {
 			return Session{}, err
 		}
-		if err := signInLimit.ClearAttempts(ctx, tx.Queries, email, clientAddress); err != nil {
+		if err := signInLimit.ClearAttempts(ctx, tx.Queries, call.email, call.clientAddress); err != nil {
+			return Session{}, err
+		}
+		if err := idempotency.RecordSuccess(ctx, tx, call.Call, now); err != nil {
 			return Session{}, err
 		}
 		return createSession(ctx, tx, user, now)

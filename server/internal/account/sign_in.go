@@ -11,6 +11,7 @@ import (
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/idempotency"
 	"galbe.fr/server/internal/problem"
 )
 
@@ -27,7 +28,7 @@ type Registration struct {
 var errInvalidCredentials = problem.Errorf(problem.InvalidCredentials, "no account has this email and password")
 
 // SignUp creates an account and its first session. Errors: ValidationFailed, EmailInUse, RateLimited.
-func (s *Service) SignUp(ctx context.Context, registration Registration, clientAddress string) (Session, error) {
+func (s *Service) SignUp(ctx context.Context, key idempotency.Key, registration Registration, clientAddress string) (Session, error) {
 	now := s.clock.Now()
 	var parser form.Parser
 	user := dbgen.User{
@@ -49,12 +50,20 @@ func (s *Service) SignUp(ctx context.Context, registration Registration, clientA
 	if user.PasswordHash, err = s.hasher.HashPassword(ctx, registration.Password); err != nil {
 		return Session{}, err
 	}
-	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Session, error) {
+	call := idempotency.Call{Key: key, Operation: "signUp", Input: user.Email}
+	session, err := database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Session, error) {
 		if err := insertUser(ctx, tx.Queries, user); err != nil {
+			return Session{}, err
+		}
+		if err := idempotency.RecordSuccess(ctx, tx, call, now); err != nil {
 			return Session{}, err
 		}
 		return createSession(ctx, tx, user, now)
 	})
+	if problem.HasCode(err, problem.EmailInUse) {
+		return s.signInIfRepeated(ctx, sessionCall{call, user.Email, registration.Password, clientAddress}, err)
+	}
+	return session, err
 }
 
 // insertUser stores a new account. Errors: EmailInUse.

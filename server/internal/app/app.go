@@ -9,6 +9,8 @@ import (
 	"net/netip"
 	"time"
 
+	"github.com/prometheus/client_golang/prometheus"
+
 	"galbe.fr/server/internal/account"
 	"galbe.fr/server/internal/article"
 	"galbe.fr/server/internal/booking"
@@ -26,6 +28,7 @@ import (
 	"galbe.fr/server/internal/message"
 	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/requestid"
 	"galbe.fr/server/internal/review"
 	"galbe.fr/server/internal/schedule"
 	"galbe.fr/server/internal/shop"
@@ -45,6 +48,8 @@ type Dependencies struct {
 	MailSender *mail.Sender
 	Clock      clock.Clock
 	Logger     *slog.Logger
+	// Metrics receives the metrics of requests. It can be nil.
+	Metrics prometheus.Registerer
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 	// MediaQueueTimeout is how long a photo waits to be processed. Zero selects 5 seconds.
@@ -66,13 +71,14 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	db, clock, logger := dependencies.DB, dependencies.Clock, dependencies.Logger
+	db, clock, logger := dependencies.DB, dependencies.Clock, requestid.WrapLogger(dependencies.Logger)
 	mediaService := media.NewService(db, dependencies.MediaStore, dependencies.Classifier, clock, logger,
 		cmp.Or(dependencies.MediaQueueTimeout, defaultMediaQueueTimeout))
 	estimates := estimate.NewService(db, mediaService, postcodes, clock)
 	submissions := submission.NewService(db, estimates, clock)
 	return &httpapi.Server{
 		Logger:      logger,
+		Clock:       clock,
 		DB:          db,
 		Postcodes:   postcodes,
 		Media:       mediaService,
@@ -95,5 +101,6 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 		Weather:     weather.NewService(db, postcodes, clock),
 
 		TrustedProxies: dependencies.TrustedProxies,
+		Metrics:        dependencies.Metrics,
 	}, nil
 }

@@ -18,11 +18,12 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// serveHTTP serves handler on address until ctx is cancelled, then lets the requests in progress finish.
-func serveHTTP(ctx context.Context, address string, handler http.Handler, logger *slog.Logger) error {
+// ServeHTTP serves handler on address, the value of setting, until ctx is cancelled. It then lets the
+// requests in progress finish.
+func ServeHTTP(ctx context.Context, setting, address string, handler http.Handler, logger *slog.Logger) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+		return fmt.Errorf("listen on %s: %w", setting, err)
 	}
 	server := &http.Server{
 		Handler:           handler,
@@ -34,14 +35,14 @@ func serveHTTP(ctx context.Context, address string, handler http.Handler, logger
 	}
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
-	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+	logger.InfoContext(ctx, "listening", "address", listener.Addr().String(), "setting", setting)
 
 	select {
 	case err := <-serveErrors:
 		return fmt.Errorf("serve HTTP: %w", err)
 	case <-ctx.Done():
 	}
-	logger.InfoContext(ctx, "shutting down")
+	logger.InfoContext(ctx, "shutting down", "setting", setting)
 	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {

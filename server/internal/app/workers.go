@@ -55,5 +55,5 @@ func Run(ctx context.Context, address string, handler http.Handler, dependencies
 	if err != nil {
 		return err
 	}
-	return errors.Join(serveHTTP(ctx, address, handler, dependencies.Logger), stopWorkers())
+	return errors.Join(ServeHTTP(ctx, "HTTP_ADDRESS", address, handler, dependencies.Logger), stopWorkers())
 }

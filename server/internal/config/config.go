@@ -30,6 +30,7 @@ type Server struct {
 	Database
 
 	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress string         `env:"METRICS_ADDRESS"`
 	MediaDirectory string         `env:"MEDIA_DIRECTORY,notEmpty"`
 	SMTPURL        string         `env:"SMTP_URL,notEmpty"`
 	MailFrom       string         `env:"MAIL_FROM,notEmpty"`

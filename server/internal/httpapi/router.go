@@ -10,6 +10,7 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"galbe.fr/server/api"
 	"galbe.fr/server/internal/account"
@@ -17,6 +18,7 @@ import (
 	"galbe.fr/server/internal/booking"
 	"galbe.fr/server/internal/calendar"
 	"galbe.fr/server/internal/casesummary"
+	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/curation"
 	"galbe.fr/server/internal/dashboard"
 	"galbe.fr/server/internal/database"
@@ -27,6 +29,7 @@ import (
 	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/requestid"
 	"galbe.fr/server/internal/review"
 	"galbe.fr/server/internal/schedule"
 	"galbe.fr/server/internal/shop"
@@ -38,6 +41,7 @@ import (
 // Server implements the operations of the contract, in one file per resource.
 type Server struct {
 	Logger      *slog.Logger
+	Clock       clock.Clock
 	DB          *database.DB
 	Postcodes   *geo.Table
 	Media       *media.Service
@@ -61,6 +65,8 @@ type Server struct {
 
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
+	// Metrics receives the metrics of requests. It can be nil.
+	Metrics prometheus.Registerer
 }
 
 // NewRouter returns the handler of the whole API.
@@ -71,6 +77,8 @@ func NewRouter(server *Server) (http.Handler, error) {
 	}
 	router := chi.NewRouter()
 	router.Use(
+		requestid.AssignID,
+		server.measureRequests(),
 		server.logRequests,
 		server.recoverPanics,
 		drainBody,

@@ -11,7 +11,7 @@ import (
 )
 
 func (s *Server) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
-	session, err := s.Accounts.SignUp(ctx, account.Registration{
+	session, err := s.Accounts.SignUp(ctx, decodeKey(request.Params.IdempotencyKey), account.Registration{
 		Role:     auth.Role(lo.FromPtrOr(request.Body.Role, api.SignUpInputRoleDriver)),
 		Email:    request.Body.Email,
 		Password: request.Body.Password,
@@ -46,7 +46,8 @@ func (s *Server) RequestPasswordReset(
 func (s *Server) ConfirmPasswordReset(
 	ctx context.Context, request api.ConfirmPasswordResetRequestObject,
 ) (api.ConfirmPasswordResetResponseObject, error) {
-	session, err := s.Accounts.ConfirmPasswordReset(ctx, request.Body.Email, request.Body.Code, request.Body.Password, getClientAddress(ctx))
+	key, body := decodeKey(request.Params.IdempotencyKey), request.Body
+	session, err := s.Accounts.ConfirmPasswordReset(ctx, key, body.Email, body.Code, body.Password, getClientAddress(ctx))
 	if err != nil {
 		return nil, err
 	}

@@ -27,8 +27,8 @@ const (
 
 var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 
-// validateRequests puts the caller in the context, and checks credentials, parameters and JSON bodies
-// against the contract. A multipart body is left to its handler, so that an upload is never held in memory.
+// validateRequests puts the caller in the context, applies the rate limits, and checks credentials, parameters and
+// JSON bodies against the contract. A multipart body is left to its handler, which does not hold it in memory.
 func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
@@ -42,6 +42,9 @@ func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handl
 			r = r.WithContext(auth.WithCaller(r.Context(), caller))
 			if err == nil {
 				err = validateParameters(r, route, pathParameters)
+			}
+			if err == nil {
+				err = s.countCall(r.Context(), route.Operation.OperationID)
 			}
 			if err == nil {
 				err = validateBody(w, r, route.Operation.RequestBody)

@@ -37,16 +37,40 @@ func RunOnce(ctx context.Context, tx database.Tx, call Call, now time.Time, writ
 	if call.Key == "" {
 		return newID, write(newID)
 	}
-	scope, err := json.Marshal([]any{call.Caller.ToOwner(), call.Key, call.Operation, call.Input})
+	hash, err := call.hashScope()
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("encode input of %s: %w", call.Operation, err)
+		return uuid.Nil, err
 	}
-	hash := sha256.Sum256(scope)
 	resultID, err := tx.ClaimIdempotencyKey(ctx, dbgen.ClaimIdempotencyKeyParams{
-		KeyHash: hash[:], ResultID: newID, ExpiresAt: now.Add(keyLifetime),
+		KeyHash: hash, ResultID: newID, ExpiresAt: now.Add(keyLifetime),
 	})
 	if err != nil || resultID != newID {
 		return resultID, database.WrapError(err, "claim idempotency key")
 	}
 	return newID, write(newID)
+}
+
+// RecordSuccess stores the key of a call that tx performs, for HasSucceeded.
+func RecordSuccess(ctx context.Context, tx database.Tx, call Call, now time.Time) error {
+	_, err := RunOnce(ctx, tx, call, now, func(uuid.UUID) error { return nil })
+	return err
+}
+
+// HasSucceeded reports whether the key of call is stored.
+func HasSucceeded(ctx context.Context, queries *dbgen.Queries, call Call) (bool, error) {
+	hash, err := call.hashScope()
+	if err != nil || call.Key == "" {
+		return false, err
+	}
+	isStored, err := queries.HasIdempotencyKey(ctx, hash)
+	return isStored, database.WrapError(err, "find idempotency key")
+}
+
+func (c Call) hashScope() ([]byte, error) {
+	scope, err := json.Marshal([]any{c.Caller.ToOwner(), c.Key, c.Operation, c.Input})
+	if err != nil {
+		return nil, fmt.Errorf("encode input of %s: %w", c.Operation, err)
+	}
+	hash := sha256.Sum256(scope)
+	return hash[:], nil
 }

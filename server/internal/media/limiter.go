@@ -3,6 +3,7 @@ package media
 import (
 	"context"
 	"runtime"
+	"runtime/debug"
 	"time"
 
 	"golang.org/x/sync/semaphore"
@@ -10,11 +11,11 @@ import (
 	"galbe.fr/server/internal/problem"
 )
 
-// pixelBudget admits two 12-megapixel photos at once.
-const pixelBudget = 25_000_000
+// memoryBudgetBytes admits two 12-megapixel photos at once.
+const memoryBudgetBytes = 100_000_000
 
-// limiter bounds the images in progress by their total area, which bounds memory, and by their
-// number, which is at most one per processor. An image larger than the budget runs alone.
+// limiter bounds the images in progress by their total memory, and by their number,
+// which is at most one per processor. An image larger than the budget runs alone.
 type limiter struct {
 	semaphore     *semaphore.Weighted
 	minimumWeight int64
@@ -23,15 +24,15 @@ type limiter struct {
 
 func newLimiter(queueTimeout time.Duration) *limiter {
 	return &limiter{
-		semaphore:     semaphore.NewWeighted(pixelBudget),
-		minimumWeight: pixelBudget / int64(runtime.GOMAXPROCS(0)),
+		semaphore:     semaphore.NewWeighted(memoryBudgetBytes),
+		minimumWeight: memoryBudgetBytes / int64(runtime.GOMAXPROCS(0)),
 		queueTimeout:  queueTimeout,
 	}
 }
 
 // acquire waits for capacity. Errors: ServerBusy.
-func (l *limiter) acquire(ctx context.Context, pixelCount int64) (release func(), err error) {
-	weight := min(max(pixelCount, l.minimumWeight), pixelBudget)
+func (l *limiter) acquire(ctx context.Context, byteCount int64) (release func(), err error) {
+	weight := min(max(byteCount, l.minimumWeight), memoryBudgetBytes)
 	queueCtx, cancel := context.WithTimeout(ctx, l.queueTimeout)
 	defer cancel()
 	if l.semaphore.Acquire(queueCtx, weight) != nil {
@@ -40,5 +41,11 @@ func (l *limiter) acquire(ctx context.Context, pixelCount int64) (release func()
 		}
 		return nil, problem.Errorf(problem.ServerBusy, "no image processing capacity within %s", l.queueTimeout)
 	}
-	return func() { l.semaphore.Release(weight) }, nil
+	return func() {
+		// The collector would otherwise let the heap grow to twice this image before reclaiming it.
+		if byteCount > memoryBudgetBytes {
+			debug.FreeOSMemory()
+		}
+		l.semaphore.Release(weight)
+	}, nil
 }

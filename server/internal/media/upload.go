@@ -75,7 +75,7 @@ func (s *Service) processImage(ctx context.Context, file photo.File, process fun
 	if err != nil {
 		return err
 	}
-	release, err := s.limiter.acquire(ctx, source.PixelCount)
+	release, err := s.limiter.acquire(ctx, source.DecodingBytes)
 	if err != nil {
 		return err
 	}

@@ -5,6 +5,7 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"math"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -50,7 +51,8 @@ func (q Query) DecodeCursor(initial Position) (Position, error) {
 	}
 	var position Position
 	content, err := base64.RawURLEncoding.DecodeString(q.Cursor)
-	if err != nil || json.Unmarshal(content, &position) != nil {
+	// PostgreSQL refuses a parameter that has a NUL character.
+	if err != nil || json.Unmarshal(content, &position) != nil || strings.ContainsRune(position.Text, 0) {
 		return Position{}, problem.NewFieldError("cursor", problem.FieldInvalid)
 	}
 	return position, nil

@@ -17,13 +17,15 @@ type format struct {
 	decode       func(io.Reader) (image.Image, error)
 	// readOrientation returns the transformation that remains to be applied after decode.
 	readOrientation func(io.ReadSeeker) orientation
+	// readBytesPerPixel returns the memory that decode allocates for each pixel.
+	readBytesPerPixel func(io.Reader, image.Config) (float64, error)
 }
 
 var (
-	jpegFormat = format{jpeg.DecodeConfig, jpeg.Decode, newEXIFOrientationReader(imagemeta.JPEG)}
-	pngFormat  = format{png.DecodeConfig, png.Decode, newEXIFOrientationReader(imagemeta.PNG)}
+	jpegFormat = format{jpeg.DecodeConfig, jpeg.Decode, newEXIFOrientationReader(imagemeta.JPEG), readJPEGBytesPerPixel}
+	pngFormat  = format{png.DecodeConfig, png.Decode, newEXIFOrientationReader(imagemeta.PNG), readPNGBytesPerPixel}
 	// A HEIC file repeats in EXIF the rotation of its container, which decodeHEIC has applied.
-	heicFormat = format{heic.DecodeConfig, decodeHEIC, func(io.ReadSeeker) orientation { return upright }}
+	heicFormat = format{heic.DecodeConfig, decodeHEIC, func(io.ReadSeeker) orientation { return upright }, getHEICBytesPerPixel}
 )
 
 var formatsByMediaType = map[string]format{

@@ -17,6 +17,9 @@ const (
 	MaxFileBytes = 10 << 20
 	// MaxPixelCount is the area of the largest accepted image.
 	MaxPixelCount = 64_000_000
+	// MaxDecodingBytes bounds the memory of one image. A costly encoding, such as progressive JPEG,
+	// reaches it with fewer than MaxPixelCount pixels.
+	MaxDecodingBytes = MaxPixelCount * rgbaBytesPerPixel
 
 	maxSidePixels = 1600
 	// maxSourceSidePixels is JPEG's own limit. Resampling allocates per row and column, so an image
@@ -26,8 +29,9 @@ const (
 
 // Source is a file whose format and dimensions are accepted, and which is not decoded yet.
 type Source struct {
-	// PixelCount is the area that Decode allocates.
 	PixelCount int64
+	// DecodingBytes estimates the memory that Decode allocates.
+	DecodingBytes int64
 
 	file   io.ReaderAt
 	size   int64
@@ -71,6 +75,15 @@ func Inspect(file File) (Source, error) {
 	if source.PixelCount > MaxPixelCount || max(header.Width, header.Height) > maxSourceSidePixels {
 		return Source{}, problem.Errorf(problem.MediaTooLarge, "image size %dx%d exceeds maximum %d pixels or %d a side",
 			header.Width, header.Height, MaxPixelCount, maxSourceSidePixels)
+	}
+	bytesPerPixel, err := source.format.readBytesPerPixel(source.newReader(), header)
+	if err != nil {
+		return Source{}, problem.Errorf(problem.MediaUnsupported, "read image encoding: %v", err)
+	}
+	source.DecodingBytes = int64(max(bytesPerPixel, rgbaBytesPerPixel) * float64(source.PixelCount))
+	if source.DecodingBytes > MaxDecodingBytes {
+		return Source{}, problem.Errorf(problem.MediaTooLarge, "decoding memory %d of image size %dx%d exceeds maximum %d bytes",
+			source.DecodingBytes, header.Width, header.Height, MaxDecodingBytes)
 	}
 	return source, nil
 }

@@ -70,9 +70,10 @@ func (s *Service) SetGuestEmail(ctx context.Context, caller auth.Caller, id uuid
 	})
 }
 
+// applyDriverTrigger succeeds without a change when it repeats the latest transition.
 func (s *Service) applyDriverTrigger(ctx context.Context, caller auth.Caller, id uuid.UUID, trigger repaircase.Trigger) (Case, error) {
 	return s.updateCase(ctx, caller, id, func(tx database.Tx, request *repaircase.Request, now time.Time) error {
-		return repaircase.ApplyTrigger(ctx, tx, request, trigger, now)
+		return repaircase.ApplyTriggerOnce(ctx, tx, request, trigger, now)
 	})
 }
 

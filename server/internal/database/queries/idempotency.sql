@@ -6,3 +6,6 @@ RETURNING result_id;
 
 -- name: DeleteExpiredIdempotencyKeys :exec
 DELETE FROM idempotency_keys WHERE expires_at <= $1;
+
+-- name: HasIdempotencyKey :one
+SELECT EXISTS (SELECT FROM idempotency_keys WHERE key_hash = $1);

@@ -16,3 +16,6 @@ DELETE FROM pending_emails WHERE request_id = ANY (@request_ids::uuid[]);
 
 -- name: DeleteExpiredEmails :exec
 DELETE FROM pending_emails WHERE expires_at <= $1;
+
+-- name: CountPendingEmails :one
+SELECT count(*) FROM pending_emails;

@@ -13,6 +13,7 @@ import { IconTile } from '../../../components/icon-tile';
 import { ErrorNotice, Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { unwrapResponse } from '../../../core/api/api-client';
+import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { useServices } from '../../../core/services';
@@ -34,6 +35,7 @@ export function ResetCodeStep({ email, onChangeEmail }: ResetCodeStepProps): Rea
   const { t } = useTranslation(['account', 'errors']);
   const { api, sessionManager } = useServices();
   const isOnline = useIsOnline();
+  const callIdempotently = useIdempotentCall();
   const resend = useMutation({ mutationFn: useRequestResetCode() });
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -42,8 +44,13 @@ export function ResetCodeStep({ email, onChangeEmail }: ResetCodeStepProps): Rea
   const mutation = useFormMutation({
     form,
     mutationFn: async (values) => {
-      const account = await unwrapResponse(
-        api.POST('/auth/password-reset/confirm', { body: { email, ...values } }),
+      const account = await callIdempotently((header) =>
+        unwrapResponse(
+          api.POST('/auth/password-reset/confirm', {
+            params: { header },
+            body: { email, ...values },
+          }),
+        ),
       ).catch(convertToFieldError('reset_code_invalid', { field: 'code', code: 'invalid' }));
       await sessionManager.startSession(account);
     },

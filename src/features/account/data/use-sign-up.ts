@@ -1,5 +1,6 @@
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { useLanguage } from '../../../core/i18n/use-language';
 import { useServices } from '../../../core/services';
 import { convertToFieldError } from './convert-to-field-error';
@@ -16,9 +17,12 @@ export const SIGN_UP_FIELD_NAMES = {
 export function useSignUp(): (input: Omit<Schemas['SignUpInput'], 'language'>) => Promise<void> {
   const { api, sessionManager } = useServices();
   const language = useLanguage();
+  const callIdempotently = useIdempotentCall();
   return async (input) => {
-    const account = await unwrapResponse(
-      api.POST('/auth/sign-up', { body: { ...input, language } }),
+    const account = await callIdempotently((header) =>
+      unwrapResponse(
+        api.POST('/auth/sign-up', { params: { header }, body: { ...input, language } }),
+      ),
     ).catch(convertToFieldError('email_in_use', { field: 'email', code: 'duplicate' }));
     await sessionManager.startSession(account);
   };
