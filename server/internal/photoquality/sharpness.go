@@ -19,7 +19,7 @@ const (
 	sharpTileCount = 3
 )
 
-// measureSharpness returns the score of the worst of four directions, since camera shake blurs only one.
+// measureSharpness returns the score of the worst of four directions.
 func measureSharpness(plane lumaPlane) float64 {
 	sharpness := 1.0
 	for _, offset := range []int{1, plane.width, plane.width + 1, plane.width - 1} {
