@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
   createGuestCase,
+  enableAirplaneMode,
   expect,
   getButton,
   getField,
   getText,
   openCase,
+  PHOTO_WIDTH,
+  pickPhotos,
   SHOP_LOGIN,
   signIn,
   test,
@@ -38,6 +41,34 @@ test('a guest and a repairer exchange messages', async ({ page, createApi, openD
 
   await expect(getText(page, 'Yes, for free.')).toBeVisible();
   await expect(getText(page, /· Read$/)).toBeVisible();
+});
+
+test('photos picked offline reach the repairer once sent', async ({
+  page,
+  createApi,
+  openDevice,
+}) => {
+  await createGuestCase(page, createApi);
+  await openThread(page);
+  await enableAirplaneMode(page);
+  await getButton(page, 'Add photos').click();
+  await pickPhotos(getButton(page, 'Gallery'), ['dent', 'notVehicle']);
+  await expect(getButton(page, 'Remove photo 2')).toBeVisible();
+  await expect(getText(page, /^Your message is kept/)).toBeVisible();
+  await page.context().setOffline(false);
+  await openThread(page);
+
+  await getButton(page, 'Send').click();
+
+  await expect(getButton(page, 'Enlarge photo 2')).toBeVisible();
+  const shopPage = await openDevice();
+  await signIn(shopPage, SHOP_LOGIN);
+  await shopPage.getByRole('tab', { name: /Messages/ }).click();
+  await getButton(shopPage, /2 photos/).click();
+  await expect(getButton(shopPage, 'Enlarge photo 2').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    PHOTO_WIDTH,
+  );
 });
 
 test('reading a thread clears the unread badges', async ({ page, createApi, shopApi }) => {

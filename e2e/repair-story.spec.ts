@@ -90,7 +90,7 @@ test('a repair runs from the request to the review', async ({
     await getButton(shopPage, 'Vehicle received').click();
     await getButton(shopPage, 'Yes, it is here').click();
     await getButton(shopPage, 'Repair finished').click();
-    await getButton(shopPage, 'Yes, tell the driver').click();
+    await getButton(shopPage, 'Finish at €550').click();
 
     await inbox.waitForMessage(DRIVER_EMAIL, /ready/i);
   });

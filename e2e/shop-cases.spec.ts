@@ -130,7 +130,7 @@ test('a job is received, then finished', async ({ page, server, driverApi, booki
   await getButton(page, 'Vehicle received').click();
   await getButton(page, 'Yes, it is here').click();
   await getButton(page, 'Repair finished').click();
-  await getButton(page, 'Yes, tell the driver').click();
+  await getButton(page, /^Finish at/).click();
 
   await expect(getHeading(page, 'Completed')).toBeVisible();
   expect((await getCase(driverApi, booking.requestId)).request.status).toBe('completed');

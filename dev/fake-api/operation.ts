@@ -24,7 +24,11 @@ type RequestBody<Name extends Operation> = Contract[Name] extends {
   ? Content extends { 'application/json': infer Body }
     ? Body
     : FormData
-  : undefined;
+  : Contract[Name] extends { requestBody?: never }
+    ? undefined
+    : Contract[Name] extends { requestBody?: { content: { 'application/json': infer Body } } }
+      ? Body | undefined
+      : never;
 
 type PathParams<Name extends Operation> = Contract[Name] extends {
   parameters: { path: infer Params };

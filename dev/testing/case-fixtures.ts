@@ -1,5 +1,6 @@
 import type { Schemas } from '../../src/core/api/types';
 import { AWAITING_CASE } from '../fake-api/resources/cases';
+import { createPhoto } from '../fake-api/resources/media';
 import { CHEAPEST_QUOTE } from '../fake-api/resources/quotes';
 
 // The dates suit the tests' clock, Monday 11 January 2027 at 10:00 in Paris.
@@ -33,7 +34,12 @@ export { AWAITING_CASE };
 
 export const ACCEPTED_CASE = changeCase(AWAITING_CASE, {
   request: { status: 'accepted' },
-  submission: { status: 'accepted', agreedTotalCents: 48000, repairDays: 2 },
+  submission: {
+    status: 'accepted',
+    agreedTotalCents: 48000,
+    maximumFinalTotalCents: 48000,
+    repairDays: 2,
+  },
   shopContact: {
     address: '18 rue des Tuiliers',
     postcode: '69008',
@@ -82,12 +88,21 @@ export const IN_REPAIR_CASE = changeCase(BOOKED_CASE, {
   actions: [],
 });
 
+export const PENDING_CHANGE: Schemas['PriceChange'] = {
+  id: '0d000000-0000-4000-8000-000000000007',
+  status: 'pending',
+  amountCents: 12000,
+  reason: 'The hinge is bent.',
+  photos: [createPhoto('0d000000-0000-4000-8000-000000000008')],
+  createdAt: '2027-01-11T08:30:00Z',
+};
+
 export const COMPLETED_CASE = changeCase(IN_REPAIR_CASE, {
   request: { status: 'completed' },
-  submission: { status: 'completed' },
+  submission: { status: 'completed', finalTotalCents: 48000 },
   booking: { ...BOOKING, status: 'done' },
   event: { kind: 'completed', actor: 'repairer' },
-  actions: ['review'],
+  actions: ['review', 'share_summary'],
 });
 
 export const EXPIRED_CASE = changeCase(ACCEPTED_CASE, {

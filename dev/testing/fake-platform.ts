@@ -8,6 +8,7 @@ import type {
 } from '../../src/platform/platform';
 import { BarChart } from '../preview/platform/bar-chart';
 import { DatePicker } from '../preview/platform/date-picker';
+import { FakeFileSharing } from './fake-file-sharing';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakeNetwork } from './fake-network';
 import { FakePhotoFiles } from './fake-photo-files';
@@ -29,6 +30,7 @@ export class FakePlatform implements Platform {
   readonly keystore = new MemoryStorage();
   readonly photoFiles = new FakePhotoFiles();
   readonly imagePicker = new FakeImagePicker(this.photoFiles);
+  readonly fileSharing = new FakeFileSharing();
   readonly geolocation = new FakeGeolocation();
   readonly network = new FakeNetwork();
   readonly reminders = new FakeReminders();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
 import type { Schemas } from '../../src/core/api/types';
 import { SHOP_LOGIN, signIn } from './account';
+import { uploadPhoto } from './api';
 import { getButton } from './page';
 
 type ShopCase = Schemas['ShopCase'];
@@ -49,7 +50,22 @@ export function receiveVehicle(api: ApiClient, submissionId: string): Promise<Sh
   return unwrapResponse(api.POST('/submissions/{submissionId}/receive', { params }));
 }
 
-export function finishRepair(api: ApiClient, submissionId: string): Promise<ShopCase> {
+/** Asks for extra work with one photo, while the car is in repair. */
+export async function requestPriceChange(
+  api: ApiClient,
+  submissionId: string,
+  fields: Omit<Schemas['PriceChangeInput'], 'photoKeys'>,
+): Promise<ShopCase> {
   const params = { path: { submissionId } };
-  return unwrapResponse(api.POST('/submissions/{submissionId}/finish', { params }));
+  const body = { ...fields, photoKeys: [(await uploadPhoto(api, 'dent', 'message')).key] };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/price-changes', { params, body }));
+}
+
+export function finishRepair(
+  api: ApiClient,
+  submissionId: string,
+  body: Schemas['CompletionInput'] = {},
+): Promise<ShopCase> {
+  const params = { path: { submissionId } };
+  return unwrapResponse(api.POST('/submissions/{submissionId}/finish', { params, body }));
 }

@@ -7,6 +7,7 @@ import { createPersistOptions } from '../core/query/query-client';
 import { useQueryLifecycle } from '../core/query/use-query-lifecycle';
 import { ServicesContext } from '../core/services';
 import { DraftContext } from '../features/estimate/store/draft-context';
+import { MessageDraftContext } from '../features/messages/store/message-draft-store';
 import { OnboardingContext } from '../features/shop/store/onboarding-store';
 import type { Platform } from '../platform/platform';
 import { loadAppState, type AppState } from './load-app-state';
@@ -23,14 +24,16 @@ function LoadedStateProvider({ state, children }: LoadedStateProviderProps): Rea
     <ServicesContext value={state.services}>
       <DraftContext value={state.draftStore}>
         <OnboardingContext value={state.onboardingStore}>
-          {/* Sign-out replaces `deviceId`, so no screen keeps the state of the previous user. */}
-          <PersistQueryClientProvider
-            key={deviceId}
-            client={state.queryClient}
-            persistOptions={createPersistOptions(state.queryPersister, deviceId)}
-          >
-            {children}
-          </PersistQueryClientProvider>
+          <MessageDraftContext value={state.messageDraftStore}>
+            {/* Sign-out replaces `deviceId`, so no screen keeps the state of the previous user. */}
+            <PersistQueryClientProvider
+              key={deviceId}
+              client={state.queryClient}
+              persistOptions={createPersistOptions(state.queryPersister, deviceId)}
+            >
+              {children}
+            </PersistQueryClientProvider>
+          </MessageDraftContext>
         </OnboardingContext>
       </DraftContext>
     </ServicesContext>

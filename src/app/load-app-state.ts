@@ -11,9 +11,13 @@ import type { Services } from '../core/services';
 import { SessionManager } from '../core/session/session-manager';
 import { createSessionMiddleware } from '../core/session/session-middleware';
 import { getCredentialHeaders, loadSessionStore } from '../core/session/session-store';
-import { loadMessageDraftStore } from '../core/storage/message-draft-store';
 import { monitorWrites } from '../core/storage/monitored-storage';
 import { DraftStore } from '../features/estimate/store/draft-store';
+import {
+  discardMessageDrafts,
+  loadMessageDraftStore,
+  type MessageDraftStore,
+} from '../features/messages/store/message-draft-store';
 import {
   discardOnboarding,
   loadOnboardingStore,
@@ -24,6 +28,7 @@ import type { Platform } from '../platform/platform';
 export interface AppState {
   readonly services: Services;
   readonly draftStore: DraftStore;
+  readonly messageDraftStore: MessageDraftStore;
   readonly onboardingStore: OnboardingStore;
   readonly queryClient: QueryClient;
   readonly queryPersister: Persister;
@@ -40,6 +45,7 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
       DraftStore.load(platform, storage),
       loadOnboardingStore(storage),
     ]);
+  platform.fileSharing.removeFiles().catch(console.warn);
   const queryClient = createQueryClient();
   const queryPersister = createQueryPersister(platform.storage);
 
@@ -51,12 +57,13 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
       await Promise.all([
         eraseQueryCache(queryClient, queryPersister),
         platform.reminders.cancelAll(),
+        platform.fileSharing.removeFiles(),
       ]);
     },
     eraseUserInput() {
       draftStore.discardDraft();
       discardOnboarding(onboardingStore, platform.photoFiles);
-      messageDraftStore.setState({}, true);
+      discardMessageDrafts(messageDraftStore, platform.photoFiles);
       preferencesStore.setState({ postcode: undefined, policy: undefined });
     },
   });
@@ -72,9 +79,9 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
       sessionStore,
       sessionManager,
       preferencesStore,
-      messageDraftStore,
     },
     draftStore,
+    messageDraftStore,
     onboardingStore,
     queryClient,
     queryPersister,

@@ -4,7 +4,6 @@ import type { ApiClient } from './api/api-client';
 import type { PreferencesStore } from './preferences/preferences-store';
 import type { SessionManager } from './session/session-manager';
 import type { SessionStore } from './session/session-store';
-import type { MessageDraftStore } from './storage/message-draft-store';
 import type { UnsavedKeysStore } from './storage/monitored-storage';
 
 export interface Services {
@@ -13,7 +12,6 @@ export interface Services {
   readonly sessionStore: SessionStore;
   readonly sessionManager: SessionManager;
   readonly preferencesStore: PreferencesStore;
-  readonly messageDraftStore: MessageDraftStore;
   readonly unsavedKeysStore: UnsavedKeysStore;
 }
 

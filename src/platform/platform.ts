@@ -27,6 +27,22 @@ export interface PhotoFiles {
   appendToForm(form: FormData, fieldName: string, fileName: string): Promise<void>;
 }
 
+export interface SharedFile {
+  /** The name that the recipient sees. */
+  readonly fileName: string;
+  readonly mimeType: string;
+  readonly content: Blob;
+}
+
+export interface FileSharing {
+  /**
+   * Opens the share sheet, and resolves also when it is dismissed. Android keeps a copy of the file
+   * for the receiving app, until the next share or `removeFiles`.
+   */
+  shareFile(file: SharedFile): Promise<void>;
+  removeFiles(): Promise<void>;
+}
+
 export type PositionResult =
   | { readonly status: 'found'; readonly lat: number; readonly lng: number }
   | { readonly status: 'denied' | 'unavailable' };
@@ -133,6 +149,7 @@ export interface Platform {
   readonly keystore: KeyValueStorage;
   readonly imagePicker: ImagePicker;
   readonly photoFiles: PhotoFiles;
+  readonly fileSharing: FileSharing;
   readonly geolocation: Geolocation;
   readonly network: NetworkStatus;
   readonly reminders: Reminders;

@@ -34,6 +34,8 @@ export const AWAITING_CASE: Case = {
     ],
     createdAt: SUBMITTED_AT,
     expiresAt: '2027-01-18T08:00:00Z',
+    details: {},
+    search: { sort: 'closest', services: [], radiusKm: 30 },
   },
   submission: {
     id: '0d000000-0000-4000-8000-000000000005',
@@ -43,6 +45,8 @@ export const AWAITING_CASE: Case = {
     responseDeadline: '2027-01-13T08:00:00Z',
     isThreadOpen: true,
     unreadMessageCount: 0,
+    priceChanges: [],
+    afterPhotos: [],
   },
   events: [{ kind: 'submitted', actor: 'driver', occurredAt: SUBMITTED_AT }],
   actions: ['withdraw', 'cancel'],
@@ -117,4 +121,22 @@ export const handlers: Handlers = {
 
   'POST /requests/{requestId}/close': ({ params, body: { outcome } }, database) =>
     changeStatus(database, params.requestId, outcome, outcome === 'completed' ? ['review'] : []),
+
+  'POST /price-changes/{priceChangeId}/answer': ({ params, body }, database) => {
+    const isAnswered = ({ id }: Schemas['PriceChange']): boolean => id === params.priceChangeId;
+    const repairCase = requireRow(
+      [...database.getTable(createCaseTable).values()].find(({ submission }) =>
+        submission.priceChanges.some(isAnswered),
+      ),
+    );
+    const { submission } = repairCase;
+    const change = requireRow(submission.priceChanges.find(isAnswered));
+    change.status = body.approved ? 'approved' : 'refused';
+    submission.maximumFinalTotalCents =
+      (submission.maximumFinalTotalCents ?? 0) + (body.approved ? change.amountCents : 0);
+    return changeStatus(database, repairCase.request.id, 'in_repair', []);
+  },
+
+  'GET /cases/{requestId}/summary': () =>
+    new Response('%PDF-1.4', { headers: { 'Content-Type': 'application/pdf' } }),
 };

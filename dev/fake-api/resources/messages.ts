@@ -3,6 +3,7 @@ import type { Schemas } from '../../../src/core/api/types';
 import type { TableFactory } from '../database';
 import type { Handlers } from '../operation';
 import { createCaseTable } from './cases';
+import { createPhoto } from './media';
 
 /** Oldest first. */
 export const createMessageTable: TableFactory<Schemas['Message']> = () => new Map();
@@ -14,9 +15,16 @@ export const handlers: Handlers = {
       .reverse(),
   }),
 
-  'POST /messages': ({ body }, database) => {
-    const sentAt = new Date().toISOString();
-    const message = { ...body, id: randomUUID(), isOwn: true, read: false, sentAt };
+  'POST /messages': ({ body: { submissionId, text = '', photoKeys = [] } }, database) => {
+    const message = {
+      id: randomUUID(),
+      submissionId,
+      text,
+      photos: photoKeys.map(createPhoto),
+      isOwn: true,
+      read: false,
+      sentAt: new Date().toISOString(),
+    };
     database.getTable(createMessageTable).set(message.id, message);
     return Response.json(message, { status: 201 });
   },

@@ -16,7 +16,7 @@ const ACTIONS: Partial<Record<Submission['status'], ShopCase['actions']>> = {
   awaiting: ['accept', 'decline'],
   accepted: ['decline'],
   booked: ['receive', 'release', 'no_show'],
-  in_repair: ['finish', 'cancel'],
+  in_repair: ['finish', 'request_price_change', 'cancel'],
 };
 
 const VIEWS: Partial<Record<Submission['status'], Schemas['ShopCaseView']>> = {
@@ -25,6 +25,12 @@ const VIEWS: Partial<Record<Submission['status'], Schemas['ShopCaseView']>> = {
   booked: 'jobs',
   in_repair: 'jobs',
 };
+
+function listActions({ status, priceChanges }: Submission): ShopCase['actions'] {
+  return priceChanges.some((change) => change.status === 'pending')
+    ? ['cancel']
+    : (ACTIONS[status] ?? []);
+}
 
 export const SUBMITTED_ITEM: Schemas['DamageItem'] = {
   id: '0e000000-0000-4000-8000-000000000001',
@@ -45,6 +51,8 @@ export function createShopCase(changes: Partial<Submission> = {}): ShopCase {
     responseDeadline: new Date(Date.now() + 48 * HOUR_MS).toISOString(),
     isThreadOpen: true,
     unreadMessageCount: 0,
+    priceChanges: [],
+    afterPhotos: [],
     ...changes,
   };
   return {
@@ -54,7 +62,8 @@ export function createShopCase(changes: Partial<Submission> = {}): ShopCase {
     city: 'Lyon',
     items: [SUBMITTED_ITEM],
     events: [{ kind: 'submitted', actor: 'driver', occurredAt: submittedAt }],
-    actions: ACTIONS[submission.status] ?? [],
+    actions: listActions(submission),
+    details: {},
   };
 }
 
@@ -64,7 +73,12 @@ export function createBookedShopCase(
 ): ShopCase {
   const slotStartMs = Date.parse(slotStart);
   return {
-    ...createShopCase({ status, agreedTotalCents: CLOSEST_QUOTE.totalCents, repairDays: 1 }),
+    ...createShopCase({
+      status,
+      agreedTotalCents: CLOSEST_QUOTE.totalCents,
+      maximumFinalTotalCents: CLOSEST_QUOTE.totalCents,
+      repairDays: 1,
+    }),
     customer: { name: DRIVER.name, phone: DRIVER.phone, email: DRIVER.email },
     booking: {
       id: crypto.randomUUID(),
@@ -105,6 +119,7 @@ export function summariseShopCase(shopCase: ShopCase): Schemas['ShopCaseSummary'
     slotStart: booking?.slotStart,
     unreadMessageCount: submission.unreadMessageCount,
     updatedAt: submission.submittedAt,
+    actions: shopCase.actions,
   };
 }
 
@@ -115,7 +130,7 @@ export function updateShopCase(
 ): ShopCase {
   const shopCase = requireRow(database.getTable(createShopCaseTable).get(submissionId));
   const submission = { ...shopCase.submission, ...changes };
-  return Object.assign(shopCase, { submission, actions: ACTIONS[submission.status] ?? [] });
+  return Object.assign(shopCase, { submission, actions: listActions(submission) });
 }
 
 function applyAction(
@@ -156,8 +171,27 @@ export const handlers: Handlers = {
     applyAction(database, params, 'release', { status: 'accepted' }),
   'POST /submissions/{submissionId}/receive': ({ params }, database) =>
     applyAction(database, params, 'receive', { status: 'in_repair' }),
-  'POST /submissions/{submissionId}/finish': ({ params }, database) =>
-    applyAction(database, params, 'finish', { status: 'completed' }),
+  'POST /submissions/{submissionId}/price-changes': (
+    { params, body: { photoKeys, ...fields } },
+    database,
+  ) =>
+    applyAction(database, params, 'request_price_change', {
+      priceChanges: [
+        {
+          ...fields,
+          id: crypto.randomUUID(),
+          status: 'pending',
+          photos: photoKeys.map(createPhoto),
+          createdAt: new Date().toISOString(),
+        },
+      ],
+    }),
+  'POST /submissions/{submissionId}/finish': ({ params, body = {} }, database) =>
+    applyAction(database, params, 'finish', {
+      status: 'completed',
+      finalTotalCents: body.finalTotalCents,
+      afterPhotos: (body.afterPhotoKeys ?? []).map(createPhoto),
+    }),
   'POST /submissions/{submissionId}/no-show': ({ params }, database) =>
     applyAction(database, params, 'no_show', { status: 'cancelled' }),
   'POST /submissions/{submissionId}/cancel': ({ params }, database) =>

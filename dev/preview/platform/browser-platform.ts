@@ -2,6 +2,7 @@ import type { Platform } from '../../../src/platform/platform';
 import { BarChart } from './bar-chart';
 import { BrowserImage } from './browser-image';
 import { DatePicker } from './date-picker';
+import { fileSharing } from './file-sharing';
 import { geolocation } from './geolocation';
 import { imagePicker } from './image-picker';
 import { network } from './network-status';
@@ -17,6 +18,7 @@ export const browserPlatform: Platform = {
   keystore: createLocalStorage('keystore'),
   imagePicker,
   photoFiles,
+  fileSharing,
   geolocation,
   network,
   reminders,

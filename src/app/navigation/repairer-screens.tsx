@@ -5,7 +5,9 @@ import { WeeklyTemplateScreen } from '../../features/calendar/screens/weekly-tem
 import { OfferEditorScreen } from '../../features/offers/screens/offer-editor-screen';
 import { OffersScreen } from '../../features/offers/screens/offers-screen';
 import { AcceptanceScreen } from '../../features/shop-cases/screens/acceptance-screen';
+import { CompletionScreen } from '../../features/shop-cases/screens/completion-screen';
 import { DeclineScreen } from '../../features/shop-cases/screens/decline-screen';
+import { PriceChangeScreen } from '../../features/shop-cases/screens/price-change-screen';
 import { ShopCaseScreen } from '../../features/shop-cases/screens/shop-case-screen';
 import { ShopProfileScreen } from '../../features/shop/screens/shop-profile-screen';
 import { RepairerTabs } from './repairer-tabs';
@@ -18,6 +20,8 @@ export function renderRepairerScreens(): ReactElement {
       <Stack.Screen name="ShopCase" component={ShopCaseScreen} />
       <Stack.Screen name="Acceptance" component={AcceptanceScreen} />
       <Stack.Screen name="Decline" component={DeclineScreen} />
+      <Stack.Screen name="PriceChange" component={PriceChangeScreen} />
+      <Stack.Screen name="Completion" component={CompletionScreen} />
       <Stack.Screen name="RepairerAccount" component={AccountScreen} />
       <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="Calendar" component={CalendarScreen} />

@@ -62,6 +62,8 @@ type ShopParams = {
   ShopCase: { submissionId: string };
   Acceptance: { submissionId: string };
   Decline: { submissionId: string };
+  PriceChange: { submissionId: string };
+  Completion: { submissionId: string };
   RepairerAccount: undefined;
   ShopProfile: undefined;
   Calendar: undefined;

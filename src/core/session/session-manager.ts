@@ -14,7 +14,7 @@ import {
 export interface LocalData {
   /** Loads the data on screen again, and keeps it meanwhile. */
   refreshServerData(): void;
-  /** Erases the copies of the server's data: the query cache and the reminders. */
+  /** Erases the copies of the server's data: the query cache, the reminders and shared files. */
   eraseServerData(): Promise<void>;
   /** Erases what the user entered: the draft, its photos and the last postcode. */
   eraseUserInput(): void;

@@ -1,13 +1,14 @@
 import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Image } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { v4 as createUuid } from 'uuid';
 import type { Platform } from '../platform';
 import { BarChart } from './bar-chart';
 import { DatePicker } from './date-picker';
+import { fileSharing } from './file-sharing';
 import { geolocation } from './geolocation';
+import { Image } from './image';
 import { imagePicker } from './image-picker';
 import { keystore } from './keystore';
 import { createNetworkStatus } from './network-status';
@@ -23,6 +24,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     keystore,
     imagePicker,
     photoFiles,
+    fileSharing,
     geolocation,
     network: createNetworkStatus(),
     reminders: createReminders(),

@@ -18,6 +18,7 @@ export const commonEn = {
     cancel: 'Cancel',
     change: 'Change',
     close: 'Close',
+    confirm: 'Confirm',
     continue: 'Continue',
     remove: 'Remove',
     retry: 'Try again',
@@ -41,11 +42,13 @@ export const commonEn = {
     label_one: 'Rated {{rating}} out of 5, {{count}} review',
     label_other: 'Rated {{rating}} out of 5, {{count}} reviews',
   },
+  photoLimit: 'You can add up to {{limit}} photos. Remove one to add another.',
   photoViewer: {
     enlarge: 'Enlarge photo {{position}}',
     position: 'Photo {{current}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
+    region: 'Where the damage was found',
   },
   priceScale: {
     caption: 'Range the repairer can confirm',

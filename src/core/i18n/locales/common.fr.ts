@@ -20,6 +20,7 @@ export const commonFr: typeof commonEn = {
     cancel: 'Annuler',
     change: 'Modifier',
     close: 'Fermer',
+    confirm: 'Valider',
     continue: 'Continuer',
     remove: 'Supprimer',
     retry: 'Réessayer',
@@ -43,11 +44,13 @@ export const commonFr: typeof commonEn = {
     label_one: 'Noté {{rating}} sur 5, {{count}} avis',
     label_other: 'Noté {{rating}} sur 5, {{count}} avis',
   },
+  photoLimit: 'Vous pouvez ajouter {{limit}} photos au plus. Retirez-en une pour la remplacer.',
   photoViewer: {
     enlarge: 'Agrandir la photo {{position}}',
     position: 'Photo {{current}} sur {{total}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',
+    region: 'Zone où le dégât a été repéré',
   },
   priceScale: {
     caption: 'Marge d’ajustement du réparateur',

@@ -12,6 +12,8 @@ export const errorsEn: ErrorTexts = {
     body_too_large: 'This is too long to send. Shorten it and try again.',
     cancellation_too_late: 'The drop-off is less than 24 hours away. Call the shop to change it.',
     email_in_use: 'This email already has an account. Sign in instead.',
+    final_total_too_high:
+      'The final price cannot exceed the agreed price plus approved extra work.',
     forbidden: 'This account cannot do that.',
     forecast_unavailable: 'Forecast unavailable',
     internal: 'Something went wrong on our side. Try again in a moment.',
@@ -29,6 +31,7 @@ export const errorsEn: ErrorTexts = {
     postcode_invalid: 'A postcode has 5 digits, such as 06000.',
     postcode_overseas: 'Galbe covers mainland France and Corsica only.',
     postcode_unknown: 'We do not know this postcode. For a CEDEX, use the town’s own postcode.',
+    price_change_pending: 'The driver has not yet answered your request for extra work.',
     quote_changed: 'The shop’s price has changed. Check the new estimate.',
     rate_limited: 'Too many attempts. Wait a few minutes and try again.',
     repairer_unavailable: 'This shop is no longer taking this request. Choose another.',

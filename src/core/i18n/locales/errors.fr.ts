@@ -7,6 +7,8 @@ export const errorsFr: ErrorTexts = {
     cancellation_too_late:
       'Le dépôt a lieu dans moins de 24 heures. Appelez l’atelier pour le modifier.',
     email_in_use: 'Cet e-mail a déjà un compte. Connectez-vous.',
+    final_total_too_high:
+      'Le prix final ne peut pas dépasser le prix convenu et les suppléments acceptés.',
     forbidden: 'Ce compte ne permet pas cette action.',
     forecast_unavailable: 'Prévisions indisponibles',
     internal: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
@@ -24,6 +26,7 @@ export const errorsFr: ErrorTexts = {
     postcode_invalid: 'Un code postal compte 5 chiffres, par exemple 06000.',
     postcode_overseas: 'Galbe ne couvre que la France métropolitaine.',
     postcode_unknown: 'Code postal inconnu. Pour un CEDEX, utilisez celui de la commune.',
+    price_change_pending: 'Le client n’a pas encore répondu à votre demande de supplément.',
     quote_changed: 'Le prix de l’atelier a changé. Vérifiez la nouvelle estimation.',
     rate_limited: 'Trop de tentatives. Patientez quelques minutes et réessayez.',
     repairer_unavailable: 'Cet atelier ne prend plus cette demande. Choisissez-en un autre.',

@@ -38,7 +38,7 @@ export function CancellationActions({ repairCase }: CaseProps): ReactElement {
   const { request, submission, shopContact, actions } = repairCase;
   const withdrawal = useWithdrawSubmission(request.id);
   const cancellation = useCancelRequest(request.id);
-  const openResults = useOpenResults(request.id);
+  const openResults = useOpenResults(request);
   const options = { returnObjects: true, name: submission.quote.repairer.businessName } as const;
 
   return (

@@ -14,7 +14,7 @@ import { useFormatter } from '../../../core/format/use-formatter';
 import { colors, sizes } from '../../../theme/tokens';
 import { useDamageTexts } from '../../damage/data/use-damage-texts';
 import { UnreadBadge } from '../../messages/components/unread-badge';
-import { useCasePrefetch } from '../data/case-queries';
+import { usePrefetchedCase } from '../data/case-queries';
 import { getCaseStage, type CaseStage } from '../domain/case-status';
 import { CaseStatusBadge } from './case-status-badge';
 
@@ -29,10 +29,11 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
   const { formatAreas } = useDamageTexts();
   const { formatDate, formatDateTime, formatPrice } = useFormatter();
   const navigation = useNavigation();
-  useCasePrefetch(summary);
+  const repairCase = usePrefetchedCase(summary);
 
   const stage = getCaseStage(summary.status);
-  const prompt = PROMPTS[stage];
+  const isAnswerDue = stage === 'in_repair' && repairCase?.actions.includes('answer_price_change');
+  const prompt = isAnswerDue ? 'reviewExtraWork' : PROMPTS[stage];
   const date =
     stage === 'booked' && summary.slotStart
       ? formatDateTime(summary.slotStart)

@@ -4,11 +4,14 @@ import { Card } from '../../../components/card';
 import { Notice } from '../../../components/notice';
 import { Section } from '../../../components/section';
 import { useUser } from '../../../core/session/use-user';
+import { ClaimComparisonLink } from '../../insurance/components/claim-comparison-link';
 import { ThreadPreview } from '../../messages/components/thread-preview';
 import { QuoteLines } from '../../quotes/components/quote-breakdown';
 import { ReviewCard } from '../../reviews/components/review-card';
 import { ReviewForm } from '../../reviews/components/review-form';
 import { getCaseStage, isOpenStatus, listUpcomingSteps } from '../domain/case-status';
+import { getCurrentTotalCents } from '../domain/prices';
+import { BeforeAfterCard } from './before-after-card';
 import { BookingCard } from './booking-card';
 import { CancellationActions } from './cancellation-actions';
 import { CaseDamages } from './case-damages';
@@ -19,6 +22,8 @@ import { ClosureCard } from './closure-card';
 import { GuestNotice } from './guest-notice';
 import { NotificationEmailCard } from './notification-email-card';
 import { PriceAdjustmentCard } from './price-adjustment-card';
+import { PriceChangeCard } from './price-change-card';
+import { PriceHistoryCard } from './price-history-card';
 import { RepairerOptions } from './repairer-options';
 
 /** The body of Case detail: the status and what it asks of the driver, then the record. */
@@ -33,6 +38,12 @@ export function CaseContent({ repairCase }: CaseProps): ReactElement {
   return (
     <>
       <CaseHero repairCase={repairCase} />
+      <PriceChangeCard repairCase={repairCase} />
+      <BeforeAfterCard items={request.items} afterPhotos={submission.afterPhotos} />
+      <PriceHistoryCard
+        submission={submission}
+        changes={submission.priceChanges.filter(({ status }) => status !== 'pending')}
+      />
       {stage === 'accepted' && latestEvent?.kind === 'released' && (
         <Notice
           tone="warning"
@@ -69,6 +80,12 @@ export function CaseContent({ repairCase }: CaseProps): ReactElement {
             <QuoteLines quote={submission.quote} />
           </Card>
           {stage !== 'accepted' && <PriceAdjustmentCard repairCase={repairCase} />}
+          {isOpenStatus(request.status) && stage !== 'declined' && (
+            <ClaimComparisonLink
+              quote={submission.quote}
+              repairCents={getCurrentTotalCents(submission)}
+            />
+          )}
         </Section>
       )}
       <CaseDamages repairCase={repairCase} />

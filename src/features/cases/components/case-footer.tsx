@@ -7,9 +7,12 @@ import { useIsOnline } from '../../../core/query/use-is-online';
 import { useApplyProposals } from '../data/case-mutations';
 import { useOpenResults } from '../data/use-open-results';
 import { listPendingProposals, type PrimaryAction } from '../domain/case-actions';
+import { findPendingChange } from '../domain/prices';
 import type { CaseProps } from './case-props';
 import { EditItemsButton } from './edit-items-button';
+import { PriceChangeActions } from './price-change-actions';
 import { RequestRepairerAction } from './request-repairer-action';
+import { ShareSummaryAction } from './share-summary-action';
 
 interface CaseFooterProps extends CaseProps {
   readonly action: PrimaryAction;
@@ -21,10 +24,16 @@ export function CaseFooter({ repairCase, action }: CaseFooterProps): ReactElemen
   const isOnline = useIsOnline();
   const { request, nextQuote } = repairCase;
   const requestId = request.id;
-  const openResults = useOpenResults(requestId);
+  const openResults = useOpenResults(repairCase.request);
   const applyProposals = useApplyProposals(requestId);
 
   switch (action) {
+    case 'answer_price_change': {
+      const change = findPendingChange(repairCase.submission);
+      return change && <PriceChangeActions key={change.id} change={change} />;
+    }
+    case 'share_summary':
+      return <ShareSummaryAction repairCase={repairCase} />;
     case 'book':
       return (
         <Button

@@ -6,6 +6,7 @@ import { Column } from '../../../components/layout';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { getCaseStage } from '../domain/case-status';
+import { getCurrentTotalCents } from '../domain/prices';
 import type { CaseProps } from './case-props';
 import { ShopShortcuts } from './shop-shortcuts';
 
@@ -16,7 +17,7 @@ export function CaseHero({ repairCase }: CaseProps): ReactElement {
   const { request, submission, booking, shopContact, actions } = repairCase;
   const stage = getCaseStage(request.status);
   const name = submission.quote.repairer.businessName;
-  const price = formatPrice(submission.agreedTotalCents ?? submission.quote.totalCents);
+  const price = formatPrice(getCurrentTotalCents(submission));
 
   const headline = t(`headlines.${stage}`, {
     price,

@@ -16,6 +16,7 @@ const STOPPING_KINDS: readonly CaseEvent['kind'][] = [
   'cancelled',
   'no_show',
   'expired',
+  'price_change_refused',
 ];
 
 interface CaseTimelineProps {

@@ -5,7 +5,7 @@ import { ConfirmationSheet } from '../../../components/confirmation-sheet';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import type { CaseMutation } from '../data/case-mutations';
 
-interface ConfirmedActionButtonProps<Input> extends Pick<ButtonProps, 'variant'> {
+interface ConfirmedActionButtonProps<Input> extends Pick<ButtonProps, 'variant' | 'style'> {
   readonly texts: Readonly<Record<'action' | 'title' | 'message' | 'confirm', string>>;
   readonly mutation: CaseMutation<Input>;
   readonly input: Input;
@@ -15,6 +15,7 @@ interface ConfirmedActionButtonProps<Input> extends Pick<ButtonProps, 'variant'>
 /** A button whose write runs once the driver has confirmed it in a sheet. */
 export function ConfirmedActionButton<Input>({
   variant,
+  style,
   texts,
   mutation,
   input,
@@ -38,6 +39,7 @@ export function ConfirmedActionButton<Input>({
     <>
       <Button
         variant={variant}
+        style={style}
         label={texts.action}
         disabled={!isOnline}
         onPress={askForConfirmation}

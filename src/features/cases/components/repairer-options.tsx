@@ -43,7 +43,7 @@ export function RepairerOptions({ repairCase }: CaseProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { request, nextQuote, actions } = repairCase;
-  const openResults = useOpenResults(request.id);
+  const openResults = useOpenResults(request);
   const primaryAction = getPrimaryAction(repairCase);
   const secondaryActions = actions.filter((action) => action !== primaryAction);
 
@@ -54,6 +54,7 @@ export function RepairerOptions({ repairCase }: CaseProps): ReactElement {
         <Section title={t('nextQuote.title')}>
           <QuoteCard
             quote={nextQuote}
+            deadline={request.details.completionDeadline}
             highlighted={primaryAction === 'request_next_quote'}
             onPress={() =>
               navigation.navigate('RepairerDetail', {

@@ -75,6 +75,20 @@ export function useCloseRequest(requestId: string): CaseMutation<Schemas['Closur
   );
 }
 
+export function useAnswerPriceChange(
+  priceChangeId: string,
+): CaseMutation<Schemas['PriceChangeAnswer']> {
+  const { api } = useServices();
+  return useCaseMutation((body) =>
+    unwrapResponse(
+      api.POST('/price-changes/{priceChangeId}/answer', {
+        params: { path: { priceChangeId } },
+        body,
+      }),
+    ),
+  );
+}
+
 /** Corrects each item to the type and severity that the repairer proposed. */
 export function useApplyProposals(
   requestId: string,

@@ -32,8 +32,12 @@ export function useCase(requestId: string): UseQueryResult<Case> {
   return useQuery({ ...createCaseQuery(api, requestId), ...useLiveOptions() });
 }
 
-/** Caches an open case at each change, so that it is readable offline without a prior visit. */
-export function useCasePrefetch({ id, status, updatedAt }: Schemas['CaseSummary']): void {
+/** Caches an open case at each change, so that it is readable offline, and returns the cached case. */
+export function usePrefetchedCase({
+  id,
+  status,
+  updatedAt,
+}: Schemas['CaseSummary']): Case | undefined {
   const { api } = useServices();
   const queryClient = useQueryClient();
   useEffect(() => {
@@ -41,6 +45,7 @@ export function useCasePrefetch({ id, status, updatedAt }: Schemas['CaseSummary'
       void queryClient.prefetchQuery(createCaseQuery(api, id));
     }
   }, [api, queryClient, id, status, updatedAt]);
+  return useQuery({ ...createCaseQuery(api, id), enabled: false }).data;
 }
 
 /** Lists the driver's cases. It polls on every screen, because the reminders depend on it. */

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { removeQuotes } from '../../quotes/data/quote-queries';
+import type { Schemas } from '../../../core/api/types';
+import { storeRequest } from '../../estimate/data/request-queries';
 
-/** Returns a function that opens Results without the quotes cached before the last submission. */
-export function useOpenResults(requestId: string): () => void {
+/** Returns a function that opens Results on the request's saved search, without cached quotes. */
+export function useOpenResults(request: Schemas['RepairRequest']): () => void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   return () => {
-    removeQuotes(queryClient, requestId);
-    navigation.navigate('Results', { requestId });
+    storeRequest(queryClient, request);
+    navigation.navigate('Results', { requestId: request.id });
   };
 }

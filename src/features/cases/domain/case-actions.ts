@@ -2,8 +2,17 @@ import type { Schemas } from '../../../core/api/types';
 
 type Case = Schemas['Case'];
 
+/** The server's actions that can fill the footer, most urgent first. */
+const SERVER_ACTIONS = [
+  'answer_price_change',
+  'book',
+  'choose_repairer',
+  'edit_items',
+  'share_summary',
+] as const;
+
 export type PrimaryAction =
-  'book' | 'apply_proposals' | 'request_next_quote' | 'choose_repairer' | 'edit_items';
+  (typeof SERVER_ACTIONS)[number] | 'apply_proposals' | 'request_next_quote';
 
 /**
  * Lists the repairer's proposals that differ from the current assessment of their item. They are
@@ -32,9 +41,7 @@ export function getPrimaryAction(repairCase: Case): PrimaryAction | undefined {
   if (nextQuote) {
     return 'request_next_quote';
   }
-  return (['book', 'choose_repairer', 'edit_items'] as const).find((action) =>
-    actions.includes(action),
-  );
+  return SERVER_ACTIONS.find((action) => actions.includes(action));
 }
 
 /** Reports whether the drop-off is too near for the driver to move or cancel it. */

@@ -61,6 +61,9 @@ export const casesEn = {
     rescheduled: 'Slot moved',
     released: 'Slot released by the shop',
     vehicle_received: 'Car received',
+    price_change_requested: 'Extra work proposed: +{{price}}',
+    price_change_approved: 'Extra work approved: +{{price}}',
+    price_change_refused: 'Extra work refused: +{{price}}',
     completed: 'Repair completed',
     cancelled: {
       viewer: 'Cancelled by you',
@@ -81,6 +84,7 @@ export const casesEn = {
   actions: {
     chooseSlot: 'Choose a slot',
     chooseRepairer: 'Choose a repairer',
+    reviewExtraWork: 'Review extra work',
     seeOptions: 'See options',
     allResults: 'See all results',
     editItems: 'Edit damages and photos',
@@ -94,6 +98,37 @@ export const casesEn = {
     title: 'The shop changed the price',
     estimate: 'Estimate',
     agreed: 'New price',
+  },
+  priceChange: {
+    title: 'The shop found extra work',
+    newTotal: 'New total',
+    hint: 'It is your choice. If you refuse, the price does not change.',
+    approve: 'Approve +{{amount}}',
+    refuse: {
+      action: 'Refuse',
+      title: 'Refuse the extra work?',
+      message: 'The shop will do only the agreed repair, at the current price.',
+      confirm: 'Yes, refuse it',
+    },
+  },
+  priceHistory: {
+    title: 'Price history',
+    agreed: 'Agreed price',
+    change: 'Extra work · {{date}}',
+    statuses: {
+      pending: 'Awaiting an answer',
+      approved: 'Approved',
+      refused: 'Refused',
+      lapsed: 'Not answered',
+    },
+    reduction: 'Reduction',
+    current: 'Current price',
+    final: 'Final price',
+  },
+  beforeAfter: { title: 'Before and after', before: 'Before', after: 'After' },
+  summary: {
+    share: 'Share the summary (PDF)',
+    failed: 'The summary could not be shared. Check the phone’s free space and try again.',
   },
   released: {
     title: 'The shop released your slot',

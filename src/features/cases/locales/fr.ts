@@ -63,6 +63,9 @@ export const casesFr: typeof casesEn = {
     rescheduled: 'Créneau déplacé',
     released: 'Créneau libéré par l’atelier',
     vehicle_received: 'Véhicule reçu',
+    price_change_requested: 'Supplément proposé : +{{price}}',
+    price_change_approved: 'Supplément accepté : +{{price}}',
+    price_change_refused: 'Supplément refusé : +{{price}}',
     completed: 'Travaux terminés',
     cancelled: {
       viewer: 'Annulé par vous',
@@ -83,6 +86,7 @@ export const casesFr: typeof casesEn = {
   actions: {
     chooseSlot: 'Choisir un créneau',
     chooseRepairer: 'Choisir un réparateur',
+    reviewExtraWork: 'Voir le supplément',
     seeOptions: 'Voir les options',
     allResults: 'Voir tous les résultats',
     editItems: 'Modifier dégâts et photos',
@@ -96,6 +100,37 @@ export const casesFr: typeof casesEn = {
     title: 'L’atelier a ajusté le prix',
     estimate: 'Estimation',
     agreed: 'Nouveau prix',
+  },
+  priceChange: {
+    title: 'Travaux supplémentaires',
+    newTotal: 'Nouveau total',
+    hint: 'C’est vous qui décidez. Si vous refusez, le prix ne change pas.',
+    approve: 'Accepter +{{amount}}',
+    refuse: {
+      action: 'Refuser',
+      title: 'Refuser ce supplément ?',
+      message: 'L’atelier ne fera que la réparation convenue, au prix actuel.',
+      confirm: 'Oui, le refuser',
+    },
+  },
+  priceHistory: {
+    title: 'Historique du prix',
+    agreed: 'Prix convenu',
+    change: 'Supplément · {{date}}',
+    statuses: {
+      pending: 'En attente de réponse',
+      approved: 'Accepté',
+      refused: 'Refusé',
+      lapsed: 'Sans réponse',
+    },
+    reduction: 'Remise',
+    current: 'Prix actuel',
+    final: 'Prix final',
+  },
+  beforeAfter: { title: 'Avant et après', before: 'Avant', after: 'Après' },
+  summary: {
+    share: 'Partager le bilan (PDF)',
+    failed: 'Le bilan n’a pas pu être partagé. Vérifiez l’espace libre du téléphone et réessayez.',
   },
   released: {
     title: 'L’atelier a libéré votre créneau',

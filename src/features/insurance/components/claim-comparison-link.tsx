@@ -6,7 +6,16 @@ import { IconTile } from '../../../components/icon-tile';
 import { LinkCard } from '../../../components/link-card';
 import type { Schemas } from '../../../core/api/types';
 
-export function ClaimComparisonLink({ quote }: { readonly quote: Schemas['Quote'] }): ReactElement {
+interface ClaimComparisonLinkProps {
+  readonly quote: Schemas['Quote'];
+  /** Replaces the total of `quote` once a price is agreed. */
+  readonly repairCents?: number;
+}
+
+export function ClaimComparisonLink({
+  quote,
+  repairCents = quote.totalCents,
+}: ClaimComparisonLinkProps): ReactElement {
   const { t } = useTranslation('insurance');
   const navigation = useNavigation();
   const isGlassOnly = !quote.lines.some(({ kind }) => kind === 'bodywork' || kind === 'paint');
@@ -15,9 +24,7 @@ export function ClaimComparisonLink({ quote }: { readonly quote: Schemas['Quote'
       leading={<IconTile icon={Scale} />}
       title={t('title')}
       description={t('link')}
-      onPress={() =>
-        navigation.navigate('ClaimComparison', { repairCents: quote.totalCents, isGlassOnly })
-      }
+      onPress={() => navigation.navigate('ClaimComparison', { repairCents, isGlassOnly })}
     />
   );
 }

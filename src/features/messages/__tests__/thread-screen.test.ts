@@ -13,7 +13,7 @@ const FIELD = 'Write a message';
 
 function createMessage(text: string, sentAt = '2027-01-11T08:30:00Z') {
   const submissionId = AWAITING_CASE.submission.id;
-  return { id: text, submissionId, text, sentAt, isOwn: false, read: false };
+  return { id: text, submissionId, text, sentAt, isOwn: false, read: false, photos: [] };
 }
 
 async function openCaseWithMessages(messages: ReturnType<typeof createMessage>[], isOpen = true) {

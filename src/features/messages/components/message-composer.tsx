@@ -1,16 +1,20 @@
+import Camera from 'lucide-react-native/icons/camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
+import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { TextField } from '../../../components/text-field';
 import { hasErrorCode } from '../../../core/api/api-error';
 import { useErrorMessage } from '../../../core/api/use-error-message';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { colors, sizes } from '../../../theme/tokens';
+import { colors, sizes, spacing } from '../../../theme/tokens';
+import { PhotoField } from '../../photos/components/photo-field';
 import { useSendMessage } from '../data/message-queries';
 import { useMessageDraft } from '../data/use-message-draft';
 
@@ -26,19 +30,28 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const draft = useMessageDraft(submissionId);
-  const { mutate, isPending, error } = useSendMessage(submissionId, draft.removeSentText);
+  const { mutate, isPending, error } = useSendMessage(submissionId, draft);
+  const [isAttaching, setIsAttaching] = useState(false);
+  const { photos } = draft.photoList;
   const text = draft.text.trim();
   const isTooLong = [...text].length > MAX_MESSAGE_LENGTH;
   const isClosed = hasErrorCode(error, 'thread_closed');
-  const canSend = isOnline && text !== '' && !isTooLong && !isClosed;
+  const hasContent = text !== '' || photos.length > 0;
+  const hasRejectedPhoto = photos.some((photo) => photo.rejection);
+  const canSend = isOnline && hasContent && !isTooLong && !hasRejectedPhoto && !isClosed;
 
   function sendMessage(): void {
-    mutate(text, { onSuccess: onSend });
+    setIsAttaching(false);
+    // On a small phone, the photos and a failure notice do not fit above the keyboard.
+    if (photos.length > 0) {
+      Keyboard.dismiss();
+    }
+    mutate({ text, photos }, { onSuccess: onSend });
   }
 
   return (
     <>
-      {error && (
+      {error && !hasRejectedPhoto && (
         <Notice tone="danger" title={t('notSent')} message={getErrorMessage(error)}>
           {canSend && (
             <Button
@@ -51,30 +64,41 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
           )}
         </Notice>
       )}
+      {(isAttaching || photos.length > 0) && <PhotoField list={draft.photoList} />}
       <TextField
         inlineLabel
         multiline
         label={t('write')}
         value={draft.text}
         onChangeText={draft.setText}
-        hint={!isOnline && text !== '' ? t('offline') : undefined}
+        hint={!isOnline && hasContent ? t('offline') : undefined}
         error={isTooLong ? t('lengthLimit', { limit: MAX_MESSAGE_LENGTH }) : undefined}
         trailing={
-          isPending ? (
-            <ActivityIndicator
-              aria-label={t('sending')}
-              color={colors.primary}
-              style={styles.spinner}
-            />
-          ) : (
-            <IconButton
-              icon={Send}
-              color="primary"
-              label={t('send')}
-              disabled={!canSend}
-              onPress={sendMessage}
-            />
-          )
+          <Row gap="none" style={styles.buttons}>
+            {photos.length === 0 && (
+              <IconButton
+                icon={isAttaching ? X : Camera}
+                color="primary"
+                label={t(isAttaching ? 'cancelPhotos' : 'addPhotos')}
+                onPress={() => setIsAttaching(!isAttaching)}
+              />
+            )}
+            {isPending ? (
+              <ActivityIndicator
+                aria-label={t('sending')}
+                color={colors.primary}
+                style={styles.spinner}
+              />
+            ) : (
+              <IconButton
+                icon={Send}
+                color="primary"
+                label={t('send')}
+                disabled={!canSend}
+                onPress={sendMessage}
+              />
+            )}
+          </Row>
         }
       />
     </>
@@ -82,5 +106,6 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
 }
 
 const styles = StyleSheet.create({
+  buttons: { marginRight: -spacing.sm },
   spinner: { width: sizes.touchTarget },
 });

@@ -15,6 +15,9 @@ import { POLL_INTERVAL_MS, useLiveOptions } from '../../../core/query/use-live-o
 import { usePagedQuery, type Page, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
 import { invalidateCases } from '../../cases/data/case-queries';
+import { usePhotoUpload } from '../../photos/data/use-photo-upload';
+import type { MessageContent } from '../store/message-draft-store';
+import type { MessageDraft } from './use-message-draft';
 
 type Message = Schemas['Message'];
 
@@ -54,21 +57,27 @@ function prependMessage(page: Page<Message>, message: Message): Page<Message> {
   return isPresent ? page : { ...page, items: [message, ...page.items] };
 }
 
-/** `onSent` runs even when the screen was closed during the send. */
+/** The sent content leaves `draft` even when the screen was closed during the send. */
 export function useSendMessage(
   submissionId: string,
-  onSent: (text: string) => void,
-): UseMutationResult<Message, Error, string> {
+  draft: MessageDraft,
+): UseMutationResult<Message, Error, MessageContent> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const callIdempotently = useIdempotentCall();
+  const sendWithPhotos = usePhotoUpload(draft.photoList, 'message');
+
+  function postMessage(body: Schemas['MessageInput']): Promise<Message> {
+    return callIdempotently((header) =>
+      unwrapResponse(api.POST('/messages', { params: { header }, body })),
+    );
+  }
+
   return useMutation({
-    mutationFn: (text) =>
-      callIdempotently((header) =>
-        unwrapResponse(api.POST('/messages', { params: { header }, body: { submissionId, text } })),
-      ),
-    onSuccess: (message, text) => {
-      onSent(text);
+    mutationFn: ({ text, photos }) =>
+      sendWithPhotos(photos, (photoKeys) => postMessage({ submissionId, text, photoKeys })),
+    onSuccess: (message, content) => {
+      draft.removeSentContent(content);
       queryClient.setQueryData<InfiniteData<Page<Message>>>(
         getMessagesKey(submissionId),
         (data) =>

@@ -1,28 +1,54 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../../core/services';
+import { getPhotoId } from '../../estimate/domain/draft';
+import { removePhotoFiles } from '../../photos/data/photo-files';
+import type { PhotoList } from '../../photos/domain/photo-list';
+import { useMessageDraftStore, type MessageContent } from '../store/message-draft-store';
 
-interface MessageDraft {
+const EMPTY_CONTENT: MessageContent = { text: '', photos: [] };
+
+export interface MessageDraft {
   readonly text: string;
   readonly setText: (text: string) => void;
-  /** Removes `sentText`, and keeps what was typed after it during the send. */
-  readonly removeSentText: (sentText: string) => void;
+  readonly photoList: PhotoList;
+  /** Removes what was sent, and keeps what was added during the send. */
+  readonly removeSentContent: (sent: MessageContent) => void;
 }
 
-/** A thread's unsent text, which survives a restart but not a sign-out. */
+/** A thread's unsent text and photos, which survive a restart but not a sign-out. */
 export function useMessageDraft(submissionId: string): MessageDraft {
-  const { messageDraftStore } = useServices();
-  const text = useStore(messageDraftStore, (drafts) => drafts[submissionId] ?? '');
+  const { photoFiles } = useServices().platform;
+  const store = useMessageDraftStore();
+  const { text, photos } = useStore(store, (drafts) => drafts[submissionId] ?? EMPTY_CONTENT);
 
-  function setText(nextText: string): void {
-    messageDraftStore.setState({ [submissionId]: nextText || undefined });
+  function updateDraft(getChanges: (current: MessageContent) => Partial<MessageContent>): void {
+    const current = store.getState()[submissionId] ?? EMPTY_CONTENT;
+    const next = { ...current, ...getChanges(current) };
+    const isEmpty = next.text === '' && next.photos.length === 0;
+    store.setState({ [submissionId]: isEmpty ? undefined : next });
   }
 
-  function removeSentText(sentText: string): void {
-    const currentText = messageDraftStore.getState()[submissionId]?.trimStart();
-    if (currentText?.startsWith(sentText)) {
-      setText(currentText.slice(sentText.length).trimStart());
-    }
+  function removeSentContent(sent: MessageContent): void {
+    const sentIds = sent.photos.map(getPhotoId);
+    updateDraft((current) => {
+      const currentText = current.text.trimStart();
+      return {
+        text: currentText.startsWith(sent.text)
+          ? currentText.slice(sent.text.length).trimStart()
+          : current.text,
+        photos: current.photos.filter((photo) => !sentIds.includes(getPhotoId(photo))),
+      };
+    });
+    removePhotoFiles(photoFiles, sent.photos);
   }
 
-  return { text, setText, removeSentText };
+  return {
+    text,
+    setText: (nextText) => updateDraft(() => ({ text: nextText })),
+    photoList: {
+      photos,
+      update: (transform) => updateDraft((current) => ({ photos: transform(current.photos) })),
+    },
+    removeSentContent,
+  };
 }

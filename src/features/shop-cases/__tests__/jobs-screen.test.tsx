@@ -35,8 +35,8 @@ test('a job shows the customer, price, vehicle and drop-off time', async () => {
   );
 });
 
-test('a vehicle cannot be received before the day of its slot', async () => {
-  await renderShop([createBookedShopCase(TOMORROW_SLOT)]);
+test('a job offers only an action that the server lists', async () => {
+  await renderShop([{ ...createBookedShopCase(TODAY_SLOT), actions: ['release'] }]);
   await openJobs();
   await screen.findByText('Camille Martin');
 

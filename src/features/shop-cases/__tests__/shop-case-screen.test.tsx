@@ -46,6 +46,35 @@ test('an adjusted price shows with its reason under the estimate', async () => {
   );
 });
 
+test.each([
+  ['the case', undefined],
+  ['the acceptance', 'Accept'],
+])('%s shows the vehicle, its class and the deadline', async (_screenName, action) => {
+  const details = {
+    vehicleMake: 'Peugeot',
+    vehicleModel: '3008',
+    vehicleClass: 'suv',
+    completionDeadline: '2027-01-29',
+  };
+  await openShopCase({ ...createShopCase(), details });
+
+  await (action && pressButton(action));
+
+  expect(await screen.findByLabelText('Vehicle and deadline')).toHaveTextContent(
+    /Peugeot 3008.*SUV.*Needed back byFri 29 Jan/,
+  );
+});
+
+test.each([
+  ['2027-06-14', true],
+  ['2027-06-15', false],
+])('for a car ready on 15 June, deadline %s warns: %s', async (completionDeadline, isExpected) => {
+  await openShopCase({ ...createBookedShopCase(SLOT_START), details: { completionDeadline } });
+  await screen.findByText('Needed back by');
+
+  expect(screen.queryByText(/after the driver’s deadline/) !== null).toBe(isExpected);
+});
+
 test('an acceptance can be withdrawn', async () => {
   await openShopCase(createShopCase({ status: 'accepted' }));
 
@@ -111,7 +140,7 @@ test('only the server’s actions are offered', async () => {
 test.each([
   ['booked', 'Vehicle received', 'Yes, it is here', 'In repair'],
   ['booked', 'Driver did not come', 'Record the no-show', 'Cancelled'],
-  ['in_repair', 'Repair finished', 'Yes, tell the driver', 'Completed'],
+  ['in_repair', 'Repair finished', 'Finish at €480', 'Completed'],
 ] as const)('from %s, "%s" applies once confirmed', async (status, action, confirm, heading) => {
   await openShopCase(createBookedShopCase(SLOT_START, status));
 

@@ -1,20 +1,24 @@
 import { screen } from '@testing-library/react-native';
+import { createPhoto } from '../../../../dev/fake-api/resources/media';
 import { createShopCase, summariseShopCase } from '../../../../dev/fake-api/resources/shop-cases';
 import { renderShop } from '../../../../dev/testing/shop-flow';
 import { pressButton, pressTab } from '../../../../dev/testing/user-actions';
 
-async function openThreads(shopCase, { isOwn }) {
+async function openThreads(shopCase, changes) {
   const { api } = await renderShop([]);
   const lastMessage = {
     id: 'message',
     submissionId: shopCase.submission.id,
-    isOwn,
     text: 'Is Friday possible?',
     sentAt: '2026-12-01T09:00:00Z',
     read: false,
+    photos: [],
+    ...changes,
   };
   api.setResponse('GET /shop/threads', {
-    items: [{ case: summariseShopCase(shopCase), lastMessage }],
+    items: [
+      { case: summariseShopCase(shopCase), lastMessage, isOpen: shopCase.submission.isThreadOpen },
+    ],
   });
   await pressTab('Messages');
 }
@@ -39,6 +43,21 @@ test('a thread opens under the driver’s title', async () => {
   await pressButton(/Driver in Lyon/);
 
   expect(await screen.findByRole('heading', { name: 'Driver in Lyon' })).toBeOnTheScreen();
+});
+
+test('a message without text is listed by its photos', async () => {
+  const photos = ['first', 'second'].map(createPhoto);
+  await openThreads(createShopCase(), { isOwn: true, text: '', photos });
+
+  expect(await screen.findByText('You: 2 photos')).toBeOnTheScreen();
+});
+
+test('a thread that the server has closed opens without a field', async () => {
+  await openThreads(createShopCase({ status: 'completed', isThreadOpen: false }), { isOwn: false });
+
+  await pressButton(/Driver in Lyon/);
+
+  expect(await screen.findByText('This conversation is closed.')).toBeOnTheScreen();
 });
 
 test('without any thread, the list says how to start one', async () => {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/button';
 import { ErrorNotice, Notice } from '../../../components/notice';
-import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import type { FormMutation } from '../../../core/forms/use-form-mutation';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { useShopCase } from '../data/shop-case-queries';
 import { useCaseTexts } from '../data/use-case-texts';
+import { isConflict } from '../data/use-shop-case-command';
 
 interface CommandButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   readonly submissionId: string;
@@ -29,9 +29,8 @@ export function CommandButton({
   const { explainStatus } = useCaseTexts();
   const isOnline = useIsOnline();
   const shopCase = useShopCase(submissionId).data;
-  const hasConflict = hasErrorCode(mutation.error, 'invalid_transition');
 
-  if (hasConflict && shopCase && !shopCase.actions.includes(action)) {
+  if (isConflict(mutation.error) && shopCase && !shopCase.actions.includes(action)) {
     return (
       <>
         <Notice tone="warning" title={t('conflict.title')} message={explainStatus(shopCase)} />

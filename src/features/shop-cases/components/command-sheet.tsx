@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +14,24 @@ import { reasonTextSchema } from '../domain/reason';
 import { CommandButton } from './command-button';
 import { ReasonField } from './reason-field';
 
-interface CommandTarget {
+/** The actions that have a screen of their own. */
+const ACTION_SCREENS = {
+  accept: 'Acceptance',
+  decline: 'Decline',
+  request_price_change: 'PriceChange',
+  finish: 'Completion',
+} as const;
+
+type Action = Schemas['ShopCaseAction'];
+type ScreenAction = keyof typeof ACTION_SCREENS;
+
+function hasScreen(action: Action): action is ScreenAction {
+  return action in ACTION_SCREENS;
+}
+
+interface CommandTarget<Name extends Action = Exclude<Action, ScreenAction>> {
   readonly submissionId: string;
-  /** Accepting and declining have screens of their own. */
-  readonly action: Exclude<Schemas['ShopCaseAction'], 'accept' | 'decline'>;
+  readonly action: Name;
   readonly vehicle: Schemas['VehicleInput'] | undefined;
 }
 
@@ -69,19 +84,24 @@ function CommandSheet({
 }
 
 interface CommandSheetControls {
-  readonly openSheet: (target: CommandTarget) => void;
+  readonly startAction: (target: CommandTarget<Action>) => void;
   /** Render it outside the content that a change of status removes. */
   readonly sheet: ReactElement | undefined;
 }
 
-/** Confirms an action on a booking. A typed reason is kept until another action is opened. */
+/** Opens an action's screen or confirmation. A typed reason is kept until another action is opened. */
 export function useCommandSheet(): CommandSheetControls {
+  const navigation = useNavigation();
   const [target, setTarget] = useState<CommandTarget>();
   const [isVisible, setIsVisible] = useState(false);
   return {
-    openSheet(nextTarget) {
-      setTarget(nextTarget);
-      setIsVisible(true);
+    startAction({ submissionId, action, vehicle }) {
+      if (hasScreen(action)) {
+        navigation.navigate(ACTION_SCREENS[action], { submissionId });
+      } else {
+        setTarget({ submissionId, action, vehicle });
+        setIsVisible(true);
+      }
     },
     sheet: target && (
       <CommandSheet

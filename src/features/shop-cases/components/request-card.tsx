@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
@@ -26,7 +26,12 @@ export function RequestCard({ summary, onPress }: RequestCardProps): ReactElemen
   const { formatAreas } = useCaseTexts();
   return (
     <Card flush onPress={onPress}>
-      {summary.photo && <Photo source={summary.photo} size="full" style={styles.photo} />}
+      {summary.photo && (
+        // The label of the photo's mark would otherwise start the name of every card.
+        <View aria-hidden>
+          <Photo source={summary.photo} size="full" style={styles.photo} />
+        </View>
+      )}
       <Column style={styles.body}>
         <Row gap="md" align="flex-start">
           <Column gap="none" fill>

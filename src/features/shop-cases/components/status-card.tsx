@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { colors } from '../../../theme/tokens';
+import { getCurrentTotalCents } from '../../cases/domain/prices';
 import { useCaseTexts } from '../data/use-case-texts';
 import { CountdownBadge } from './countdown-badge';
 
@@ -14,7 +15,7 @@ export function StatusCard({ shopCase }: { readonly shopCase: Schemas['ShopCase'
   const { t } = useTranslation(['shopCases', 'damage', 'common']);
   const { formatDistance, formatPrice } = useFormatter();
   const { explainStatus } = useCaseTexts();
-  const { status, quote, agreedTotalCents, responseDeadline } = shopCase.submission;
+  const { status, quote, responseDeadline } = shopCase.submission;
   return (
     <Card style={styles.card}>
       <Column gap="xs">
@@ -23,7 +24,7 @@ export function StatusCard({ shopCase }: { readonly shopCase: Schemas['ShopCase'
         </AppText>
         <Row wrap style={styles.price}>
           <AppText variant="figure" color="textOnDark">
-            {formatPrice(agreedTotalCents ?? quote.totalCents)}
+            {formatPrice(getCurrentTotalCents(shopCase.submission))}
           </AppText>
           <AppText variant="secondary" color="textOnDarkSecondary">
             {t('common:inclTax')}

@@ -4,9 +4,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
+import { Photo } from '../../../components/photo';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
+import { radii } from '../../../theme/tokens';
 import { UnreadBadge } from '../../messages/components/unread-badge';
+import { useMessageSummary } from '../../messages/data/use-message-summary';
 import { useCaseTexts } from '../data/use-case-texts';
 import { useCurrentTime } from '../data/use-current-time';
 import { isSameDay } from '../domain/jobs';
@@ -22,7 +25,9 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactElement {
   const formatter = useFormatter();
   const { formatAreas, formatDriver } = useCaseTexts();
   const summary = thread.case;
-  const { isOwn, text, sentAt } = thread.lastMessage;
+  const summariseMessage = useMessageSummary();
+  const { isOwn, photos, sentAt } = thread.lastMessage;
+  const text = summariseMessage(thread.lastMessage);
   const isUnread = summary.unreadMessageCount > 0;
   const isFromToday = isSameDay(sentAt, useCurrentTime(), formatter);
 
@@ -44,9 +49,12 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactElement {
               {summary.reference} · {formatAreas(summary.zones)}
             </AppText>
           </Column>
-          <AppText variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
-            {isOwn ? t('threads.ownMessage', { text }) : text}
-          </AppText>
+          <Row>
+            {photos[0] && <Photo source={photos[0]} style={styles.photo} />}
+            <AppText variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
+              {isOwn ? t('threads.ownMessage', { text }) : text}
+            </AppText>
+          </Row>
           <UnreadBadge count={summary.unreadMessageCount} />
         </Column>
       </Row>
@@ -55,5 +63,6 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  photo: { width: 32, height: 32, borderRadius: radii.small },
   time: { flexShrink: 0 },
 });

@@ -11,7 +11,9 @@ export type ShopCaseCommand =
   | { readonly action: 'accept'; readonly body: Schemas['AcceptanceInput'] }
   | { readonly action: 'decline'; readonly body: Schemas['DeclineInput'] }
   | { readonly action: 'release' | 'cancel'; readonly body: Schemas['ReasonInput'] }
-  | { readonly action: 'receive' | 'finish' | 'no_show' };
+  | { readonly action: 'request_price_change'; readonly body: Schemas['PriceChangeInput'] }
+  | { readonly action: 'finish'; readonly body: Schemas['CompletionInput'] }
+  | { readonly action: 'receive' | 'no_show' };
 
 interface CommandParams {
   readonly path: { readonly submissionId: string };
@@ -32,16 +34,24 @@ function postCommand(
     case 'release':
     case 'cancel':
       return unwrapResponse(api.POST(`${path}/${command.action}`, { params, body: command.body }));
-    case 'receive':
+    case 'request_price_change':
+      return unwrapResponse(api.POST(`${path}/price-changes`, { params, body: command.body }));
     case 'finish':
-      return unwrapResponse(api.POST(`${path}/${command.action}`, { params }));
+      return unwrapResponse(api.POST(`${path}/finish`, { params, body: command.body }));
+    case 'receive':
+      return unwrapResponse(api.POST(`${path}/receive`, { params }));
     case 'no_show':
       return unwrapResponse(api.POST(`${path}/no-show`, { params }));
   }
 }
 
+/** Reports whether a command failed because the case has changed since it was loaded. */
+export function isConflict(error: unknown): boolean {
+  return hasErrorCode(error, 'invalid_transition', 'price_change_pending');
+}
+
 /**
- * Returns a function that sends a command and refreshes the shop's lists. On `invalid_transition`
+ * Returns a function that sends a command and refreshes the shop's lists. On a conflict
  * it rejects after the refresh, so that the caller can show the state that caused the conflict.
  */
 export function useShopCaseCommand(
@@ -66,7 +76,7 @@ export function useShopCaseCommand(
       queryClient.setQueryData(getShopCaseQueryKey(submissionId), shopCase);
       void refreshShop();
     } catch (error) {
-      if (hasErrorCode(error, 'invalid_transition')) {
+      if (isConflict(error)) {
         await refreshShop();
       }
       throw error;

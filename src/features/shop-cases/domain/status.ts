@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../core/api/types';
 import type { Tone } from '../../../theme/tokens';
+import { findPendingChange } from '../../cases/domain/prices';
 
 export const STATUS_TONES: Record<Schemas['SubmissionStatus'], Tone> = {
   awaiting: 'warning',
@@ -14,13 +15,21 @@ export const STATUS_TONES: Record<Schemas['SubmissionStatus'], Tone> = {
 };
 
 type ExplanationKey =
-  Schemas['SubmissionStatus'] | 'timeout' | 'suspended' | 'cancelledByDriver' | 'noShow';
+  | Schemas['SubmissionStatus']
+  | 'timeout'
+  | 'suspended'
+  | 'cancelledByDriver'
+  | 'noShow'
+  | 'priceChangePending';
 
 /** Returns the translation key that says why a case has its status. */
 export function getExplanationKey({ submission, events }: Schemas['ShopCase']): ExplanationKey {
   const declineReason = submission.decline?.reason;
   if (declineReason === 'timeout' || declineReason === 'suspended') {
     return declineReason;
+  }
+  if (findPendingChange(submission)) {
+    return 'priceChangePending';
   }
   const lastEvent = events.at(-1);
   if (lastEvent?.kind === 'no_show') {
@@ -30,9 +39,4 @@ export function getExplanationKey({ submission, events }: Schemas['ShopCase']): 
     return 'cancelledByDriver';
   }
   return submission.status;
-}
-
-/** Stands in for `isThreadOpen` in a list, whose rows do not carry it. The server checks it. */
-export function isThreadOpen(status: Schemas['SubmissionStatus']): boolean {
-  return ['awaiting', 'accepted', 'booked', 'in_repair', 'completed'].includes(status);
 }

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../../core/navigation/routes';
 import { DiscardGuard } from '../../account/components/discard-guard';
 import { CommandButton } from '../components/command-button';
 import { PriceAdjustmentCard } from '../components/price-adjustment-card';
+import { RequestDetailsCard } from '../components/request-details-card';
 import { ShopCaseLoader } from '../components/shop-case-loader';
 import { StepButtons } from '../components/step-buttons';
 import { useReturnToCase } from '../data/use-return-to-case';
@@ -76,6 +77,7 @@ function AcceptanceForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
         />
       }
     >
+      <RequestDetailsCard shopCase={shopCase} />
       <PriceAdjustmentCard form={form} quote={quote} />
       <Card>
         <FormTextField

@@ -18,7 +18,8 @@ import { InboxButton } from '../components/inbox-button';
 import { JobCard } from '../components/job-card';
 import { useShopCases } from '../data/shop-case-queries';
 import { useCurrentTime } from '../data/use-current-time';
-import { getNextAction, isSameDay } from '../domain/jobs';
+import { getPrimaryAction } from '../domain/actions';
+import { isSameDay } from '../domain/jobs';
 
 const VIEWS = ['jobs', 'accepted', 'past'] as const;
 
@@ -30,7 +31,7 @@ export function JobsScreen(): ReactElement {
   const nowMs = useCurrentTime();
   const [view, setView] = useState<(typeof VIEWS)[number]>('jobs');
   const casesQuery = useShopCases(view);
-  const { openSheet, sheet } = useCommandSheet();
+  const { startAction, sheet } = useCommandSheet();
 
   /** Returns the heading of a day's first job, and undefined for the others. */
   function getDayHeading(index: number): string | undefined {
@@ -48,7 +49,7 @@ export function JobsScreen(): ReactElement {
     item,
     index,
   }: ListRenderItemInfo<Schemas['ShopCaseSummary']>): ReactElement {
-    const action = getNextAction(item, nowMs, formatter);
+    const action = getPrimaryAction(item.actions);
     const dayHeading = view === 'jobs' && getDayHeading(index);
     const card = (
       <JobCard
@@ -61,7 +62,7 @@ export function JobsScreen(): ReactElement {
               variant="secondary"
               label={t(`actions.${action}`)}
               disabled={!isOnline}
-              onPress={() => openSheet({ submissionId: item.id, action, vehicle: item.vehicle })}
+              onPress={() => startAction({ submissionId: item.id, action, vehicle: item.vehicle })}
             />
           )
         }

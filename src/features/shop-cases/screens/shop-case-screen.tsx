@@ -10,12 +10,15 @@ import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useIsOnline } from '../../../core/query/use-is-online';
+import { BeforeAfterCard } from '../../cases/components/before-after-card';
 import { CaseTimeline } from '../../cases/components/case-timeline';
+import { PriceHistoryCard } from '../../cases/components/price-history-card';
 import { ThreadPreview } from '../../messages/components/thread-preview';
 import { ReviewCard } from '../../reviews/components/review-card';
 import { BookingCard } from '../components/booking-card';
 import { useCommandSheet } from '../components/command-sheet';
 import { PriceCard } from '../components/price-card';
+import { RequestDetailsCard } from '../components/request-details-card';
 import { StatusCard } from '../components/status-card';
 import { SubmittedItemCard } from '../components/submitted-item-card';
 import { useShopCase } from '../data/shop-case-queries';
@@ -33,7 +36,10 @@ function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
     <>
       <StatusCard shopCase={shopCase} />
       {review && <ReviewCard review={review} />}
+      <BeforeAfterCard items={items} afterPhotos={submission.afterPhotos} />
+      <PriceHistoryCard submission={submission} changes={submission.priceChanges} />
       <BookingCard shopCase={shopCase} />
+      <RequestDetailsCard shopCase={shopCase} />
       {items.map((item, index) => (
         <SubmittedItemCard
           key={item.id}
@@ -49,24 +55,14 @@ function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
   );
 }
 
-export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): ReactElement {
+export function ShopCaseScreen({ route }: ScreenProps<'ShopCase'>): ReactElement {
   const { submissionId } = route.params;
   const { t } = useTranslation('shopCases');
   const isOnline = useIsOnline();
   const caseQuery = useShopCase(submissionId);
   const shopCase = caseQuery.data;
-  const { openSheet, sheet } = useCommandSheet();
+  const { startAction, sheet } = useCommandSheet();
   const { primaryAction, alternativeAction, otherActions } = groupActions(shopCase?.actions ?? []);
-
-  function startAction(action: Schemas['ShopCaseAction']): void {
-    if (action === 'accept') {
-      navigation.navigate('Acceptance', { submissionId });
-    } else if (action === 'decline') {
-      navigation.navigate('Decline', { submissionId });
-    } else {
-      openSheet({ submissionId, action, vehicle: shopCase?.booking?.vehicle });
-    }
-  }
 
   function renderButton(
     action: Schemas['ShopCaseAction'],
@@ -79,7 +75,7 @@ export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): 
         {...buttonProps}
         label={t(`actions.${isWithdrawal ? 'withdraw' : action}`)}
         disabled={!isOnline}
-        onPress={() => startAction(action)}
+        onPress={() => startAction({ submissionId, action, vehicle: shopCase?.booking?.vehicle })}
       />
     );
   }

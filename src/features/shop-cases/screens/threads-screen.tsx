@@ -10,7 +10,6 @@ import { InboxButton } from '../components/inbox-button';
 import { ThreadCard } from '../components/thread-card';
 import { useThreads } from '../data/shop-case-queries';
 import { useCaseTexts } from '../data/use-case-texts';
-import { isThreadOpen } from '../domain/status';
 
 export function ThreadsScreen(): ReactElement {
   const { t } = useTranslation(['shopCases', 'common']);
@@ -18,11 +17,11 @@ export function ThreadsScreen(): ReactElement {
   const { formatDriver } = useCaseTexts();
   const threadsQuery = useThreads();
 
-  function openThread({ id, customerName, city, status }: Schemas['ShopCaseSummary']): void {
+  function openThread({ case: { id, customerName, city }, isOpen }: Schemas['Thread']): void {
     navigation.navigate('Thread', {
       submissionId: id,
       title: formatDriver(customerName, city),
-      isOpen: isThreadOpen(status),
+      isOpen,
     });
   }
 
@@ -31,7 +30,7 @@ export function ThreadsScreen(): ReactElement {
       query={threadsQuery}
       header={<TabHeader title={t('common:tabs.threads')} />}
       keyExtractor={(thread) => thread.case.id}
-      renderItem={({ item }) => <ThreadCard thread={item} onPress={() => openThread(item.case)} />}
+      renderItem={({ item }) => <ThreadCard thread={item} onPress={() => openThread(item)} />}
       empty={
         <EmptyState
           icon={MessageCircle}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../../components/header';
@@ -9,10 +9,9 @@ import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { useServices } from '../../../core/services';
 import { DiscardGuard } from '../../account/components/discard-guard';
 import { SubmitButton } from '../../account/components/submit-button';
-import { removePhotoFiles } from '../data/photo-files';
+import { usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { useSaveShop } from '../data/use-save-shop';
 import { useShopForm } from '../data/use-shop-form';
 import { listSections, SECTIONS } from '../domain/sections';
@@ -24,7 +23,6 @@ import { FormSection } from './form-section';
 export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
   const { t } = useTranslation(['shop', 'common']);
   const navigation = useNavigation();
-  const { photoFiles } = useServices().platform;
   const form = useShopForm(convertShopToForm(shop, useFormatter()));
   const saveShop = useSaveShop(form);
   const lockedIdentity = getLockedIdentity(shop);
@@ -40,7 +38,7 @@ export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): React
     t(`sections.${section}.title`),
   );
 
-  useEffect(() => () => removePhotoFiles(photoFiles, form.getValues('photos')), [form, photoFiles]);
+  usePhotoCleanup(form);
 
   return (
     <Screen

@@ -1,22 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import pMap from 'p-map';
-import { useState } from 'react';
 import { unwrapResponse } from '../../../core/api/api-client';
-import { ApiError, hasErrorCode, type ErrorCode } from '../../../core/api/api-error';
+import { ApiError, type ErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
-import { uploadPhoto } from '../../../core/api/upload-photo';
 import { useServices } from '../../../core/services';
-import {
-  getPhotoId,
-  isLocalPhoto,
-  REJECTION_CODES,
-  type DraftPhoto,
-} from '../../estimate/domain/draft';
+import { useFormPhotos } from '../../photos/data/use-form-photos';
+import { usePhotoUpload } from '../../photos/data/use-photo-upload';
 import type { ShopFormOutput } from '../domain/shop-form';
 import { SHOP_PROFILE_QUERY_KEY } from './shop-queries';
 import type { ShopForm } from './use-shop-form';
-
-const UPLOAD_CONCURRENCY = 2;
 
 /** The problems that the repairer resolves in one field of the form. */
 const FIELD_ERRORS: Partial<Record<ErrorCode, Schemas['FieldError']>> = {
@@ -41,46 +32,20 @@ function attachFieldError(error: unknown): unknown {
 
 /** Returns a function that uploads the form's new photos, then registers or updates the shop. */
 export function useSaveShop(form: ShopForm): (output: ShopFormOutput) => Promise<void> {
-  const services = useServices();
+  const { api } = useServices();
   const queryClient = useQueryClient();
-  const [keysByFileName] = useState(() => new Map<string, string>());
-
-  async function getPhotoKey(photo: DraftPhoto): Promise<string> {
-    if (!isLocalPhoto(photo)) {
-      return photo.key;
-    }
-    const { fileName } = photo;
-    try {
-      const key =
-        keysByFileName.get(fileName) ?? (await uploadPhoto(services, fileName, 'repairer')).key;
-      keysByFileName.set(fileName, key);
-      return key;
-    } catch (error) {
-      const rejection = REJECTION_CODES.find((code) => hasErrorCode(error, code));
-      if (rejection) {
-        const photos = form.getValues('photos');
-        form.setValue(
-          'photos',
-          photos.map((other) => (getPhotoId(other) === fileName ? { fileName, rejection } : other)),
-        );
-      }
-      throw error;
-    }
-  }
+  const sendWithPhotos = usePhotoUpload(useFormPhotos(form), 'repairer');
 
   return async ({ photos, coordinates, ...fields }) => {
     try {
-      const photoKeys = await pMap(photos, getPhotoKey, { concurrency: UPLOAD_CONCURRENCY });
-      const body = { ...fields, photoKeys, coordinates: coordinates ?? undefined };
-      const shop = await unwrapResponse(services.api.PUT('/shop', { body }));
+      const shop = await sendWithPhotos(photos, (photoKeys) => {
+        const body = { ...fields, photoKeys, coordinates: coordinates ?? undefined };
+        return unwrapResponse(api.PUT('/shop', { body }));
+      });
       // A refresh that started before the write would restore the previous shop.
       await queryClient.cancelQueries({ queryKey: SHOP_PROFILE_QUERY_KEY });
       queryClient.setQueryData(SHOP_PROFILE_QUERY_KEY, shop);
     } catch (error) {
-      // The server deletes a photo that stays unattached, so the next attempt uploads it again.
-      if (hasErrorCode(error, 'media_not_found')) {
-        keysByFileName.clear();
-      }
       throw attachFieldError(error);
     }
   };

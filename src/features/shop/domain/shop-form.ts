@@ -3,7 +3,7 @@ import type { Schemas } from '../../../core/api/types';
 import type { Formatter } from '../../../core/format/formatter';
 import { formatPhone, phoneSchema } from '../../../core/forms/phone';
 import { postcodeSchema } from '../../../core/forms/postcode';
-import type { DraftPhoto } from '../../estimate/domain/draft';
+import { createPhotosSchema } from '../../photos/domain/photo-list';
 import { ratesSchema } from './rates';
 import { formatSiret, siretSchema } from './siret';
 
@@ -37,10 +37,7 @@ export const shopFormSchema = z.object({
   postcode: postcodeSchema,
   city: createLineSchema(100),
   coordinates: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-  photos: z
-    .array(z.custom<DraftPhoto>())
-    .min(1, 'required')
-    .refine((photos) => photos.every((photo) => !photo.rejection), 'invalid'),
+  photos: createPhotosSchema(1),
   rates: ratesSchema,
   services: z
     .array(z.custom<Service>())

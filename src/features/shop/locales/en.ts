@@ -54,7 +54,6 @@ export const shopEn = {
   photos: {
     count: '{{current}} of {{limit}} photos',
     required: 'Add at least one photo of the shop.',
-    limit: 'You can add up to {{limit}} photos. Remove one to add another.',
   },
   rates: {
     names: {

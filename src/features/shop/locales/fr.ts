@@ -68,7 +68,6 @@ export const shopFr: typeof shopEn = {
   photos: {
     count: 'Photos : {{current}} sur {{limit}}',
     required: 'Ajoutez au moins une photo de l’atelier.',
-    limit: 'Vous pouvez ajouter {{limit}} photos au plus. Retirez-en une pour la remplacer.',
   },
   rates: {
     names: {

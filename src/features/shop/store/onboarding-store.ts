@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { StoreApi } from 'zustand';
 import { loadPersistedStore } from '../../../core/storage/persisted-store';
 import type { KeyValueStorage, PhotoFiles } from '../../../platform/platform';
-import { removePhotoFiles } from '../data/photo-files';
+import { removePhotoFiles } from '../../photos/data/photo-files';
 import type { SectionName } from '../domain/sections';
 import { EMPTY_SHOP_FORM, type ShopFormValues } from '../domain/shop-form';
 

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/app-text';
+import { Column } from '../../../components/layout';
+import { Notice } from '../../../components/notice';
+import { useServices } from '../../../core/services';
+import { PhotoGrid } from '../../estimate/components/photo-grid';
+import { usePhotoPicker } from '../../estimate/data/use-photo-picker';
+import { getPhotoId } from '../../estimate/domain/draft';
+import { FieldError } from '../../shop/components/field-error';
+import { removePhotoFiles } from '../data/photo-files';
+import { MAX_ATTACHMENT_COUNT, type PhotoList } from '../domain/photo-list';
+
+interface PhotoFieldProps {
+  readonly list: PhotoList;
+  readonly limit?: number;
+  readonly hint?: string;
+  /** Shown unless a photo was rejected, whose cause comes first. */
+  readonly error?: string;
+}
+
+/** Adds photos from the camera or the gallery to `list`, as copies in the app's storage. */
+export function PhotoField({
+  list,
+  limit = MAX_ATTACHMENT_COUNT,
+  hint,
+  error,
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation(['common', 'estimate', 'errors']);
+  const { platform } = useServices();
+  const { photos } = list;
+  const rejection = photos.find((photo) => photo.rejection)?.rejection;
+  const errorMessage = rejection ? t(`errors:codes.${rejection}`) : error;
+  const picker = usePhotoPicker(limit - photos.length, addPhoto);
+
+  async function addPhoto(sourceUri: string): Promise<void> {
+    const fileName = `${platform.createUuid()}.jpg`;
+    await platform.photoFiles.save(sourceUri, fileName);
+    list.update((currentPhotos) => [...currentPhotos, { fileName }]);
+  }
+
+  function removePhoto(photoId: string): void {
+    picker.clearProblem();
+    list.update((currentPhotos) => currentPhotos.filter((photo) => getPhotoId(photo) !== photoId));
+    removePhotoFiles(
+      platform.photoFiles,
+      photos.filter((photo) => getPhotoId(photo) === photoId),
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      <PhotoGrid
+        photos={photos}
+        isPicking={picker.isPicking}
+        onAdd={(origin) => void picker.pickPhotos(origin)}
+        onRemove={removePhoto}
+      />
+      {hint && <AppText variant="secondary">{hint}</AppText>}
+      {picker.problem && (
+        <Notice
+          tone="warning"
+          message={
+            picker.problem === 'limit'
+              ? t('photoLimit', { limit })
+              : t(`estimate:damages.pickerProblems.${picker.problem}`)
+          }
+        />
+      )}
+      {errorMessage && <FieldError message={errorMessage} />}
+    </Column>
+  );
+}
