@@ -19,6 +19,13 @@ export async function openAnalysis(): Promise<void> {
   await pressButton('Analyse');
 }
 
+/** Expands the vehicle and deadline card of Analysis, and picks a date such as `15 January`. */
+export async function chooseDeadline(dayAndMonth: string): Promise<void> {
+  await pressButton(/^Vehicle and deadline/);
+  await pressButton(/^I need the car back by/);
+  await pressButton(new RegExp(` ${dayAndMonth}$`));
+}
+
 export async function openLocation(): Promise<void> {
   await openAnalysis();
   await pressButton('See prices');

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { createFormatter } from '../../src/core/format/formatter';
 import { getButton, getField, getGroup, getHeading, pickPhotos } from './page';
 import type { PhotoKind } from './photos';
 
@@ -44,6 +45,16 @@ export async function analyseDamage(page: Page, photo: PhotoKind = 'dent'): Prom
   await getButton(page, 'Analyse').click();
   await expect(getAnalysisCards(page)).toHaveCount(1);
   return getAnalysisCards(page);
+}
+
+/** Picks a calendar date, in this month or the next, in the expanded card of Analysis. */
+export async function chooseDeadline(page: Page, date: string): Promise<void> {
+  const { formatLongDate, formatMonthYear } = createFormatter('en');
+  await getButton(page, /^I need the car back by/).click();
+  if (formatMonthYear(date) !== formatMonthYear(Date.now())) {
+    await getButton(page, formatMonthYear(date)).click();
+  }
+  await getButton(page, new RegExp(formatLongDate(date).replace(/,? /, ',? '))).click();
 }
 
 /** Goes from Analysis to Results. */

@@ -1,8 +1,10 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useFormatter } from '../core/format/use-formatter';
-import { colors, radii, spacing } from '../theme/tokens';
+import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { AppText } from './app-text';
+import { Row } from './layout';
 
 const TILE_WIDTH = 64;
 
@@ -12,6 +14,8 @@ export interface StripDay {
   readonly caption: string;
   readonly isAvailable: boolean;
   readonly disabled?: boolean;
+  /** Marks the day with an icon, and tells screen readers why. */
+  readonly warning?: string;
 }
 
 interface DayTileProps {
@@ -28,7 +32,7 @@ function DayTile({ day, isSelected, onPress, onLayout }: DayTileProps): ReactEle
   return (
     <Pressable
       role="radio"
-      aria-label={`${formatLongDate(day.date)}, ${day.caption}`}
+      aria-label={[formatLongDate(day.date), day.caption, day.warning].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       disabled={day.disabled}
       onPress={() => onPress()}
@@ -36,13 +40,22 @@ function DayTile({ day, isSelected, onPress, onLayout }: DayTileProps): ReactEle
       style={({ pressed }) => [
         styles.tile,
         !day.isAvailable && styles.unavailable,
+        Boolean(day.warning) && styles.warning,
         pressed && styles.pressed,
         isSelected && styles.selected,
       ]}
     >
-      <AppText variant="secondary" color={detailColor}>
-        {formatWeekday(day.date)}
-      </AppText>
+      <Row gap="xs">
+        <AppText variant="secondary" color={detailColor}>
+          {formatWeekday(day.date)}
+        </AppText>
+        {day.warning && (
+          <ClockAlert
+            size={sizes.iconSmall}
+            color={isSelected ? colors.textOnDark : colors.warning}
+          />
+        )}
+      </Row>
       <AppText variant="title" color={day.isAvailable && !isSelected ? 'text' : detailColor}>
         {Number(day.date.slice(-2))}
       </AppText>
@@ -105,6 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.button,
   },
+  warning: { backgroundColor: colors.warningTint, borderColor: colors.warningTint },
   pressed: { backgroundColor: colors.primaryTint },
   unavailable: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },

@@ -10,10 +10,12 @@ import { PhotoViewer } from './photo-viewer';
 interface PhotoStripProps {
   readonly photos: readonly Schemas['Photo'][];
   readonly height?: number;
+  /** Squares the corners and narrows the gaps, for photos that reach a card's edges. */
+  readonly flush?: boolean;
 }
 
 /** Up to three photos that share a row. A press opens one in the viewer. */
-export function PhotoStrip({ photos, height = 112 }: PhotoStripProps): ReactElement | null {
+export function PhotoStrip({ photos, height = 112, flush }: PhotoStripProps): ReactElement | null {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number>();
   if (photos.length === 0) {
@@ -21,7 +23,7 @@ export function PhotoStrip({ photos, height = 112 }: PhotoStripProps): ReactElem
   }
   return (
     <>
-      <Row>
+      <Row style={flush && styles.flushRow}>
         {photos.map((photo, index) => (
           <Pressable
             key={photo.key}
@@ -33,7 +35,7 @@ export function PhotoStrip({ photos, height = 112 }: PhotoStripProps): ReactElem
             <Photo
               source={photo}
               size={photos.length === 1 ? 'full' : 'thumbnail'}
-              style={{ height }}
+              style={[{ height }, flush && styles.flushPhoto]}
             />
           </Pressable>
         ))}
@@ -50,6 +52,8 @@ export function PhotoStrip({ photos, height = 112 }: PhotoStripProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  flushRow: { gap: 2 },
+  flushPhoto: { borderRadius: 0 },
   tile: { flex: 1 },
   pressed: { opacity: opacities.pressed },
 });

@@ -2,13 +2,20 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
+import type { Schemas } from '../core/api/types';
 import { useIsOnline } from '../core/query/use-is-online';
 import { useServices } from '../core/services';
 import { getCredentialHeaders } from '../core/session/session-store';
 import { colors, radii, sizes } from '../theme/tokens';
+import { calculatePhotoLayout, type Size } from './photo-layout';
+import { PhotoRegionMark } from './photo-region-mark';
 
-/** A file on the phone, or a photo on the server. */
-export type PhotoSource = { readonly fileName: string } | { readonly url: string };
+// A mark would hide most of a smaller thumbnail.
+const MIN_MARKED_FRAME_LENGTH = 72;
+
+/** A file on the phone, or a photo on the server, whose `region` is marked and kept in view. */
+export type PhotoSource =
+  { readonly fileName: string } | { readonly url: string } | Schemas['Photo'];
 
 interface PhotoProps {
   readonly source: PhotoSource;
@@ -30,6 +37,7 @@ export function Photo({
   const session = useStore(sessionStore);
   const isOnline = useIsOnline();
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const [frame, setFrame] = useState<Size>();
 
   const imageSource =
     'fileName' in source
@@ -40,6 +48,13 @@ export function Photo({
         };
   // A photo that failed is loaded again when the connection changes.
   const attempt = `${imageSource.uri} ${isOnline}`;
+  const hasFailed = failedAttempt === attempt;
+
+  const layout =
+    frame && 'region' in source && source.region
+      ? calculatePhotoLayout(frame, source, source.region, resizeMode)
+      : undefined;
+  const isMarkAllowed = frame && Math.min(frame.width, frame.height) >= MIN_MARKED_FRAME_LENGTH;
 
   return (
     <View
@@ -47,17 +62,19 @@ export function Photo({
       role={label ? 'img' : undefined}
       aria-label={label}
       style={[styles.frame, style]}
+      onLayout={(event) => setFrame(event.nativeEvent.layout)}
     >
-      {failedAttempt === attempt ? (
+      {hasFailed ? (
         <ImageOff size={sizes.iconLarge} color={colors.textSecondary} />
       ) : (
         <platform.views.Image
           source={imageSource}
           resizeMode={resizeMode}
-          style={StyleSheet.absoluteFill}
+          style={layout ? [styles.positionedImage, layout.image] : StyleSheet.absoluteFill}
           onError={() => setFailedAttempt(attempt)}
         />
       )}
+      {layout && isMarkAllowed && !hasFailed && <PhotoRegionMark region={layout.region} />}
     </View>
   );
 }
@@ -70,4 +87,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
     borderRadius: radii.field,
   },
+  positionedImage: { position: 'absolute' },
 });

@@ -17,6 +17,7 @@ export const DRIVER: User = {
   phone: '+33612345678',
   language: 'en',
   createdAt: '2027-01-04T09:00:00Z',
+  allowsTraining: false,
 };
 
 export const OTHER_DRIVER: User = {

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/core/api/types';
+import { addDays } from '../../../src/core/format/calendar-date';
 import type { Database, TableFactory } from '../database';
 import type { Handlers } from '../operation';
 import { ProblemError, requireRow } from '../problem';
@@ -52,12 +53,14 @@ function bookSlot(database: Database, input: Schemas['BookingInput']): Schemas['
 }
 
 export const handlers: Handlers = {
-  'GET /repairers/{repairerId}/slots': (_call, database) => {
+  'GET /repairers/{repairerId}/slots': ({ query }, database) => {
+    const repairDays = Number(query.get('repairDays'));
     const slots = [...database.getTable(createSlotTable).values()];
     return {
       days: DATES.map((date) => ({
         date,
         isFull: date === FULL_DATE,
+        expectedReadyDate: repairDays > 0 ? addDays(date, repairDays) : undefined,
         slots: slots.filter(({ start }) => start.startsWith(date)),
       })),
     };

@@ -23,6 +23,8 @@ export const CLOSEST_QUOTE: Schemas['Quote'] = {
   undiscountedTotalCents: 48000,
   minimumTotalCents: 33600,
   maximumTotalCents: 62400,
+  nextSlotStart: '2027-01-13T07:30:00Z',
+  itemShares: [],
 };
 
 export const CHEAPEST_QUOTE: Schemas['Quote'] = {
@@ -41,6 +43,8 @@ export const CHEAPEST_QUOTE: Schemas['Quote'] = {
   undiscountedTotalCents: 42000,
   minimumTotalCents: 26500,
   maximumTotalCents: 49100,
+  nextSlotStart: '2027-01-19T07:30:00Z',
+  itemShares: [],
 };
 
 export const BEST_RATED_QUOTE: Schemas['Quote'] = {
@@ -57,6 +61,7 @@ export const BEST_RATED_QUOTE: Schemas['Quote'] = {
   undiscountedTotalCents: 54000,
   minimumTotalCents: 37800,
   maximumTotalCents: 70200,
+  itemShares: [],
 };
 
 const QUOTES_BY_SORT: Record<Schemas['QuoteSort'], Schemas['Quote'][]> = {
@@ -69,18 +74,51 @@ export function createQuoteList(items: Schemas['Quote'][]): Schemas['QuoteList']
   return { location: LYON, radiusKm: 30, matchCount: items.length, items };
 }
 
+/** Each quote above is the price of one item, and every item costs the same. */
+function priceItems(quote: Schemas['Quote'], items: Schemas['DamageItem'][]): Schemas['Quote'] {
+  const itemCount = items.length;
+  return {
+    ...quote,
+    lines: quote.lines.map((line) => ({
+      ...line,
+      amountCents: line.amountCents * itemCount,
+      hours: line.hours && line.hours * itemCount,
+    })),
+    totalCents: quote.totalCents * itemCount,
+    undiscountedTotalCents: quote.undiscountedTotalCents * itemCount,
+    minimumTotalCents: quote.minimumTotalCents * itemCount,
+    maximumTotalCents: quote.maximumTotalCents * itemCount,
+    itemShares: items.map(({ id, zone, glassPanel }) => ({
+      itemId: id,
+      zone,
+      glassPanel,
+      amountCents: quote.totalCents,
+      totalWithoutCents: itemCount > 1 ? quote.totalCents * (itemCount - 1) : undefined,
+    })),
+  };
+}
+
 export const handlers: Handlers = {
   'GET /requests/{requestId}/quotes': ({ params, query }, database) => {
-    const request = updateRequest(database, params.requestId, () => ({ status: 'quoted' }));
-    const sort = (query.get('sort') ?? 'closest') as Schemas['QuoteSort'];
-    const services = query.getAll('services') as Schemas['Service'][];
-    const items = QUOTES_BY_SORT[sort].filter(({ repairer }) =>
-      services.every((service) => repairer.services.includes(service)),
+    const repairerId = query.get('repairerId');
+    const search: Schemas['QuoteSearch'] = {
+      sort: (query.get('sort') ?? 'closest') as Schemas['QuoteSort'],
+      services: query.getAll('services') as Schemas['Service'][],
+      radiusKm: query.get('radiusKm') === '60' ? 60 : 30,
+    };
+    const request = updateRequest(database, params.requestId, (stored) => ({
+      status: 'quoted',
+      search: repairerId ? stored.search : search,
+    }));
+    const quotes = QUOTES_BY_SORT[search.sort].filter(({ repairer }) =>
+      repairerId
+        ? repairer.id === repairerId
+        : search.services.every((service) => repairer.services.includes(service)),
     );
     return {
-      ...createQuoteList(items),
+      ...createQuoteList(quotes.map((quote) => priceItems(quote, request.items))),
       location: request.location ?? LYON,
-      radiusKm: query.get('radiusKm') === '60' ? 60 : 30,
+      radiusKm: request.search.radiusKm,
     };
   },
 };

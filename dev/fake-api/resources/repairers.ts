@@ -25,6 +25,8 @@ export const CLOSEST_REPAIRER: Schemas['Repairer'] = {
   },
   address: '18 rue des Tuiliers',
   postcode: '69008',
+  medianReplyMinutes: 170,
+  priceAdherenceRate: 0.92,
   photos: [],
   offers: [],
 };

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/core/api/types';
+import { DEFAULT_SEARCH } from '../../../src/features/quotes/domain/search';
 import type { Database, TableFactory } from '../database';
 import type { Handlers } from '../operation';
 import { requireRow } from '../problem';
@@ -48,10 +49,13 @@ export function updateRequest(
 export const handlers: Handlers = {
   'POST /requests': ({ body }, database) => {
     const requests = database.getTable(createRequestTable);
+    const previous = requests.get(body.id);
     const request: RepairRequest = {
       ...body,
       status: 'draft',
-      location: requests.get(body.id)?.location,
+      location: previous?.location,
+      details: previous?.details ?? {},
+      search: previous?.search ?? DEFAULT_SEARCH,
       items: body.items.map(({ photoKeys, note = '', ...item }) => ({
         ...item,
         note,
@@ -78,6 +82,9 @@ export const handlers: Handlers = {
     item.assessment = { ...(item.assessment ?? DESCRIBED_ASSESSMENT), ...body, corrected: true };
     return request;
   },
+
+  'PUT /requests/{requestId}/details': ({ params, body }, database) =>
+    updateRequest(database, params.requestId, () => ({ details: body })),
 
   'PUT /requests/{requestId}/location': ({ params, body }, database) =>
     updateRequest(database, params.requestId, () => ({

@@ -9,9 +9,13 @@ const dayFirstFormat = new Intl.DateTimeFormat('fr-FR', {
   year: 'numeric',
 });
 
-/** Returns today in Paris, such as `2027-01-31`. Calendar dates compare as strings. */
+/** Returns the day of `instant` in Paris, such as `2027-01-31`. Calendar dates compare as strings. */
+export function convertToCalendarDate(instant: string | number): string {
+  return dayFirstFormat.format(new Date(instant)).split('/').reverse().join('-');
+}
+
 export function getCurrentDate(): string {
-  return dayFirstFormat.format(Date.now()).split('/').reverse().join('-');
+  return convertToCalendarDate(Date.now());
 }
 
 export function addDays(date: string, dayCount: number): string {

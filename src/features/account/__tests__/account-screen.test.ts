@@ -46,7 +46,7 @@ test('a saved name shows on the Account tab', async () => {
 });
 
 test('the chosen language lasts across a restart', async () => {
-  const app = await openRow('Language');
+  const app = await openRow(/^Language/);
 
   await pressControl('radio', 'Français');
   await app.restart();
@@ -55,7 +55,7 @@ test('the chosen language lasts across a restart', async () => {
 });
 
 test('a language chosen offline reaches the account on reconnection', async () => {
-  const app = await openRow('Language');
+  const app = await openRow(/^Language/);
   await app.setOnline(false);
   await pressControl('radio', 'Français');
 

@@ -39,11 +39,13 @@ export function UserCard({ user }: { readonly user: Schemas['User'] }): ReactEle
       <Row gap="md">
         <Avatar name={user.name} size={sizes.button} />
         <Column gap="none" fill>
-          <AppText variant="bodyStrong">{user.name}</AppText>
+          <Row wrap>
+            <AppText variant="bodyStrong">{user.name}</AppText>
+            {user.role !== 'driver' && <Badge tone="info" label={t(`roles.${user.role}`)} />}
+          </Row>
           <AppText variant="secondary">{user.email}</AppText>
         </Column>
       </Row>
-      {user.role !== 'driver' && <Badge tone="info" label={t(`roles.${user.role}`)} />}
     </Card>
   );
 }

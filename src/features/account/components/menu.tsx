@@ -27,8 +27,6 @@ export function MenuRow({
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      accessibilityHint={value}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

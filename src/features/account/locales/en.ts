@@ -33,6 +33,11 @@ export const accountEn = {
   roles: { repairer: 'Repairer', curator: 'Curator' },
   menus: { settings: 'Settings', information: 'About Galbe', data: 'Your data' },
   language: { title: 'Language', automatic: 'Same as the phone' },
+  training: {
+    title: 'Help improve damage recognition',
+    message:
+      'Let Galbe train its model on the damage photos of your finished repairs, with the type and severity that the shop confirmed. Your name, contact details and messages are never used, but a number plate can show in a photo. You can turn this off at any time.',
+  },
   endReasons: {
     signed_out: 'You are signed out.',
     account_deleted: 'Your account has been deleted.',

@@ -36,6 +36,11 @@ export const accountFr: typeof accountEn = {
   roles: { repairer: 'Réparateur', curator: 'Modérateur' },
   menus: { settings: 'Réglages', information: 'À propos de Galbe', data: 'Vos données' },
   language: { title: 'Langue', automatic: 'Celle du téléphone' },
+  training: {
+    title: 'Améliorer la reconnaissance des dégâts',
+    message:
+      'Autorisez Galbe à entraîner son modèle sur les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier. Vos nom, coordonnées et messages ne sont jamais utilisés, mais une plaque peut apparaître sur une photo. Vous pouvez changer d’avis à tout moment.',
+  },
   endReasons: {
     signed_out: 'Déconnexion effectuée.',
     account_deleted: 'Votre compte a été supprimé.',

@@ -36,12 +36,16 @@ export const informationEn = {
         body: 'Photos stay on your phone until you tap Analyse. Our own server analyses them, and stores them without their metadata, such as the position where they were taken.',
       },
       {
+        title: 'Training our model',
+        body: 'Your photos train our model only if you turn on “Help improve damage recognition” in your account. It is off by default, and always off for guests. We then use the damage photos of your finished repairs, with the type and severity that the shop confirmed, and never your name, contact details or messages. Turning it off keeps your photos out of later training; it does not change a model that is already trained.',
+      },
+      {
         title: 'Your position',
         body: 'We use your position or postcode to find shops near you. A shop sees your town and the distance, never your position.',
       },
       {
         title: 'What a shop receives',
-        body: 'Only the shop that you request sees your photos, notes and messages. It receives your name, mobile number, email and number plate only when you book a slot there.',
+        body: 'Only the shop that you request sees your photos, notes and messages, and the vehicle and deadline if you gave them. It receives your name, mobile number, email and number plate only when you book a slot there.',
       },
       {
         title: 'No tracking',

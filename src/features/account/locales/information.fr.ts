@@ -38,12 +38,16 @@ export const informationFr: typeof informationEn = {
         body: 'Les photos restent sur votre téléphone jusqu’au lancement de l’analyse. Notre propre serveur les analyse et les conserve sans leurs métadonnées, comme le lieu de la prise de vue.',
       },
       {
+        title: 'Entraînement de notre modèle',
+        body: 'Vos photos n’entraînent notre modèle que si vous activez « Améliorer la reconnaissance des dégâts » dans votre compte. Ce réglage est désactivé par défaut, et toujours sans compte. Nous utilisons alors les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier, jamais vos nom, coordonnées ou messages. Le désactiver exclut vos photos des entraînements suivants, sans modifier un modèle déjà entraîné.',
+      },
+      {
         title: 'Votre position',
         body: 'Votre position ou votre code postal sert à trouver des ateliers près de vous. Un atelier voit votre commune et la distance, jamais votre position.',
       },
       {
         title: 'Ce que reçoit un atelier',
-        body: 'Seul l’atelier que vous sollicitez voit vos photos, vos notes et vos messages. Il ne reçoit vos nom, numéro de mobile, e-mail et immatriculation que si vous y réservez un créneau.',
+        body: 'Seul l’atelier que vous sollicitez voit vos photos, vos notes et vos messages, ainsi que le véhicule et l’échéance si vous les avez indiqués. Il ne reçoit vos nom, numéro de mobile, e-mail et immatriculation que si vous y réservez un créneau.',
       },
       {
         title: 'Aucun pistage',

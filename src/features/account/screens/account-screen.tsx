@@ -20,6 +20,7 @@ import { LanguageRow } from '../components/language-row';
 import { Menu, MenuRow } from '../components/menu';
 import { RemoveRequestsRow } from '../components/remove-requests-row';
 import { SignOutButton } from '../components/sign-out-button';
+import { TrainingRow } from '../components/training-row';
 import { useUserRefresh } from '../data/use-user-refresh';
 
 const TOPICS = [
@@ -86,6 +87,7 @@ export function AccountScreen(): ReactElement {
         ))}
       </Menu>
       <Menu title={t('menus.data')}>
+        {user?.role === 'driver' && <TrainingRow isAllowed={user.allowsTraining} />}
         {user ? (
           <MenuRow
             destructive

@@ -32,9 +32,11 @@ export function GateSlotSection({
   const getErrorMessage = useErrorMessage();
   const { data: repairCase } = useCase(requestId);
   const daysQuery = useSlotDays(repairCase);
+  const deadline = repairCase?.request.details.completionDeadline;
+  const slotDay = findDayOfSlot(daysQuery.data ?? [], slotStart);
 
   // The calendar opens on the day of the previous slot, which may have left the list by then.
-  const slotDate = findDayOfSlot(daysQuery.data ?? [], slotStart)?.date;
+  const slotDate = slotDay?.date;
   const [previousDate, setPreviousDate] = useState(slotDate);
   if (slotDate && slotDate !== previousDate) {
     setPreviousDate(slotDate);
@@ -48,6 +50,7 @@ export function GateSlotSection({
         )}
         <SlotCalendar
           query={daysQuery}
+          deadline={deadline}
           initialDate={previousDate}
           selectedStart={undefined}
           onSelect={onChange}
@@ -58,7 +61,7 @@ export function GateSlotSection({
   // The case is unreadable between an expired session and the next sign-in.
   const submission = repairCase?.submission;
   return (
-    <SlotSummary slotStart={slotStart}>
+    <SlotSummary slotStart={slotStart} readyDate={slotDay?.expectedReadyDate} deadline={deadline}>
       {submission && (
         <>
           <ValueRow

@@ -8,13 +8,17 @@ import { QueryState } from '../../../components/query-state';
 import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
+import { isAfterDeadline } from '../../estimate/domain/details';
 import { findDayOfSlot, groupSlotsByPeriod } from '../domain/slots';
 import { CalendarSkeleton } from './calendar-skeleton';
 import { DayStrip } from './day-strip';
+import { DeadlineAdvice } from './deadline-advice';
 import { TimeGrid } from './time-grid';
 
 interface SlotCalendarProps {
   readonly query: UseQueryResult<Schemas['SlotDay'][]>;
+  /** The date by which the driver needs the car back. */
+  readonly deadline: string | undefined;
   /** The day to show first, if it has a free slot. */
   readonly initialDate?: string;
   readonly selectedStart: string | undefined;
@@ -24,6 +28,7 @@ interface SlotCalendarProps {
 
 export function SlotCalendar({
   query,
+  deadline,
   initialDate,
   selectedStart,
   onSelect,
@@ -55,18 +60,23 @@ export function SlotCalendar({
         <Section title={formatMonthYear(selectedDay.date)}>
           <DayStrip
             days={days}
+            deadline={deadline}
             selectedDate={selectedDay.date}
             onSelect={(date) => {
               setSelectedDate(date);
               onSelect(date === selectedDay.date ? selectedStart : undefined);
             }}
           />
+          {deadline && (
+            <DeadlineAdvice freeDays={freeDays} selectedDay={selectedDay} deadline={deadline} />
+          )}
         </Section>
         {groupSlotsByPeriod(selectedDay.slots, formatTime).map(({ period, slots }) => (
           <TimeGrid
             key={period}
             title={t(`periods.${period}`)}
             slots={slots}
+            isLate={isAfterDeadline(selectedDay.expectedReadyDate, deadline)}
             selectedStart={selectedStart}
             onSelect={onSelect}
           />

@@ -1,4 +1,6 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Section } from '../../../components/section';
@@ -9,11 +11,20 @@ import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 interface TimeGridProps {
   readonly title: string;
   readonly slots: readonly Schemas['Slot'][];
+  /** Whether these slots would finish the repair after the driver's deadline. */
+  readonly isLate: boolean;
   readonly selectedStart: string | undefined;
   readonly onSelect: (slotStart: string) => void;
 }
 
-export function TimeGrid({ title, slots, selectedStart, onSelect }: TimeGridProps): ReactElement {
+export function TimeGrid({
+  title,
+  slots,
+  isLate,
+  selectedStart,
+  onSelect,
+}: TimeGridProps): ReactElement {
+  const { t } = useTranslation('booking');
   const { formatTime } = useFormatter();
   return (
     <Section title={title}>
@@ -24,14 +35,22 @@ export function TimeGrid({ title, slots, selectedStart, onSelect }: TimeGridProp
             <View key={start} style={styles.cell}>
               <Pressable
                 role="radio"
+                aria-label={isLate ? `${formatTime(start)}, ${t('deadline.late')}` : undefined}
                 aria-checked={isSelected}
                 onPress={() => onSelect(start)}
                 style={({ pressed }) => [
                   styles.tile,
+                  isLate && styles.late,
                   pressed && styles.pressed,
                   isSelected && styles.selected,
                 ]}
               >
+                {isLate && (
+                  <ClockAlert
+                    size={sizes.iconSmall}
+                    color={isSelected ? colors.textOnDark : colors.warning}
+                  />
+                )}
                 <AppText variant="heading" color={isSelected ? 'textOnDark' : 'text'}>
                   {formatTime(start)}
                 </AppText>
@@ -50,14 +69,17 @@ const styles = StyleSheet.create({
   cell: { minWidth: '33.3%', padding: spacing.xs },
   tile: {
     minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
     borderRadius: radii.field,
   },
+  late: { backgroundColor: colors.warningTint, borderColor: colors.warningTint },
   pressed: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

@@ -22,12 +22,13 @@ type Booking = Schemas['Booking'];
 export function useSlotDays(repairCase?: Schemas['Case']): UseQueryResult<Schemas['SlotDay'][]> {
   const { api } = useServices();
   const repairerId = repairCase?.submission.quote.repairer.id;
+  const query = { repairDays: repairCase?.submission.repairDays };
   return useQuery({
-    queryKey: ['slots', repairerId],
+    queryKey: ['slots', repairerId, query],
     queryFn: repairerId
       ? () =>
           unwrapResponse(
-            api.GET('/repairers/{repairerId}/slots', { params: { path: { repairerId } } }),
+            api.GET('/repairers/{repairerId}/slots', { params: { path: { repairerId }, query } }),
           )
       : skipToken,
     select: (calendar) => calendar.days,

@@ -8,7 +8,9 @@ import { useUser } from '../../../core/session/use-user';
 import { SIGN_UP_FIELD_NAMES, useSignUp } from '../../account/data/use-sign-up';
 import { useVehicles } from '../../account/data/vehicle-queries';
 import { EMPTY_SIGN_UP, signUpSchema, type SignUpValues } from '../../account/domain/credentials';
-import { EMPTY_VEHICLE, vehicleSchema, type VehicleValues } from '../../account/domain/vehicle';
+import { vehicleSchema, type VehicleValues } from '../../account/domain/vehicle';
+import { useCase } from '../../cases/data/case-queries';
+import { createVehicleValues, findMatchingVehicle } from '../domain/estimated-vehicle';
 import { isSlotError } from '../domain/slots';
 import { useCreateBooking } from './booking-queries';
 
@@ -72,14 +74,19 @@ export function useBookingForm({
   const signUp = useSignUp();
   const createBooking = useCreateBooking();
   const { data: vehicles = [], isLoading } = useVehicles();
-  // Undefined selects the last used vehicle.
+  // The Slot picker has cached the case. A later reload must not change what the form shows.
+  const details = useCase(requestId).data?.request.details;
+  const [estimatedVehicle] = useState(createVehicleValues(details));
+  // Undefined selects the last used vehicle that matches the estimate's.
   const [vehicleId, selectVehicle] = useState<string | null>();
   const savedVehicle =
-    vehicleId === undefined ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
+    vehicleId === undefined
+      ? findMatchingVehicle(vehicles, estimatedVehicle)
+      : vehicles.find(({ id }) => id === vehicleId);
 
   const form = useForm({
     resolver: zodResolver(createFormSchema(isGuest, savedVehicle)),
-    defaultValues: { account: EMPTY_SIGN_UP, vehicle: EMPTY_VEHICLE },
+    defaultValues: { account: EMPTY_SIGN_UP, vehicle: estimatedVehicle },
   });
   // A vehicle typed before the account's own were loaded is not replaced by one of them.
   if (vehicleId === undefined && form.formState.dirtyFields.vehicle) {

@@ -16,7 +16,21 @@ export const bookingEn = {
     closed: 'Closed',
   },
   periods: { morning: 'Morning', afternoon: 'Afternoon' },
-  summary: { label: 'Summary', dropOff: 'Drop-off', cancellation: 'Free cancellation until' },
+  summary: {
+    label: 'Summary',
+    dropOff: 'Drop-off',
+    ready: 'Likely ready',
+    cancellation: 'Free cancellation until',
+  },
+  deadline: {
+    late: 'Ready after your deadline',
+    legend: 'Marked days finish after your deadline, {{deadline}}.',
+    allTimely: 'Every slot should have the car ready by your deadline, {{deadline}}.',
+    lateTitle: 'Likely ready {{date}}',
+    dropOffBy: 'You need the car by {{deadline}}. To be in time, drop it off by {{date}}.',
+    noTimelySlot:
+      'You need the car by {{deadline}}, and no free slot is early enough. You can still book, or message the shop from your case.',
+  },
   empty: {
     title: 'No free slot',
     message: 'The shop has none in the next 21 days. Message it from your case, or check later.',

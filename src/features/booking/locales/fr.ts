@@ -21,7 +21,18 @@ export const bookingFr: typeof bookingEn = {
   summary: {
     label: 'Récapitulatif',
     dropOff: 'Dépôt',
+    ready: 'Fin prévue',
     cancellation: 'Annulable jusqu’au',
+  },
+  deadline: {
+    late: 'Prête après votre échéance',
+    legend: 'Les jours marqués dépassent votre échéance ({{deadline}}).',
+    allTimely: 'Tous les créneaux devraient respecter votre échéance ({{deadline}}).',
+    lateTitle: 'Fin prévue le {{date}}',
+    dropOffBy:
+      'Pour tenir votre échéance ({{deadline}}), déposez la voiture le {{date}} au plus tard.',
+    noTimelySlot:
+      'Aucun créneau libre ne tient votre échéance ({{deadline}}). Vous pouvez réserver quand même, ou écrire à l’atelier depuis votre dossier.',
   },
   empty: {
     title: 'Aucun créneau libre',

@@ -33,7 +33,9 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
   const booking = actions.includes('reschedule') ? caseQuery.data?.booking : undefined;
   const canPickSlot = booking !== undefined || actions.includes('book');
   // A refresh can remove the chosen slot from the list.
-  const slotStart = findDayOfSlot(daysQuery.data ?? [], chosenStart) && chosenStart;
+  const slotDay = findDayOfSlot(daysQuery.data ?? [], chosenStart);
+  const slotStart = slotDay && chosenStart;
+  const deadline = caseQuery.data?.request.details.completionDeadline;
 
   function returnToCase(): void {
     navigation.popTo('CaseDetail', { requestId });
@@ -79,6 +81,7 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
               )}
               <SlotCalendar
                 query={daysQuery}
+                deadline={deadline}
                 selectedStart={slotStart}
                 onSelect={(start) => {
                   setChosenStart(start);
@@ -87,7 +90,11 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
               />
               {slotStart && (
                 <>
-                  <SlotSummary slotStart={slotStart} />
+                  <SlotSummary
+                    slotStart={slotStart}
+                    readyDate={slotDay.expectedReadyDate}
+                    deadline={deadline}
+                  />
                   <AppText variant="secondary" align="center">
                     {t('picker.timeZone')}
                   </AppText>

@@ -71,6 +71,7 @@ export const damageEn = {
     },
   },
   needsCheck: 'To be checked by repairer',
+  vehicleClasses: { city: 'City car', compact: 'Compact', suv: 'SUV', premium: 'Premium' },
   work: {
     bodywork: '{{hours}} bodywork',
     paint: '{{hours}} paint',

@@ -73,6 +73,7 @@ export const damageFr: typeof damageEn = {
     },
   },
   needsCheck: 'À vérifier par le réparateur',
+  vehicleClasses: { city: 'Citadine', compact: 'Compacte', suv: 'SUV', premium: 'Haut de gamme' },
   work: {
     bodywork: '{{hours}} de tôlerie',
     paint: '{{hours}} de peinture',

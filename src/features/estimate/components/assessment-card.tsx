@@ -9,7 +9,7 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { ErrorNotice } from '../../../components/notice';
-import { Photo } from '../../../components/photo';
+import { PhotoStrip } from '../../../components/photo-strip';
 import { Sheet } from '../../../components/sheet';
 import type { Schemas } from '../../../core/api/types';
 import { useIsOnline } from '../../../core/query/use-is-online';
@@ -20,8 +20,10 @@ import { WorkBadges } from '../../damage/components/work-badges';
 import { convertZoneToArea } from '../../damage/domain/area';
 import { getSeverityName } from '../../damage/domain/damage';
 import { useCorrection } from '../data/request-queries';
+import { PhotoQualityNotice } from './photo-quality-notice';
 
 const DEFAULT_SEVERITY = 2;
+const PHOTO_HEIGHT = 168;
 
 function AssessmentNotes({
   assessment,
@@ -49,9 +51,15 @@ interface AssessmentCardProps {
   readonly requestId: string;
   readonly item: Schemas['DamageItem'];
   readonly position: number;
+  readonly onPhotoReplaced: () => void;
 }
 
-export function AssessmentCard({ requestId, item, position }: AssessmentCardProps): ReactElement {
+export function AssessmentCard({
+  requestId,
+  item,
+  position,
+  onPhotoReplaced,
+}: AssessmentCardProps): ReactElement {
   const { t } = useTranslation(['estimate', 'damage', 'common']);
   const isOnline = useIsOnline();
   const correction = useCorrection(requestId, item.id);
@@ -61,16 +69,7 @@ export function AssessmentCard({ requestId, item, position }: AssessmentCardProp
 
   return (
     <Card flush label={t('analysis.item', { position })}>
-      <Row gap="none" style={styles.photos}>
-        {item.photos.map((photo) => (
-          <Photo
-            key={photo.key}
-            source={photo}
-            size={item.photos.length === 1 ? 'full' : 'thumbnail'}
-            style={styles.photo}
-          />
-        ))}
-      </Row>
+      <PhotoStrip flush photos={item.photos} height={PHOTO_HEIGHT} />
       <Column style={styles.body}>
         <Row>
           <Column gap="none" fill>
@@ -113,6 +112,14 @@ export function AssessmentCard({ requestId, item, position }: AssessmentCardProp
         {assessment && <WorkBadges assessment={assessment} />}
         {assessment && <AssessmentNotes assessment={assessment} />}
         <ErrorNotice error={correction.error} />
+        {item.photos.map((photo, index) => (
+          <PhotoQualityNotice
+            key={photo.key}
+            photo={photo}
+            position={index + 1}
+            onReplaced={onPhotoReplaced}
+          />
+        ))}
       </Column>
       <Sheet
         visible={isSheetVisible}
@@ -132,8 +139,6 @@ export function AssessmentCard({ requestId, item, position }: AssessmentCardProp
 }
 
 const styles = StyleSheet.create({
-  photos: { gap: 2 },
-  photo: { flex: 1, height: 150, borderRadius: 0 },
   body: { padding: spacing.lg, paddingTop: spacing.md },
   changeButton: { marginRight: -spacing.sm },
 });

@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { IconButton } from '../../../components/icon-button';
 import { Column, Row } from '../../../components/layout';
@@ -18,7 +17,9 @@ import {
 } from '../domain/draft';
 import { useDraftStore } from '../store/draft-context';
 import { AreaSelect } from './area-select';
+import { CaptureGuide } from './capture-guide';
 import { PhotoGrid } from './photo-grid';
+import { PickerProblemNotice } from './picker-problem-notice';
 
 interface DraftItemCardProps {
   readonly item: DraftItem;
@@ -73,16 +74,11 @@ export const DraftItemCard = memo(function DraftItemCard({
       {[...rejections].map((rejection) => (
         <Notice key={rejection} tone="danger" message={t(`errors:codes.${rejection}`)} />
       ))}
-      {picker.problem && (
-        <Notice
-          tone="warning"
-          message={t(`damages.pickerProblems.${picker.problem}`, { limit: MAX_PHOTOS_PER_ITEM })}
-        />
-      )}
+      <PickerProblemNotice problem={picker.problem} />
       {isPhotoRequired && item.photos.length === 0 && (
         <Notice tone="danger" message={t('damages.photoRequired')} />
       )}
-      {usablePhotoCount === 1 && <AppText variant="secondary">{t('damages.closeUpHint')}</AppText>}
+      <CaptureGuide area={item.area} photoCount={usablePhotoCount} />
       <TextField
         inlineLabel
         multiline

@@ -23,6 +23,18 @@ export function storeRequest(queryClient: QueryClient, request: RepairRequest): 
   removeQuotes(queryClient, request.id);
 }
 
+/** Mirrors the server, which saves the search of each listing of quotes with its request. */
+export function storeSearch(
+  queryClient: QueryClient,
+  requestId: string,
+  search: Schemas['QuoteSearch'],
+): void {
+  queryClient.setQueryData<RepairRequest>(
+    ['request', requestId],
+    (request) => request && { ...request, search },
+  );
+}
+
 export function useRequest(requestId: string): UseQueryResult<RepairRequest> {
   const { api } = useServices();
   return useQuery({
@@ -48,6 +60,23 @@ export function useCorrection(
         api.PUT('/requests/{requestId}/items/{itemId}/correction', {
           params: { path: { requestId, itemId } },
           body: damage,
+        }),
+      ),
+    onSuccess: (request) => storeRequest(queryClient, request),
+  });
+}
+
+export function useSetDetails(
+  requestId: string,
+): UseMutationResult<RepairRequest, Error, Schemas['RequestDetails']> {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (details) =>
+      unwrapResponse(
+        api.PUT('/requests/{requestId}/details', {
+          params: { path: { requestId } },
+          body: details,
         }),
       ),
     onSuccess: (request) => storeRequest(queryClient, request),

@@ -51,6 +51,8 @@ export interface Draft {
   readonly version: number;
   readonly reason: Schemas['Reason'];
   readonly items: readonly DraftItem[];
+  /** As typed. They are sent apart from the items, when the driver asks for prices. */
+  readonly details?: Schemas['RequestDetails'];
 }
 
 export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
@@ -82,6 +84,7 @@ export function convertRequestToDraft(request: Schemas['RepairRequest']): Draft 
     id: request.id,
     version: request.version,
     reason: request.reason,
+    details: request.details,
     items: request.items.map((item) => ({
       id: item.id,
       area: convertZoneToArea(item),

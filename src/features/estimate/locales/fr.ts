@@ -26,7 +26,7 @@ export const estimateFr: typeof estimateEn = {
   },
   damages: {
     title: 'Où sont les dégâts ?',
-    diagramHint: 'Touchez un élément pour l’ajouter · {{current}} sur {{limit}}',
+    diagramHint: 'Touchez un élément pour l’ajouter · {{current}} sur {{limit}}',
     panels: {
       front_bumper: 'Ajouter le pare-chocs avant',
       rear_bumper: 'Ajouter le pare-chocs arrière',
@@ -56,7 +56,6 @@ export const estimateFr: typeof estimateEn = {
     removePhoto: 'Supprimer la photo {{position}}',
     rejected: 'Écartée',
     checkRejected: 'Une photo du dégât {{position}} est inutilisable.',
-    closeUpHint: 'Ajoutez un gros plan de biais : il montre la profondeur.',
     note: 'Ajouter une note (facultatif)',
     noteLimit: 'Une note compte {{limit}} caractères au plus.',
     pickerProblems: {
@@ -74,6 +73,63 @@ export const estimateFr: typeof estimateEn = {
     itemLimit: 'Une estimation couvre {{limit}} dégâts au plus.',
     offlineHint: 'Enregistré sur ce téléphone. Lancez l’analyse au retour du réseau.',
     analyse: 'Analyser',
+  },
+  guide: {
+    shots: { wide: 'Une vue d’ensemble', closeUp: 'Un gros plan de biais' },
+    wide: {
+      front_bumper: 'Tout le pare-chocs, avec les deux phares.',
+      rear_bumper: 'Tout le pare-chocs, avec les deux feux.',
+      left_door: 'Toute la portière, à deux pas.',
+      right_door: 'Toute la portière, à deux pas.',
+      wing: 'Toute l’aile, avec sa roue.',
+      bonnet: 'Tout le capot, vu de face.',
+      roof: 'Tout le toit, téléphone levé.',
+      windscreen: 'Tout le pare-brise, de l’extérieur.',
+      rear_window: 'Toute la lunette, vue de l’arrière.',
+      side_window: 'Toute la vitre, avec sa portière.',
+      mirror: 'Le rétroviseur et sa portière.',
+      other: 'Toute la pièce, et ce qui l’entoure.',
+    },
+    closeUp: {
+      upright: 'Les reflets montrent la profondeur.',
+      bumper: 'Baissez-vous et visez le long du pare-chocs.',
+      flat: 'Visez au ras de la tôle.',
+      glass: 'De côté, sans flash.',
+      mirror: 'Montrez la coque et le miroir.',
+    },
+  },
+  quality: {
+    blurred: {
+      title: 'La photo {{position}} est floue',
+      advice:
+        'Restez immobile et touchez le dégât pour faire le point. Vous pouvez aussi la garder.',
+    },
+    dark: {
+      title: 'La photo {{position}} est trop sombre',
+      advice: 'Le dégât se voit mieux en plein jour. Vous pouvez aussi la garder.',
+    },
+    retake: 'Reprendre',
+    retakeLabel: 'Reprendre la photo {{position}}',
+    galleryLabel: 'Remplacer la photo {{position}} depuis la galerie',
+  },
+  details: {
+    title: 'Véhicule et échéance',
+    hint: 'Facultatif, pour affiner l’estimation',
+    leaseHint: 'Ajoutez la date de restitution (facultatif)',
+    neededBy: 'Pour le {{date}}',
+    deadline: 'Voiture prête au plus tard le',
+    noDeadline: 'Choisir une date',
+    deadlineHint: 'Nous signalerons les dépôts trop tardifs.',
+    deadlinePassed: 'Cette date est passée. Modifiez-la ou retirez-la.',
+    removeDeadline: 'Retirer la date',
+    vehicleClass: 'Type de voiture',
+    vehicleClassHint: 'Il détermine le prix des pièces. À défaut, nous comptons une compacte.',
+    classExamples: {
+      city: 'Twingo, Clio, 208',
+      compact: 'Mégane, 308, Golf',
+      suv: '3008, Duster, Tiguan',
+      premium: 'Audi, BMW, Mercedes, Tesla',
+    },
   },
   analysis: {
     pendingTitle: 'Analyse',

@@ -27,7 +27,7 @@ export function AnalysisScreen({ navigation }: ScreenProps<'Analysis'>): ReactEl
       <AssessmentReview
         requestId={outcome.request.id}
         analysisError={outcome.status === 'failed' ? outcome.error : undefined}
-        onRetry={analyse}
+        onAnalyse={analyse}
       />
     );
   }

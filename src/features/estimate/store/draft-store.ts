@@ -78,6 +78,14 @@ export class DraftStore {
     this.updateDraft(() => ({ id: this.platform.createUuid() }));
   }
 
+  /** Leaves the version as it is, because it only orders the reason and the items. */
+  updateDetails(changes: Schemas['RequestDetails']): void {
+    const draft = this.getDraft();
+    if (draft) {
+      this.replaceDraft({ ...draft, details: { ...draft.details, ...changes } });
+    }
+  }
+
   addItem(selection: Pick<DraftItem, 'area' | 'panelId'>): void {
     const item = { ...selection, id: this.platform.createUuid(), note: '', photos: [] };
     this.updateDraft(({ items }) => ({ items: [...items, item] }));
@@ -97,14 +105,18 @@ export class DraftStore {
 
   /** Copies a picked photo into the app's storage. It replaces the item's rejected photos. */
   async addPhoto(itemId: string, sourceUri: string): Promise<void> {
-    const fileName = `${this.platform.createUuid()}.jpg`;
-    await this.platform.photoFiles.save(sourceUri, fileName);
-    if (this.getDraft()?.items.some((item) => item.id === itemId)) {
-      this.updateItem(itemId, (item) => ({ photos: [...listUsablePhotos(item), { fileName }] }));
-    } else {
-      // The item was removed during the copy.
-      await this.platform.photoFiles.remove(fileName);
-    }
+    await this.importPhoto(sourceUri, (photo) =>
+      this.updateItem(itemId, (item) => ({ photos: [...listUsablePhotos(item), photo] })),
+    );
+  }
+
+  /** Puts a picked photo at the index of the one that the server knows as `key`. */
+  async replacePhoto(key: string, sourceUri: string): Promise<void> {
+    await this.importPhoto(sourceUri, (replacement) =>
+      this.updatePhotos((photos) =>
+        photos.map((photo) => (photo.key === key ? replacement : photo)),
+      ),
+    );
   }
 
   removePhoto(photoId: string): void {
@@ -122,6 +134,19 @@ export class DraftStore {
     this.updatePhotos((photos) =>
       photos.map((photo) => (isLocalPhoto(photo) ? { ...photo, key: undefined } : photo)),
     );
+  }
+
+  private async importPhoto(
+    sourceUri: string,
+    attachPhoto: (photo: LocalPhoto) => void,
+  ): Promise<void> {
+    const fileName = `${this.platform.createUuid()}.jpg`;
+    await this.platform.photoFiles.save(sourceUri, fileName);
+    attachPhoto({ fileName });
+    if (!listLocalPhotos(this.getDraft()).some((photo) => photo.fileName === fileName)) {
+      // Its item was removed during the copy.
+      await this.platform.photoFiles.remove(fileName);
+    }
   }
 
   private updatePhotos(update: (photos: readonly DraftPhoto[]) => DraftPhoto[]): void {

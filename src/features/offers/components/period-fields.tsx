@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
+import { DateField } from '../../../components/date-field';
 import { getCurrentDate } from '../../../core/format/calendar-date';
 import { getEarliestEndDate, type OfferValues } from '../domain/offer-form';
-import { DateField } from './date-field';
 
 export function PeriodFields(): ReactElement {
   const { t } = useTranslation(['offers', 'errors']);

@@ -1,9 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
 import { Badge } from '../../../components/badge';
@@ -16,27 +15,35 @@ import { colors, sizes } from '../../../theme/tokens';
 import { ServiceBadge } from '../../repairers/components/service-badge';
 import { formatDiscount } from '../../repairers/domain/format-discount';
 import { FILTER_SERVICES } from '../domain/search';
+import { NextDropOff } from './next-drop-off';
+
+// In a narrower window, the avatar and the price would break the shop's name inside a word.
+const MIN_AVATAR_WINDOW_WIDTH = 350;
 
 interface QuoteCardProps {
   readonly quote: Schemas['Quote'];
+  /** The date by which the driver needs the car back. */
+  readonly deadline?: string;
   readonly highlighted?: boolean;
   readonly onPress: () => void;
 }
 
-export function QuoteCard({ quote, highlighted, onPress }: QuoteCardProps): ReactElement {
+export function QuoteCard({ quote, deadline, highlighted, onPress }: QuoteCardProps): ReactElement {
   const { t } = useTranslation(['quotes', 'common']);
   const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const { repairer, offer } = quote;
   const services = FILTER_SERVICES.filter((service) => repairer.services.includes(service));
 
   return (
     <Card highlighted={highlighted} onPress={onPress}>
       <Row align="flex-start">
-        <Avatar name={repairer.businessName} />
+        {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <Avatar name={repairer.businessName} />}
         <Column gap="none" fill>
           <AppText variant="heading">{repairer.businessName}</AppText>
-          <Row>
+          <Row gap="xs" wrap>
             <Rating average={repairer.ratingAvg} count={repairer.ratingCount} />
+            <AppText variant="secondary">· {formatter.formatDistance(quote.distanceKm)}</AppText>
           </Row>
         </Column>
         <Column gap="none" align="flex-end">
@@ -67,11 +74,7 @@ export function QuoteCard({ quote, highlighted, onPress }: QuoteCardProps): Reac
       )}
       <Divider />
       <Row>
-        <MapPin size={sizes.iconSmall} color={colors.textSecondary} />
-        <AppText variant="secondaryStrong">{formatter.formatDistance(quote.distanceKm)}</AppText>
-        <AppText variant="secondary" numberOfLines={1} style={styles.city}>
-          {repairer.city}
-        </AppText>
+        <NextDropOff slotStart={quote.nextSlotStart} deadline={deadline} />
         <ChevronRight size={sizes.icon} color={colors.text} />
       </Row>
     </Card>
@@ -80,5 +83,4 @@ export function QuoteCard({ quote, highlighted, onPress }: QuoteCardProps): Reac
 
 const styles = StyleSheet.create({
   formerPrice: { textDecorationLine: 'line-through' },
-  city: { flex: 1 },
 });

@@ -1,10 +1,6 @@
 import type { Schemas } from '../../../core/api/types';
 
-export interface QuoteSearch {
-  readonly sort: Schemas['QuoteSort'];
-  readonly services: Schemas['Service'][];
-  readonly radiusKm: Schemas['RadiusKm'];
-}
+export type QuoteSearch = Schemas['QuoteSearch'];
 
 export const DEFAULT_RADIUS_KM = 30;
 export const WIDE_RADIUS_KM = 60;

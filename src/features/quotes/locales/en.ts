@@ -22,6 +22,23 @@ export const quotesEn = {
   },
   offerBadge: '{{discount}} offer',
   disclaimer: 'Estimates are indicative. The repairer confirms the final price.',
+  dropOff: {
+    next: 'Next drop-off',
+    none: 'No free drop-off in the next 21 days',
+    afterDeadline: 'After your deadline',
+  },
+  shares: {
+    title: 'Price per damage',
+    hint: 'With tax. Leave a damage out to lower the total.',
+    samePanel: 'Covered by another repair on this panel',
+    drop: 'Leave out {{name}}',
+    confirmTitle: 'Leave this damage out?',
+    confirmMessage:
+      'Without “{{name}}”, this estimate is {{newTotal}} instead of {{total}}. The damage and its photos are removed from your request, for every shop.',
+    confirm: 'Leave it out',
+    keep: 'Keep it',
+    dropped: 'Damage removed. Your estimate is now {{total}}.',
+  },
   yourEstimate: 'Your estimate',
   lines: {
     bodywork: 'Bodywork · {{hours}} × {{rate}}',

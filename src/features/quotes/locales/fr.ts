@@ -24,6 +24,23 @@ export const quotesFr: typeof quotesEn = {
   },
   offerBadge: 'Offre {{discount}}',
   disclaimer: 'Les estimations sont indicatives. Le réparateur confirme le prix final.',
+  dropOff: {
+    next: 'Prochain dépôt',
+    none: 'Aucun dépôt possible sous 21 jours',
+    afterDeadline: 'Après votre échéance',
+  },
+  shares: {
+    title: 'Prix par dégât',
+    hint: 'Montants TTC. Retirez un dégât pour réduire le total.',
+    samePanel: 'Compris dans une autre réparation de cet élément',
+    drop: 'Retirer {{name}}',
+    confirmTitle: 'Retirer ce dégât ?',
+    confirmMessage:
+      'Sans « {{name}} », cette estimation est de {{newTotal}} au lieu de {{total}}. Le dégât et ses photos sont retirés de votre demande, pour tous les ateliers.',
+    confirm: 'Retirer ce dégât',
+    keep: 'Le garder',
+    dropped: 'Dégât retiré. Votre estimation passe à {{total}}.',
+  },
   yourEstimate: 'Votre estimation',
   lines: {
     bodywork: 'Tôlerie · {{hours}} × {{rate}}',

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { Screen } from '../../../components/screen';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
+import { storeSearch, useRequest } from '../../estimate/data/request-queries';
 import { ESTIMATE_STEPS } from '../../estimate/domain/steps';
 import { MapLayout } from '../../map/components/map-layout';
 import { MapToggle } from '../../map/components/map-toggle';
@@ -20,7 +22,7 @@ import { QuoteCard } from '../components/quote-card';
 import { SearchControls } from '../components/search-controls';
 import { SearchSuggestions } from '../components/search-suggestions';
 import { useQuotes } from '../data/quote-queries';
-import { DEFAULT_SEARCH } from '../domain/search';
+import { DEFAULT_SEARCH, type QuoteSearch } from '../domain/search';
 
 const SKELETON = [1, 2, 3].map((rank) => (
   <SkeletonCard key={rank} hasAvatar hasFigure lineCount={2} />
@@ -29,10 +31,18 @@ const SKELETON = [1, 2, 3].map((rank) => (
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactElement {
   const { requestId } = route.params;
   const { t } = useTranslation('quotes');
-  const [search, setSearch] = useState(DEFAULT_SEARCH);
+  const queryClient = useQueryClient();
+  // Each screen that opens this one has cached the request.
+  const request = useRequest(requestId).data;
+  const [search, setSearch] = useState(request?.search ?? DEFAULT_SEARCH);
   const [isMapVisible, setIsMapVisible] = useState(false);
   const quotesQuery = useQuotes(requestId, search);
   const results = quotesQuery.data;
+
+  function changeSearch(newSearch: QuoteSearch): void {
+    setSearch(newSearch);
+    storeSearch(queryClient, requestId, newSearch);
+  }
 
   function changeLocation(): void {
     navigation.navigate('Location', { requestId });
@@ -49,7 +59,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     ? t('title', { count: results.items.length, postcode: results.location.postcode })
     : t('pendingTitle');
   const suggestions = (
-    <SearchSuggestions search={search} onChange={setSearch} onChangeLocation={changeLocation} />
+    <SearchSuggestions search={search} onChange={changeSearch} onChangeLocation={changeLocation} />
   );
 
   const header = (
@@ -64,7 +74,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
       }
     />
   );
-  const controls = <SearchControls search={search} onChange={setSearch} />;
+  const controls = <SearchControls search={search} onChange={changeSearch} />;
   const list = (
     <QueryState query={quotesQuery} skeleton={SKELETON}>
       {({ items, location, radiusKm }) =>
@@ -82,6 +92,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
               <QuoteCard
                 key={quote.id}
                 quote={quote}
+                deadline={request?.details.completionDeadline}
                 highlighted={index === 0}
                 onPress={() => openQuote(quote)}
               />

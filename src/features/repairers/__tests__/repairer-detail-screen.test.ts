@@ -46,6 +46,25 @@ test('opened from an offer, the screen proposes an estimate instead of a quote',
   expect(screen.queryByLabelText('Your estimate')).not.toBeOnTheScreen();
 });
 
+test('a shop with a history shows its reply time and price adherence', async () => {
+  await renderApp();
+  await openResults();
+
+  await pressButton(/Carrosserie Lumière/);
+
+  expect(await screen.findByText('Replies in about 3 h')).toBeOnTheScreen();
+  expect(screen.getByText('92%')).toBeOnTheScreen();
+});
+
+test('a shop without a history shows neither figure', async () => {
+  await renderApp();
+
+  await openFromOffer();
+
+  await screen.findByText('Charter approved');
+  expect(screen.queryByText(/Replies in|of its jobs/)).not.toBeOnTheScreen();
+});
+
 test('each photo of the shop is labelled', async () => {
   const { api } = await renderApp();
   api.setResponse(GET_REPAIRER, { ...CHEAPEST_REPAIRER, photos: ['a', 'b'].map(createPhoto) });

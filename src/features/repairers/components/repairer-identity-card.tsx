@@ -1,10 +1,8 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
-import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
@@ -12,6 +10,7 @@ import { Rating } from '../../../components/rating';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { spacing } from '../../../theme/tokens';
+import { RepairerMetrics } from './repairer-metrics';
 
 // The next photo shows at the edge, which invites a swipe.
 const PHOTO_WIDTH_RATIO = 0.82;
@@ -50,7 +49,6 @@ export function RepairerIdentityCard({
   repairer,
   distanceKm,
 }: RepairerIdentityCardProps): ReactElement {
-  const { t } = useTranslation('repairers');
   const { formatDistance } = useFormatter();
   const { summary } = repairer;
   return (
@@ -71,7 +69,7 @@ export function RepairerIdentityCard({
             </AppText>
           </Column>
         </Row>
-        <Badge tone="success" icon={ShieldCheck} label={t('charterApproved')} />
+        <RepairerMetrics repairer={repairer} />
       </Column>
     </Card>
   );

@@ -1,6 +1,8 @@
 export const repairersEn = {
   detailTitle: 'Repairer',
   charterApproved: 'Charter approved',
+  replyTime: { minutes: 'Replies in about {{value}} min', hours: 'Replies in about {{value}} h' },
+  priceAdherence: 'of its jobs cost no more than the Galbe estimate',
   shopPhoto: 'Shop photo {{current}} of {{total}}',
   servicesTitle: 'Services',
   services: {

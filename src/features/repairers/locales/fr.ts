@@ -3,6 +3,8 @@ import type { repairersEn } from './en';
 export const repairersFr: typeof repairersEn = {
   detailTitle: 'Réparateur',
   charterApproved: 'Charte qualité validée',
+  replyTime: { minutes: 'Répond en {{value}} min environ', hours: 'Répond en {{value}} h environ' },
+  priceAdherence: 'de ses réparations n’ont pas dépassé l’estimation Galbe',
   shopPhoto: 'Photo de l’atelier {{current}} sur {{total}}',
   servicesTitle: 'Services',
   services: {

@@ -8,11 +8,13 @@ import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import { SkeletonCard } from '../../../components/skeleton-card';
+import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useUser } from '../../../core/session/use-user';
 import { RequestRepairerAction } from '../../cases/components/request-repairer-action';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { ClaimComparisonLink } from '../../insurance/components/claim-comparison-link';
+import { ItemShares } from '../../quotes/components/item-shares';
 import { QuoteBreakdown } from '../../quotes/components/quote-breakdown';
 import { LatestReviews } from '../../reviews/components/latest-reviews';
 import { OfferSummary } from '../components/offer-summary';
@@ -30,16 +32,17 @@ export function RepairerDetailScreen({
   const repairerQuery = useRepairer(repairerId);
   const summary = repairerQuery.data?.summary ?? estimate?.quote.repairer;
 
+  function replaceQuote(quote: Schemas['Quote']): void {
+    navigation.setParams({ estimate: estimate && { ...estimate, quote } });
+  }
+
   return (
     <Screen
       query={repairerQuery}
       header={<StackHeader title={summary?.businessName ?? t('detailTitle')} />}
       footer={
         estimate ? (
-          <RequestRepairerAction
-            {...estimate}
-            onQuoteChange={(quote) => navigation.setParams({ estimate: { ...estimate, quote } })}
-          />
+          <RequestRepairerAction {...estimate} onQuoteChange={replaceQuote} />
         ) : (
           !isRepairer && <NewEstimateButton />
         )
@@ -62,6 +65,7 @@ export function RepairerDetailScreen({
           <>
             <RepairerIdentityCard repairer={repairer} distanceKm={estimate?.quote.distanceKm} />
             {estimate && <QuoteBreakdown quote={estimate.quote} />}
+            {estimate && <ItemShares {...estimate} onQuoteChange={replaceQuote} />}
             {estimate && (
               <AppText variant="secondary" align="center">
                 {t('quotes:disclaimer')}

@@ -1,15 +1,17 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import { AppText } from '../../../components/app-text';
-import { Column } from '../../../components/layout';
-import { useFormatter } from '../../../core/format/use-formatter';
-import { useServices } from '../../../core/services';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { AppText } from './app-text';
+import { Column } from './layout';
+import { useFormatter } from '../core/format/use-formatter';
+import { useServices } from '../core/services';
+import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 interface DateFieldProps {
   readonly label: string;
-  readonly value: string;
+  readonly value: string | undefined;
+  /** Shown while `value` is undefined. */
+  readonly placeholder?: string;
   readonly minimumDate: string;
   readonly error?: string;
   readonly onChange: (date: string) => void;
@@ -18,6 +20,7 @@ interface DateFieldProps {
 export function DateField({
   label,
   value,
+  placeholder,
   minimumDate,
   error,
   onChange,
@@ -25,7 +28,7 @@ export function DateField({
   const { DatePicker } = useServices().platform.views;
   const { formatDayMonthYear } = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const text = formatDayMonthYear(value);
+  const text = value ? formatDayMonthYear(value) : placeholder;
 
   return (
     <Column gap="none">
@@ -47,7 +50,7 @@ export function DateField({
             Boolean(error) && styles.invalid,
           ]}
         >
-          <AppText>{text}</AppText>
+          <AppText color={value ? 'text' : 'textSecondary'}>{text}</AppText>
           <CalendarDays size={sizes.icon} color={colors.primary} />
         </Pressable>
         {error && (
@@ -59,7 +62,7 @@ export function DateField({
       <DatePicker
         visible={isPickerOpen}
         title={label}
-        value={value < minimumDate ? minimumDate : value}
+        value={value && value > minimumDate ? value : minimumDate}
         minimumDate={minimumDate}
         onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}
