@@ -62,3 +62,15 @@ test('a reminder that starts the app opens its case', async () => {
 
   expect(await screen.findByText('Case G-4F7K2M')).toBeOnTheScreen();
 });
+
+test('the permission is asked for when a case that was sent from another phone has reminders', async () => {
+  const { platform } = await renderHome();
+
+  expect(platform.reminders.permissionRequestCount).toBe(1);
+});
+
+test('the permission is not asked for while no case has a reminder', async () => {
+  const { platform } = await renderHome(ACCEPTED_CASE);
+
+  expect(platform.reminders.permissionRequestCount).toBe(0);
+});

@@ -29,7 +29,7 @@ function useCaseMutation<Input = void>(
 
 /** Sends the request to the repairer of the quote whose id is passed to `mutate`. */
 export function useSubmitRequest(requestId: string): CaseMutation<string> {
-  const { api, platform } = useServices();
+  const { api } = useServices();
   const draftStore = useDraftStore();
   const callIdempotently = useIdempotentCall();
   return useCaseMutation(
@@ -42,10 +42,7 @@ export function useSubmitRequest(requestId: string): CaseMutation<string> {
           }),
         ),
       ),
-    () => {
-      draftStore.discardDraftOf(requestId);
-      platform.reminders.requestPermission().catch(console.warn);
-    },
+    () => draftStore.discardDraftOf(requestId),
   );
 }
 

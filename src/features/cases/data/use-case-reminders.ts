@@ -25,6 +25,9 @@ export function useCaseReminders(): void {
       body: t(`reminders.${kind}.body`, { name: summary.repairerName }),
       dueAt,
     }));
+    if (scheduled.length > 0) {
+      reminders.requestPermission().catch(console.warn);
+    }
     reminders.replaceAll(scheduled, t('reminders.channel')).catch(console.warn);
   }, [cases, formatTime, reminders, t]);
 
