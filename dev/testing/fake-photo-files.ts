@@ -12,6 +12,7 @@ export class FakePhotoFiles implements PhotoFiles {
   readonly files = new Map<string, Blob>();
   /** Change it to simulate the move of the app's directory in an update. */
   directory = '/app/documents';
+  cacheClearCount = 0;
   private createdFileCount = 0;
 
   /** Creates a file as the picker does, and returns its URI. */
@@ -27,6 +28,11 @@ export class FakePhotoFiles implements PhotoFiles {
 
   remove(fileName: string): Promise<void> {
     this.files.delete(fileName);
+    return Promise.resolve();
+  }
+
+  clearCache(): Promise<void> {
+    this.cacheClearCount += 1;
     return Promise.resolve();
   }
 

@@ -59,6 +59,8 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
         platform.reminders.cancelAll(),
         platform.fileSharing.removeFiles(),
       ]);
+      // This comes after `removeFiles`, whose directory is in the same cache.
+      await platform.photoFiles.clearCache();
     },
     eraseUserInput() {
       draftStore.discardDraft();

@@ -11,7 +11,7 @@ export type PickerResult =
   | { readonly status: 'picked'; readonly uris: readonly string[] }
   | { readonly status: 'cancelled' | 'denied' | 'unavailable' | 'failed' };
 
-/** The returned URIs are temporary: copy them with `PhotoFiles.save`. */
+/** The returned URIs are temporary: keep each with one call of `PhotoFiles.save`. */
 export interface ImagePicker {
   takePhoto(): Promise<PickerResult>;
   /** Older Android pickers ignore `selectionLimit` and can return more photos. */
@@ -25,6 +25,8 @@ export interface PhotoFiles {
   getUri(fileName: string): string;
   getByteSize(fileName: string): Promise<number>;
   appendToForm(form: FormData, fieldName: string, fileName: string): Promise<void>;
+  /** Deletes the system's copies of downloaded photos. Saved photos stay. */
+  clearCache(): Promise<void>;
 }
 
 export interface SharedFile {
@@ -69,7 +71,7 @@ export interface Reminder {
 
 /** Local notifications. The system can delay them, and shows none without the user's permission. */
 export interface Reminders {
-  /** Shows the system's prompt, unless the user has already answered it. */
+  /** Shows the system's prompt, at most once for each start of the app. */
   requestPermission(): Promise<void>;
   /** Replaces the pending reminders. Android's settings list them under `channelName`. */
   replaceAll(reminders: readonly Reminder[], channelName: string): Promise<void>;

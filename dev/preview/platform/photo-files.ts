@@ -19,6 +19,8 @@ export async function readPhotoFile(uri: string): Promise<Blob> {
 
 export const photoFiles: PhotoFiles = {
   getUri,
+  // A page cannot clear the browser's HTTP cache.
+  clearCache: () => Promise.resolve(),
   async save(sourceUri, fileName) {
     const source = await fetch(sourceUri);
     const cache = await caches.open(CACHE_NAME);

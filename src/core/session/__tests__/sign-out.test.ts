@@ -67,6 +67,14 @@ test('sign-out cancels the reminders', async () => {
   expect(app.platform.reminders.scheduled).toEqual([]);
 });
 
+test('sign-out clears the downloaded photos', async () => {
+  const app = await renderWithPrivateCase();
+
+  await signOut();
+
+  expect(app.platform.photoFiles.cacheClearCount).toBe(1);
+});
+
 test('sign-out erases the draft and its photos', async () => {
   const app = await renderApp(await createSignedInEnvironment());
   await createDraft();

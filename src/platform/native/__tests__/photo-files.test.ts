@@ -1,14 +1,22 @@
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { photoFiles } from '../photo-files';
 
 jest.mock('react-native-file-access', () => ({
   Dirs: {},
-  FileSystem: { mv: jest.fn(), exists: jest.fn(), stat: jest.fn(), unlink: jest.fn() },
+  FileSystem: {
+    ls: jest.fn(),
+    mv: jest.fn(),
+    exists: jest.fn(),
+    stat: jest.fn(),
+    unlink: jest.fn(),
+  },
 }));
 
 beforeEach(() => {
   jest.resetAllMocks();
   Dirs.DocumentDir = '/documents';
+  Dirs.CacheDir = '/cache';
 });
 
 test('a picked file is moved to the document directory', async () => {
@@ -61,4 +69,21 @@ test('a form part has the URI, name and type that Android requires', async () =>
     name: 'a.jpg',
     type: 'image/jpeg',
   });
+});
+
+test('clearing the cache empties the cache directory on Android only', async () => {
+  FileSystem.ls.mockResolvedValue(['images', 'picked.jpg']);
+
+  await photoFiles.clearCache();
+
+  expect(FileSystem.unlink.mock.calls.flat()).toEqual(
+    Platform.OS === 'android' ? ['/cache/images', '/cache/picked.jpg'] : [],
+  );
+});
+
+test('a cache entry that cannot be deleted does not fail the clearing', async () => {
+  FileSystem.ls.mockResolvedValue(['images']);
+  FileSystem.unlink.mockRejectedValue(new Error('ENOENT'));
+
+  await expect(photoFiles.clearCache()).resolves.toBeUndefined();
 });
