@@ -23,11 +23,12 @@ const (
 	typeProbabilitiesOutput
 	confidenceOutput
 	severityProbabilitiesOutput
+	heatMapOutput
 )
 
 var (
 	inputNames  = []string{"pixels"}
-	outputNames = []string{"vehicle_score", "type_probabilities", "confidence", "severity_probabilities"}
+	outputNames = []string{"vehicle_score", "type_probabilities", "confidence", "severity_probabilities", "heat_map"}
 )
 
 // ErrClosed is returned by Classify after Close.
@@ -126,6 +127,7 @@ func decodeOutputs(outputs [][]float32) Prediction {
 		Severity:          findMaximumIndex(outputs[severityProbabilitiesOutput]) + 1,
 		Confidence:        float64(outputs[confidenceOutput][0]),
 		TypeProbabilities: typeProbabilities,
+		Region:            newHeatMap(outputs[heatMapOutput]).findRegion(),
 	}
 }
 

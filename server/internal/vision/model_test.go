@@ -76,6 +76,10 @@ func TestClassifyHasLowConfidenceWithoutDamage(t *testing.T) {
 	assert.Less(t, classifyPhoto(t, generateDocument()).Confidence, 0.5)
 }
 
+func TestClassifyMarksNoRegionWithoutDamage(t *testing.T) {
+	assert.Nil(t, classifyPhoto(t, generateGradient(640, 480)).Region)
+}
+
 func TestClassifyReturnsADistributionOverEveryDamageType(t *testing.T) {
 	probabilities := classifyPhoto(t, generateGradient(640, 480)).TypeProbabilities
 

@@ -21,22 +21,43 @@ FEATURE_CHANNELS = (192, 576, 1280)
 
 
 class Convolution(nn.Module):
-    """A pretrained convolution with TensorFlow's "same" padding, for inputs of even size."""
+    """A pretrained convolution with TensorFlow's "same" padding, for inputs of even size. It starts frozen."""
 
     def __init__(self, weights: ConvolutionWeights, *, has_activation: bool = True) -> None:
         super().__init__()
-        self.weight = nn.Parameter(weights.weight.clone())
-        self.bias = nn.Parameter(weights.bias.clone())
+        self.weight = nn.Parameter(weights.weight.clone(), requires_grad=False)
+        self.bias: nn.Parameter | None = nn.Parameter(weights.bias.clone(), requires_grad=False)
+        self.normalization: nn.Module = nn.Identity()
         self.stride = weights.stride
         self.groups = weights.groups
         self.padding = weights.weight.shape[-1] // 2 if weights.stride == 1 else 0
         self.has_activation = has_activation
 
     def forward(self, inputs: torch.Tensor) -> torch.Tensor:
+        outputs = self.normalization(self._convolve(inputs))
+        return functional.relu6(outputs, inplace=True) if self.has_activation else outputs
+
+    @torch.no_grad()
+    def unfreeze(self, inputs: torch.Tensor) -> None:
+        """Makes the layer trainable, restoring the batch normalisation that was folded into it.
+
+        The statistics come from `inputs`, and the layer's function is unchanged. Each filter is scaled to a root
+        mean square of 1, so that one learning rate suits every layer.
+        """
+        scale = self.weight.square().mean((1, 2, 3)).sqrt().clamp(min=1e-8)
+        bias, self.bias = self.bias, None
+        self.weight.div_(scale.view(-1, 1, 1, 1)).requires_grad_()
+        variance, mean = torch.var_mean(self._convolve(inputs), dim=(0, 2, 3))
+        self.normalization = nn.BatchNorm2d(len(scale), eps=1e-2, momentum=0.03)
+        self.normalization.running_mean.copy_(mean)
+        self.normalization.running_var.copy_(variance)
+        self.normalization.weight.copy_(scale * (variance + self.normalization.eps).sqrt())
+        self.normalization.bias.copy_(scale * mean + bias)
+
+    def _convolve(self, inputs: torch.Tensor) -> torch.Tensor:
         if self.stride == 2:
             inputs = functional.pad(inputs, (0, 1, 0, 1))
-        outputs = functional.conv2d(inputs, self.weight, self.bias, self.stride, self.padding, groups=self.groups)
-        return functional.relu6(outputs, inplace=True) if self.has_activation else outputs
+        return functional.conv2d(inputs, self.weight, self.bias, self.stride, self.padding, groups=self.groups)
 
 
 class InvertedResidual(nn.Module):
@@ -58,7 +79,7 @@ class InvertedResidual(nn.Module):
 
 
 class Backbone(nn.Module):
-    """Maps NCHW images with values from -1 to 1, and sides that are multiples of 32, to feature maps."""
+    """Maps uint8 RGB images of shape (batch, height, width, 3), with sides that are multiples of 32, to features."""
 
     def __init__(self, convolutions: list[ConvolutionWeights]) -> None:
         super().__init__()
@@ -68,11 +89,23 @@ class Backbone(nn.Module):
         )
         self.final = Convolution(convolutions[-1])
 
-    def forward(self, images: torch.Tensor) -> FeatureMaps:
-        outputs = images
+    def forward(self, pixels: torch.Tensor) -> FeatureMaps:
+        outputs = pixels.permute(0, 3, 1, 2).float() / 127.5 - 1
         expansions = []
         for index, block in enumerate(self.blocks):
             outputs, expanded = block(outputs)
             if index in (6, 13):
                 expansions.append(expanded)
         return FeatureMaps(*expansions, self.final(outputs))
+
+    @torch.no_grad()
+    def unfreeze(self, first_block: int, pixels: torch.Tensor) -> None:
+        """Makes the layers from `first_block` on trainable, with statistics measured on the sample batch `pixels`."""
+        layers = [layer for layer in self.blocks[first_block:].modules() if isinstance(layer, Convolution)]
+        hooks = [
+            layer.register_forward_pre_hook(lambda layer, inputs: layer.unfreeze(*inputs))
+            for layer in [*layers, self.final]
+        ]
+        self(pixels)
+        for hook in hooks:
+            hook.remove()

@@ -5,41 +5,64 @@ from pathlib import Path
 
 import numpy as np
 import onnx
+import onnxslim
 import torch
 from onnx import TensorProto, compose, helper, numpy_helper
 from torch import nn
 
+from .calibration import Calibration, Predictions
+from .ensemble import Ensemble
+from .inference import INPUT_SIZE
+from .network import DamageNetwork
+
 # Opset 18 introduced antialiasing in Resize.
 OPSET_VERSION = 18
+# The order must match `outputNames` in server/internal/vision.
+OUTPUT_NAMES = (*Predictions._fields, "heat_map")
 
 
-def export_model(model: nn.Module, input_size: int, output_names: tuple[str, ...], output_path: Path) -> None:
-    """Exports `model`, which takes a uint8 batch of shape (1, input_size, input_size, 3), behind a resize step.
+class ServingModel(nn.Module):
+    """Maps resized pixels to the outputs in OUTPUT_NAMES. The heat map holds the logits of any damage."""
 
-    The file's input, `pixels`, is an RGB image of any size, of shape (1, height, width, 3).
-    """
+    def __init__(self, network: DamageNetwork, ensemble: Ensemble, calibration: Calibration) -> None:
+        super().__init__()
+        self.network = network
+        self.ensemble = ensemble
+        self.calibration = calibration
+
+    def forward(self, pixels: torch.Tensor) -> tuple[torch.Tensor, ...]:
+        outputs = self.network(pixels)
+        return *self.calibration(self.ensemble(outputs)), outputs.heat_maps.amax(1)
+
+
+def export_model(model: ServingModel, output_path: Path) -> None:
+    """Exports `model` behind a resize step. The file's input is a uint8 RGB image of shape (1, height, width, 3)."""
     buffer = io.BytesIO()
     torch.onnx.export(
         model.eval(),
-        (torch.zeros(1, input_size, input_size, 3, dtype=torch.uint8),),
+        (torch.zeros(1, INPUT_SIZE, INPUT_SIZE, 3, dtype=torch.uint8),),
         buffer,
         input_names=["resized_pixels"],
-        output_names=list(output_names),
+        output_names=list(OUTPUT_NAMES),
         opset_version=OPSET_VERSION,
         dynamo=False,
     )
-    network = onnx.load_from_string(buffer.getvalue())
-    resize = _build_resize_model(input_size, network.ir_version)
+    # Folding each Pad into its Conv saves a fifth of the inference time.
+    network = onnxslim.slim(onnx.load_from_string(buffer.getvalue()))
+    resize = build_resize_model(network.ir_version)
     merged = compose.merge_models(resize, network, io_map=[("resized_pixels", "resized_pixels")])
     onnx.checker.check_model(merged)
     onnx.save(merged, output_path)
 
 
-def _build_resize_model(input_size: int, ir_version: int) -> onnx.ModelProto:
+def build_resize_model(ir_version: int) -> onnx.ModelProto:
     """ONNX's antialiased linear resize is the filter that Pillow's BILINEAR applies in training."""
-    shape = [1, input_size, input_size, 3]
+    shape = [1, INPUT_SIZE, INPUT_SIZE, 3]
+    resize = helper.make_node(
+        "Resize", ["pixels", "", "", "sizes"], ["resized_pixels"], mode="linear", antialias=1, exclude_outside=1
+    )
     graph = helper.make_graph(
-        [helper.make_node("Resize", ["pixels", "", "", "sizes"], ["resized_pixels"], mode="linear", antialias=1)],
+        [resize],
         "resize",
         [helper.make_tensor_value_info("pixels", TensorProto.UINT8, [1, "height", "width", 3])],
         [helper.make_tensor_value_info("resized_pixels", TensorProto.UINT8, shape)],
