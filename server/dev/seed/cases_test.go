@@ -1,6 +1,7 @@
 package seed_test
 
 import (
+	"log/slog"
 	"testing"
 
 	"github.com/samber/lo"
@@ -17,7 +18,9 @@ func TestSampleCases(t *testing.T) {
 	server := testsupport.NewServer(t)
 	require.NoError(t, seed.LoadData(t.Context(), server.DB, server.MediaStore, server.Clock.Now()))
 
-	require.NoError(t, seed.LoadSampleCases(t.Context(), app.Dependencies{DB: server.DB, MediaStore: server.MediaStore, Clock: server.Clock}))
+	require.NoError(t, seed.LoadSampleCases(t.Context(), app.Dependencies{
+		DB: server.DB, MediaStore: server.MediaStore, Clock: server.Clock, Logger: slog.New(slog.DiscardHandler),
+	}))
 
 	t.Run("the driver has a case in every status", func(t *testing.T) {
 		cases := testsupport.Get[api.CasePage](signIn(server, "driver"), "/cases").Items
