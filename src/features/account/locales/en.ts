@@ -36,7 +36,7 @@ export const accountEn = {
   training: {
     title: 'Help improve damage recognition',
     message:
-      'Let Galbe train its model on the damage photos of your finished repairs, with the type and severity that the shop confirmed. Your name, contact details and messages are never used, but a number plate can show in a photo. You can turn this off at any time.',
+      'Let Galbe train its model on the damage photos of your finished repairs, with the type and severity that the shop confirmed. Your name, contact details and messages are never used, but a face or a number plate can show in a photo. You can turn this off at any time.',
   },
   endReasons: {
     signed_out: 'You are signed out.',
@@ -113,7 +113,7 @@ export const accountEn = {
     remove: 'Remove {{name}}',
     removeTitle: 'Remove this vehicle?',
     removeMessage: '{{name}} will no longer be offered when you book. Your bookings do not change.',
-    emptyTitle: 'No vehicle yet',
+    emptyTitle: 'No vehicles yet',
     emptyMessage: 'Add your car now, and booking a repair will take one tap.',
   },
   deletion: {

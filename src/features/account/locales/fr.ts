@@ -39,7 +39,7 @@ export const accountFr: typeof accountEn = {
   training: {
     title: 'Améliorer la reconnaissance des dégâts',
     message:
-      'Autorisez Galbe à entraîner son modèle sur les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier. Vos nom, coordonnées et messages ne sont jamais utilisés, mais une plaque peut apparaître sur une photo. Vous pouvez changer d’avis à tout moment.',
+      'Autorisez Galbe à entraîner son modèle sur les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier. Vos nom, coordonnées et messages ne sont jamais utilisés, mais un visage ou une plaque peut apparaître sur une photo. Vous pouvez changer d’avis à tout moment.',
   },
   endReasons: {
     signed_out: 'Déconnexion effectuée.',

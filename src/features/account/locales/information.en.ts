@@ -37,7 +37,7 @@ export const informationEn = {
       },
       {
         title: 'Training our model',
-        body: 'Your photos train our model only if you turn on “Help improve damage recognition” in your account. It is off by default, and always off for guests. We then use the damage photos of your finished repairs, with the type and severity that the shop confirmed, and never your name, contact details or messages. Turning it off keeps your photos out of later training; it does not change a model that is already trained.',
+        body: 'Your photos train our model only if you turn on “Help improve damage recognition” in your account. It is off by default, and always off for guests. We then use the damage photos of your finished repairs, with the type and severity that the shop confirmed, and never your name, contact details or messages. Faces and number plates in a photo are not hidden. Turning it off keeps your photos out of later training; it does not change a model that is already trained.',
       },
       {
         title: 'Your position',

@@ -39,7 +39,7 @@ export const informationFr: typeof informationEn = {
       },
       {
         title: 'Entraînement de notre modèle',
-        body: 'Vos photos n’entraînent notre modèle que si vous activez « Améliorer la reconnaissance des dégâts » dans votre compte. Ce réglage est désactivé par défaut, et toujours sans compte. Nous utilisons alors les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier, jamais vos nom, coordonnées ou messages. Le désactiver exclut vos photos des entraînements suivants, sans modifier un modèle déjà entraîné.',
+        body: 'Vos photos n’entraînent notre modèle que si vous activez « Améliorer la reconnaissance des dégâts » dans votre compte. Ce réglage est désactivé par défaut, et toujours sans compte. Nous utilisons alors les photos de dégâts de vos réparations terminées, avec le type et la gravité confirmés par l’atelier, jamais vos nom, coordonnées ou messages. Les visages et les plaques visibles sur une photo ne sont pas masqués. Le désactiver exclut vos photos des entraînements suivants, sans modifier un modèle déjà entraîné.',
       },
       {
         title: 'Votre position',

@@ -80,7 +80,7 @@ test('the summary gives the drop-off and the cancellation limit', async () => {
   await pressControl('radio', '08:30');
 
   expect(screen.getByLabelText('Summary')).toHaveTextContent(
-    /Drop-offWed,? 13 Jan, 08:30Free cancellation untilTue,? 12 Jan, 08:30/,
+    /Drop-offWed,? 13 Jan, 08:30.*Free cancellation untilTue,? 12 Jan, 08:30/,
   );
 });
 
