@@ -95,6 +95,8 @@ test('the repairer’s proposal is applied to the damage', async ({ page, create
 
   await getButton(page, 'Apply and see new prices').click();
 
+  // Until Results opens, the only quote card is the case's next quote.
+  await getRadio(page, 'Cheapest').waitFor();
   await getQuoteCards(page).first().click();
   await getButton(page, 'Request this repairer').click();
   await expect(getGroup(page, 'Status')).toContainText('Awaiting repairer');
