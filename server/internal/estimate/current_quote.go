@@ -29,12 +29,15 @@ func (e *QuoteChangedError) Unwrap() error {
 // FindNextQuote returns and stores the best remaining quote of a declined request under its saved
 // search, or nil when no repairer remains.
 func FindNextQuote(ctx context.Context, tx database.Tx, request Request, now time.Time) (*Quote, error) {
-	matches, err := listMatches(ctx, tx, request, request.Search, now)
-	if err != nil || len(matches) == 0 {
+	candidates, err := listCandidates(ctx, tx, request, request.Search)
+	if err != nil {
 		return nil, err
 	}
-	quotes := rankQuotes(request, matches, request.Search.Sort)[:1]
-	return &quotes[0], publishQuotes(ctx, tx, request, quotes, 1, now)
+	quotes, err := rankQuotes(ctx, tx, request, candidates, now)
+	if err != nil || len(quotes) == 0 {
+		return nil, err
+	}
+	return &quotes[0], publishQuotes(ctx, tx, request, quotes[:1], 1, now)
 }
 
 // CalculateCurrentQuote prices a quotable request at one repairer, without storing the quote. Its id
@@ -48,7 +51,7 @@ func CalculateCurrentQuote(ctx context.Context, tx database.Tx, request Request,
 	if err != nil {
 		return Quote{}, err
 	}
-	return rankQuotes(request, []repairer.Match{match}, SortClosest)[0], nil
+	return newQuote(request, match), nil
 }
 
 // RefreshQuote stores and returns the quote that replaces an outdated one, so that it can be submitted.

@@ -12,7 +12,7 @@ import (
 )
 
 // publishQuotes stores the quotes that a driver is about to see, ranked from firstRank on, and sets
-// their NextSlotStart. It runs five queries, whatever their number.
+// their NextSlotStart. It runs two queries, whatever their number.
 func publishQuotes(ctx context.Context, tx database.Tx, request Request, quotes []Quote, firstRank int, now time.Time) error {
 	rows := dbgen.UpsertQuotesParams{RequestID: request.ID, ItemsRevision: request.ItemsRevision, CreatedAt: now}
 	for index, quote := range quotes {

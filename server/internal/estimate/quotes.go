@@ -33,7 +33,7 @@ type QuoteList struct {
 // ListQuotes prices a request at the best three repairers, and stores the quotes and the search.
 // Its number of queries does not depend on that of repairers. Errors: InvalidTransition, LocationRequired.
 func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UUID, search Search) (QuoteList, error) {
-	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error) {
+	return s.quoteCandidates(ctx, caller, id, func(tx database.Tx, request *Request) ([]repairer.Candidate, error) {
 		request.Search = search
 		err := tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
 			ID:             id,
@@ -44,23 +44,23 @@ func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UU
 		if err != nil {
 			return nil, fmt.Errorf("set request search: %w", err)
 		}
-		return listMatches(ctx, tx, *request, search, now)
+		return listCandidates(ctx, tx, *request, search)
 	})
 }
 
 // ListRepairerQuotes is ListQuotes for one repairer, under the saved radius and without filters. The
 // list is empty when that repairer is not eligible, and the saved search does not change.
 func (s *Service) ListRepairerQuotes(ctx context.Context, caller auth.Caller, id, repairerID uuid.UUID) (QuoteList, error) {
-	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error) {
-		matches, err := listMatches(ctx, tx, *request, Search{RadiusKm: request.Search.RadiusKm}, now)
-		return lo.Filter(matches, func(match repairer.Match, _ int) bool { return match.Repairer.ID == repairerID }), err
+	return s.quoteCandidates(ctx, caller, id, func(tx database.Tx, request *Request) ([]repairer.Candidate, error) {
+		candidates, err := listCandidates(ctx, tx, *request, Search{RadiusKm: request.Search.RadiusKm})
+		return lo.Filter(candidates, func(candidate repairer.Candidate, _ int) bool { return candidate.ID == repairerID }), err
 	})
 }
 
-// quoteMatches ranks and stores the quotes of the repairers that findMatches returns.
-func (s *Service) quoteMatches(
+// quoteCandidates ranks and stores the quotes of the repairers that findCandidates returns.
+func (s *Service) quoteCandidates(
 	ctx context.Context, caller auth.Caller, id uuid.UUID,
-	findMatches func(tx database.Tx, request *Request, now time.Time) ([]repairer.Match, error),
+	findCandidates func(tx database.Tx, request *Request) ([]repairer.Candidate, error),
 ) (QuoteList, error) {
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (QuoteList, error) {
@@ -68,16 +68,19 @@ func (s *Service) quoteMatches(
 		if err != nil {
 			return QuoteList{}, err
 		}
-		matches, err := findMatches(tx, &request, now)
+		candidates, err := findCandidates(tx, &request)
 		if err != nil {
 			return QuoteList{}, err
 		}
-		quotes := rankQuotes(request, matches, request.Search.Sort)
+		quotes, err := rankQuotes(ctx, tx, request, candidates, now)
+		if err != nil {
+			return QuoteList{}, err
+		}
 		err = publishQuotes(ctx, tx, request, quotes, 1, now)
 		if err == nil && request.Status == repaircase.Analysed && len(quotes) > 0 {
 			err = repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerQuote, now)
 		}
-		return QuoteList{Location: *request.Location, RadiusKm: request.Search.RadiusKm, MatchCount: len(matches), Quotes: quotes}, err
+		return QuoteList{Location: *request.Location, RadiusKm: request.Search.RadiusKm, MatchCount: len(candidates), Quotes: quotes}, err
 	})
 }
 
@@ -111,12 +114,12 @@ func buildCriteria(ctx context.Context, tx database.Tx, request Request, search 
 	return criteria, database.WrapError(err, "list declining repairers")
 }
 
-func listMatches(ctx context.Context, tx database.Tx, request Request, search Search, now time.Time) ([]repairer.Match, error) {
+func listCandidates(ctx context.Context, tx database.Tx, request Request, search Search) ([]repairer.Candidate, error) {
 	criteria, err := buildCriteria(ctx, tx, request, search)
 	if err != nil {
 		return nil, err
 	}
-	return repairer.ListNearby(ctx, tx.Queries, criteria, now)
+	return repairer.ListCandidates(ctx, tx.Queries, criteria)
 }
 
 // deriveQuoteID hashes what a quote promises, so that it keeps its id until the items or the price change.

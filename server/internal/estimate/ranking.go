@@ -2,12 +2,14 @@ package estimate
 
 import (
 	"cmp"
+	"context"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/repaircase"
@@ -73,33 +75,59 @@ func calculateItemShares(request Request, match repairer.Match) []ItemShare {
 	})
 }
 
-// rankQuotes returns the best quotes of request under sort. Ties keep the order of matches.
-func rankQuotes(request Request, matches []repairer.Match, sort Sort) []Quote {
-	repairs := request.listRepairs()
-	quotes := lo.Map(matches, func(match repairer.Match, _ int) Quote {
-		return Quote{
-			Repairer:   match.Repairer,
-			DistanceKm: match.DistanceKm,
-			Price:      CalculatePrice(repairs, match.Repairer.Rates, match.Offers),
-		}
-	})
-	slices.SortStableFunc(quotes, func(a, b Quote) int {
-		switch sort {
-		case SortCheapest:
-			return cmp.Compare(a.Price.TotalCents, b.Price.TotalCents)
-		case SortBestRated:
-			return cmp.Compare(b.Repairer.Rating.CalculateAverage(), a.Repairer.Rating.CalculateAverage())
-		default:
-			return cmp.Compare(a.DistanceKm, b.DistanceKm)
-		}
-	})
-	quotes = lo.Slice(quotes, 0, maxQuoteCount)
-	for index, quote := range quotes {
-		match, _ := lo.Find(matches, func(match repairer.Match) bool { return match.Repairer.ID == quote.Repairer.ID })
-		quotes[index].ID = deriveQuoteID(request, quote)
-		quotes[index].Price.ItemShares = calculateItemShares(request, match)
+// newQuote prices request at one repairer.
+func newQuote(request Request, match repairer.Match) Quote {
+	quote := Quote{
+		Repairer:   match.Repairer,
+		DistanceKm: match.DistanceKm,
+		Price:      CalculatePrice(request.listRepairs(), match.Repairer.Rates, match.Offers),
 	}
-	return quotes
+	quote.ID = deriveQuoteID(request, quote)
+	quote.Price.ItemShares = calculateItemShares(request, match)
+	return quote
+}
+
+// rankQuotes returns the best quotes of request under its saved sort. Ties go to the closest repairer.
+// Only the cheapest sort needs the offers and the price of every candidate.
+func rankQuotes(ctx context.Context, tx database.Tx, request Request, candidates []repairer.Candidate, now time.Time) ([]Quote, error) {
+	switch request.Search.Sort {
+	case SortClosest:
+		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 { return candidate.DistanceKm })
+	case SortBestRated:
+		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 { return -candidate.Rating.CalculateAverage() })
+	default:
+	}
+	offersByRepairerID, err := offer.ListCurrent(ctx, tx.Queries, repairer.ListIDs(candidates), now)
+	if err != nil {
+		return nil, err
+	}
+	if request.Search.Sort == SortCheapest {
+		repairs := request.listRepairs()
+		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 {
+			return float64(pricing.CalculateTotalCents(repairs, candidate.Rates, listDiscounts(offersByRepairerID[candidate.ID])))
+		})
+	}
+	matches, err := repairer.LoadMatches(ctx, tx.Queries, candidates, offersByRepairerID)
+	return lo.Map(matches, func(match repairer.Match, _ int) Quote { return newQuote(request, match) }), err
+}
+
+// selectLowest returns in order the maxQuoteCount candidates with the lowest key, without sorting the others.
+func selectLowest(candidates []repairer.Candidate, calculateKey func(repairer.Candidate) float64) []repairer.Candidate {
+	type entry struct {
+		key       float64
+		candidate repairer.Candidate
+	}
+	compareEntries := func(a, b entry) int {
+		return cmp.Or(cmp.Compare(a.key, b.key), repairer.CompareDistances(a.candidate, b.candidate))
+	}
+	var lowest []entry
+	for _, candidate := range candidates {
+		current := entry{key: calculateKey(candidate), candidate: candidate}
+		if index, _ := slices.BinarySearchFunc(lowest, current, compareEntries); index < maxQuoteCount {
+			lowest = lo.Slice(slices.Insert(lowest, index, current), 0, maxQuoteCount)
+		}
+	}
+	return lo.Map(lowest, func(selected entry, _ int) repairer.Candidate { return selected.candidate })
 }
 
 var servicesByReason = map[repaircase.Reason]repairer.ServiceType{

@@ -90,18 +90,17 @@ func encodeEvent(event submission.Event) api.CaseEvent {
 }
 
 func encodeCaseSummary(summary submission.CaseSummary) api.CaseSummary {
-	submitted := summary.Submission
 	return api.CaseSummary{
-		ID:                 submitted.RequestID,
-		Reference:          submitted.Reference,
+		ID:                 summary.RequestID,
+		Reference:          summary.Reference,
 		Status:             api.RequestStatus(summary.Status),
-		Zones:              convertSlice(submitted.Items, encodeZone),
-		Photo:              encodeFirstPhoto(submitted.Items),
-		RepairerName:       submitted.Quote.Repairer.BusinessName,
-		TotalCents:         repaircase.GetTotalCents(submitted.Submission),
-		SubmittedAt:        submitted.SubmittedAt.UTC(),
-		SlotStart:          encodeSlotStart(submitted),
-		UnreadMessageCount: submitted.UnreadMessageCount,
+		Zones:              convertSlice(summary.Items, encodeZone),
+		Photo:              convertOptional(summary.Photo, encodePhoto),
+		RepairerName:       summary.RepairerName,
+		TotalCents:         summary.TotalCents,
+		SubmittedAt:        summary.SubmittedAt.UTC(),
+		SlotStart:          encodeOptionalTime(summary.SlotStart),
+		UnreadMessageCount: summary.UnreadMessageCount,
 		UpdatedAt:          summary.UpdatedAt.UTC(),
 	}
 }

@@ -33,6 +33,11 @@ func (m microcents) addTax() microcents {
 	return m.scaleByHundredths(100 + taxPercent)
 }
 
+// toTotalCents adds tax and rounds to whole euros.
+func (m microcents) toTotalCents() int64 {
+	return m.addTax().roundToMultiple(centsPerEuro)
+}
+
 // AddTax returns amountCents with tax, rounded half up to the cent.
 func AddTax(amountCents int64) int64 {
 	return fromCents(amountCents).addTax().roundToCent()

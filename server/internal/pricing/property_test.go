@@ -100,3 +100,14 @@ func TestAnotherItemNeverLowersTheTotal(t *testing.T) {
 		assert.GreaterOrEqual(t, calculateTotalCents(rates, repairs...), calculateTotalCents(rates, repairs[1:]...))
 	})
 }
+
+func TestRankingTotalEqualsTheQuotesTotal(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		repairs, rates := repairsGenerator.Draw(t, "repairs"), ratesGenerator.Draw(t, "rates")
+		discounts := rapid.SliceOfN(discountGenerator, 0, 3).Draw(t, "discounts")
+
+		quote, _ := pricing.CalculateQuote(repairs, rates, discounts)
+
+		assert.Equal(t, quote.TotalCents, pricing.CalculateTotalCents(repairs, rates, discounts))
+	})
+}

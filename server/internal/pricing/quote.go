@@ -47,7 +47,8 @@ type Quote struct {
 // CalculateQuote prices repairs at rates with the largest of discounts, and returns that discount's
 // index, or NoDiscount. The total is rounded once, half up, after tax.
 func CalculateQuote(repairs []Repair, rates Rates, discounts []Discount) (quote Quote, discountIndex int) {
-	lines, subtotal := itemiseRepair(mergeRepairs(selectBillableRepairs(repairs, rates)), rates)
+	var lines []Line
+	subtotal := itemiseRepair(mergeBillableRepairs(repairs, rates), rates, func(line Line) { lines = append(lines, line) })
 	discountIndex, discount := selectDiscount(discounts, subtotal)
 	if discountIndex != NoDiscount {
 		lines = append(lines, Line{Kind: LineDiscount, AmountCents: -discount.roundToCent()})
@@ -55,7 +56,7 @@ func CalculateQuote(repairs []Repair, rates Rates, discounts []Discount) (quote 
 	net := subtotal - discount
 	lines = append(lines, Line{Kind: LineTax, AmountCents: net.scaleByHundredths(taxPercent).roundToCent()})
 
-	totalCents := net.addTax().roundToMultiple(centsPerEuro)
+	totalCents := net.toTotalCents()
 	roundingCents := totalCents - lo.SumBy(lines, func(line Line) int64 { return line.AmountCents })
 	if roundingCents != 0 {
 		lines = append(lines, Line{Kind: LineRounding, AmountCents: roundingCents})
@@ -64,8 +65,15 @@ func CalculateQuote(repairs []Repair, rates Rates, discounts []Discount) (quote 
 		Rates:                  rates,
 		Lines:                  lines,
 		TotalCents:             totalCents,
-		UndiscountedTotalCents: subtotal.addTax().roundToMultiple(centsPerEuro),
+		UndiscountedTotalCents: subtotal.toTotalCents(),
 	}, discountIndex
+}
+
+// CalculateTotalCents is the TotalCents of CalculateQuote without the lines, for ranking many repairers.
+func CalculateTotalCents(repairs []Repair, rates Rates, discounts []Discount) int64 {
+	subtotal := calculateCost(mergeBillableRepairs(repairs, rates), rates)
+	_, discount := selectDiscount(discounts, subtotal)
+	return (subtotal - discount).toTotalCents()
 }
 
 // listBillableCosts returns the cost of each repair before discount and tax. Of the repairs on one
@@ -74,7 +82,7 @@ func listBillableCosts(repairs []Repair, rates Rates) []microcents {
 	costs := make([]microcents, len(repairs))
 	billedIndexesByPanel := make(map[Panel]int)
 	for index, repair := range repairs {
-		_, costs[index] = itemiseRepair(repair, rates)
+		costs[index] = calculateCost(repair, rates)
 		billedIndex, found := billedIndexesByPanel[repair.Panel]
 		switch {
 		case !found || !repair.Panel.IsUnique():
@@ -88,28 +96,29 @@ func listBillableCosts(repairs []Repair, rates Rates) []microcents {
 	return costs
 }
 
-func selectBillableRepairs(repairs []Repair, rates Rates) []Repair {
-	costs := listBillableCosts(repairs, rates)
-	return lo.Filter(repairs, func(_ Repair, index int) bool { return costs[index] > 0 })
-}
-
-func mergeRepairs(repairs []Repair) Repair {
+func mergeBillableRepairs(repairs []Repair, rates Rates) Repair {
 	var merged Repair
-	for _, repair := range repairs {
-		merged.LaborTime += repair.LaborTime
-		merged.PaintTime += repair.PaintTime
-		merged.GlassTime += repair.GlassTime
-		merged.Parts = append(merged.Parts, repair.Parts...)
+	for index, cost := range listBillableCosts(repairs, rates) {
+		if repair := repairs[index]; cost > 0 {
+			merged.LaborTime += repair.LaborTime
+			merged.PaintTime += repair.PaintTime
+			merged.GlassTime += repair.GlassTime
+			merged.Parts = append(merged.Parts, repair.Parts...)
+		}
 	}
 	return merged
 }
 
-// itemiseRepair returns the labour and part lines, and their sum before any rounding.
-func itemiseRepair(repair Repair, rates Rates) (lines []Line, subtotal microcents) {
+func calculateCost(repair Repair, rates Rates) microcents {
+	return itemiseRepair(repair, rates, func(Line) {})
+}
+
+// itemiseRepair passes the labour and part lines to visitLine, and returns their sum before any rounding.
+func itemiseRepair(repair Repair, rates Rates, visitLine func(Line)) (subtotal microcents) {
 	addLine := func(line Line, amount microcents) {
 		if amount > 0 {
 			line.AmountCents = amount.roundToCent()
-			lines = append(lines, line)
+			visitLine(line)
 			subtotal += amount
 		}
 	}
@@ -123,5 +132,5 @@ func itemiseRepair(repair Repair, rates Rates) (lines []Line, subtotal microcent
 	for _, part := range repair.Parts {
 		addLine(Line{Kind: LinePart, PartName: part.Name}, fromCents(part.PriceCents).scaleByHundredths(100+rates.MarkupPercent))
 	}
-	return lines, subtotal
+	return subtotal
 }

@@ -17,6 +17,7 @@ import (
 	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/offer"
+	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/problem"
 )
 
@@ -35,9 +36,31 @@ type Criteria struct {
 	ExcludedIDs []uuid.UUID
 }
 
-func (c Criteria) matchRepairer(repairer Repairer) (match Match, isMatch bool) {
-	match = Match{Repairer: repairer, DistanceKm: geo.CalculateDistanceKm(c.Center, repairer.Point)}
-	return match, match.DistanceKm <= float64(c.RadiusKm) && lo.Every(repairer.Services, c.Services) && !slices.Contains(c.ExcludedIDs, repairer.ID)
+// locateRepairer applies the criteria other than Services.
+func (c Criteria) locateRepairer(id uuid.UUID, position geo.Point) (distanceKm float64, isEligible bool) {
+	distanceKm = geo.CalculateDistanceKm(c.Center, position)
+	return distanceKm, distanceKm <= float64(c.RadiusKm) && !slices.Contains(c.ExcludedIDs, id)
+}
+
+// Candidate holds what ranks a repairer that meets some Criteria.
+type Candidate struct {
+	ID         uuid.UUID
+	DistanceKm float64
+	Rates      pricing.Rates
+	Rating     Rating
+}
+
+// CompareDistances orders candidates by distance and then id.
+func CompareDistances(a, b Candidate) int {
+	if a.DistanceKm != b.DistanceKm {
+		return cmp.Compare(a.DistanceKm, b.DistanceKm)
+	}
+	return bytes.Compare(a.ID[:], b.ID[:])
+}
+
+// ListIDs returns the ids of candidates.
+func ListIDs(candidates []Candidate) []uuid.UUID {
+	return lo.Map(candidates, func(candidate Candidate, _ int) uuid.UUID { return candidate.ID })
 }
 
 // Match is a repairer that meets some Criteria, with its current offers.
@@ -47,50 +70,49 @@ type Match struct {
 	Offers     []offer.Offer
 }
 
-// ListNearby returns the approved repairers that meet criteria, by distance and then id.
-// It runs two queries, whatever their number.
-func ListNearby(ctx context.Context, queries *dbgen.Queries, criteria Criteria, now time.Time) ([]Match, error) {
+// ListCandidates returns the approved repairers that meet criteria, in no order.
+func ListCandidates(ctx context.Context, queries *dbgen.Queries, criteria Criteria) ([]Candidate, error) {
 	southWest, northEast := geo.CalculateBoundingBox(criteria.Center, float64(criteria.RadiusKm))
 	rows, err := queries.ListApprovedRepairersInBox(ctx, dbgen.ListApprovedRepairersInBoxParams{
 		West: southWest.Lng, South: southWest.Lat, East: northEast.Lng, North: northEast.Lat,
-		Services: enum.Convert[string](criteria.Services),
+		Services: enum.Convert[string](lo.Uniq(criteria.Services)),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list repairers in box: %w", err)
 	}
-
-	matches := make([]Match, 0, len(rows))
-	repairerIDs := make([]uuid.UUID, 0, len(rows))
-	for _, row := range rows {
-		if match, isMatch := criteria.matchRepairer(newRepairer(row)); isMatch {
-			matches = append(matches, match)
-			repairerIDs = append(repairerIDs, row.ID)
+	return lo.FilterMap(rows, func(row dbgen.ListApprovedRepairersInBoxRow, _ int) (Candidate, bool) {
+		distanceKm, isEligible := criteria.locateRepairer(row.ID, geo.Point{Lat: row.Lat, Lng: row.Lng})
+		rates := pricing.Rates{
+			BodyCents: row.BodyRateCents, PaintCents: row.PaintRateCents, GlassCents: row.GlassRateCents, MarkupPercent: row.MarkupPercent,
 		}
-	}
-	offersByRepairerID, err := offer.ListCurrent(ctx, queries, repairerIDs, now)
-	if err != nil {
-		return nil, err
-	}
-	for index := range matches {
-		matches[index].Offers = offersByRepairerID[matches[index].Repairer.ID]
-	}
-	slices.SortFunc(matches, func(a, b Match) int {
-		return cmp.Or(cmp.Compare(a.DistanceKm, b.DistanceKm), bytes.Compare(a.Repairer.ID[:], b.Repairer.ID[:]))
-	})
-	return matches, nil
+		return Candidate{ID: row.ID, DistanceKm: distanceKm, Rates: rates, Rating: Rating{Sum: row.RatingSum, Count: row.RatingCount}}, isEligible
+	}), nil
 }
 
-// GetMatch is ListNearby for one repairer. Errors: RepairerUnavailable.
+// LoadMatches completes candidates, in their order. It leaves out one that is no longer approved.
+func LoadMatches(ctx context.Context, queries *dbgen.Queries, candidates []Candidate, offersByRepairerID map[uuid.UUID][]offer.Offer) ([]Match, error) {
+	rows, err := queries.ListApprovedRepairers(ctx, ListIDs(candidates))
+	if err != nil {
+		return nil, fmt.Errorf("list repairers: %w", err)
+	}
+	rowsByID := lo.KeyBy(rows, func(row dbgen.ApprovedRepairer) uuid.UUID { return row.ID })
+	return lo.FilterMap(candidates, func(candidate Candidate, _ int) (Match, bool) {
+		row, found := rowsByID[candidate.ID]
+		return Match{Repairer: newRepairer(row), DistanceKm: candidate.DistanceKm, Offers: offersByRepairerID[candidate.ID]}, found
+	}), nil
+}
+
+// GetMatch returns one repairer if it meets criteria. Errors: RepairerUnavailable.
 func GetMatch(ctx context.Context, queries *dbgen.Queries, id uuid.UUID, criteria Criteria, now time.Time) (Match, error) {
 	row, err := queries.GetApprovedRepairer(ctx, id)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return Match{}, fmt.Errorf("get repairer: %w", err)
 	}
-	match, isMatch := criteria.matchRepairer(newRepairer(row))
-	if err != nil || !isMatch {
+	found := newRepairer(row)
+	distanceKm, isEligible := criteria.locateRepairer(id, found.Point)
+	if err != nil || !isEligible || !lo.Every(found.Services, criteria.Services) {
 		return Match{}, problem.Errorf(problem.RepairerUnavailable, "repairer %s is not eligible for the request", id)
 	}
 	offersByRepairerID, err := offer.ListCurrent(ctx, queries, []uuid.UUID{id}, now)
-	match.Offers = offersByRepairerID[id]
-	return match, err
+	return Match{Repairer: found, DistanceKm: distanceKm, Offers: offersByRepairerID[id]}, err
 }

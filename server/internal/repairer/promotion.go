@@ -3,16 +3,19 @@ package repairer
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/clock"
-	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/offer"
 )
 
 const maxPromotionCount = 10
+
+// promotionRadiiKm widen the search step by step, so that it reads few repairers where they are dense.
+var promotionRadiiKm = []int{4, 12, DefaultRadiusKm}
 
 // Promotion is a current offer and its approved repairer.
 type Promotion struct {
@@ -30,9 +33,28 @@ func (s *Service) ListPromotions(ctx context.Context, postcode string) ([]Promot
 	if err != nil {
 		return nil, err
 	}
-	matches, err := database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) ([]Match, error) {
-		return ListNearby(ctx, tx.Queries, Criteria{Center: area.Point, RadiusKm: DefaultRadiusKm}, s.clock.Now())
-	})
+	var promotions []Promotion
+	for _, radiusKm := range promotionRadiiKm {
+		promotions, err = s.listNearestPromotions(ctx, Criteria{Center: area.Point, RadiusKm: radiusKm})
+		if err != nil || len(promotions) == maxPromotionCount {
+			break
+		}
+	}
+	return promotions, err
+}
+
+func (s *Service) listNearestPromotions(ctx context.Context, criteria Criteria) ([]Promotion, error) {
+	candidates, err := ListCandidates(ctx, s.db.Queries, criteria)
+	if err != nil {
+		return nil, err
+	}
+	offersByRepairerID, err := offer.ListCurrent(ctx, s.db.Queries, ListIDs(candidates), s.clock.Now())
+	if err != nil {
+		return nil, err
+	}
+	candidates = lo.Filter(candidates, func(candidate Candidate, _ int) bool { return lo.HasKey(offersByRepairerID, candidate.ID) })
+	slices.SortFunc(candidates, CompareDistances)
+	matches, err := LoadMatches(ctx, s.db.Queries, lo.Slice(candidates, 0, maxPromotionCount), offersByRepairerID)
 	if err != nil {
 		return nil, err
 	}

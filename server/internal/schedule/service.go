@@ -50,7 +50,7 @@ func LoadCalendar(ctx context.Context, queries *dbgen.Queries, repairerID, exclu
 }
 
 // ListNextSlotStarts is Calendar.FindNextSlotStart for each of repairerIDs, in that order.
-// It runs four queries, whatever their number.
+// It runs one query, whatever their number.
 func ListNextSlotStarts(ctx context.Context, queries *dbgen.Queries, repairerIDs []uuid.UUID, now time.Time) ([]*time.Time, error) {
 	calendars, err := loadCalendars(ctx, queries, repairerIDs, uuid.Nil, now)
 	return lo.Map(calendars, func(calendar Calendar, _ int) *time.Time { return calendar.FindNextSlotStart(now) }), err
@@ -59,44 +59,36 @@ func ListNextSlotStarts(ctx context.Context, queries *dbgen.Queries, repairerIDs
 func loadCalendars(
 	ctx context.Context, queries *dbgen.Queries, repairerIDs []uuid.UUID, excludedBookingID uuid.UUID, now time.Time,
 ) ([]Calendar, error) {
-	templateRows, err := queries.ListSlotTemplates(ctx, repairerIDs)
-	if err != nil {
-		return nil, database.WrapError(err, "list slot templates")
-	}
-	dayOffRows, err := queries.ListDaysOff(ctx, dbgen.ListDaysOffParams{RepairerIds: repairerIDs, FirstDay: clock.ToDate(now)})
-	if err != nil {
-		return nil, database.WrapError(err, "list days off")
-	}
-	bookingRows, err := queries.ListBookedIntervals(ctx, dbgen.ListBookedIntervalsParams{
-		RepairerIds: repairerIDs, EndsAfter: now, ExcludedBookingID: excludedBookingID,
+	rows, err := queries.ListCalendarEntries(ctx, dbgen.ListCalendarEntriesParams{
+		RepairerIds: repairerIDs, Now: now, Today: clock.ToDate(now), ExcludedBookingID: excludedBookingID,
 	})
 	if err != nil {
-		return nil, database.WrapError(err, "list booked intervals")
+		return nil, database.WrapError(err, "list calendar entries")
 	}
-	blockRows, err := queries.ListSlotBlocks(ctx, dbgen.ListSlotBlocksParams{RepairerIds: repairerIDs, EndsAfter: now})
-	if err != nil {
-		return nil, database.WrapError(err, "list slot blocks")
+	calendars := make([]Calendar, len(repairerIDs))
+	for _, row := range rows {
+		calendars[slices.Index(repairerIDs, row.RepairerID)].addEntry(row)
 	}
-	ranges := lo.GroupByMap(templateRows, func(row dbgen.SlotTemplate) (uuid.UUID, Range) { return row.RepairerID, newRange(row) })
-	daysOff := lo.GroupByMap(dayOffRows, func(row dbgen.DaysOff) (uuid.UUID, time.Time) { return row.RepairerID, row.Day })
-	occupied := lo.GroupByMap(bookingRows, func(row dbgen.ListBookedIntervalsRow) (uuid.UUID, Interval) {
-		return row.RepairerID, Interval{Start: row.SlotStart, End: row.SlotEnd}
-	})
-	blocked := lo.GroupByMap(blockRows, func(row dbgen.SlotBlock) (uuid.UUID, []Interval) {
-		return row.RepairerID, slices.Repeat([]Interval{{Start: row.SlotStart, End: row.SlotEnd}}, row.BlockedCount)
-	})
-	return lo.Map(repairerIDs, func(id uuid.UUID, _ int) Calendar {
-		return Calendar{Ranges: ranges[id], DaysOff: daysOff[id], Occupied: occupied[id], Blocked: lo.Flatten(blocked[id])}
-	}), nil
+	return calendars, nil
 }
 
-func newRange(row dbgen.SlotTemplate) Range {
-	return Range{
-		Weekday:     ParseISOWeekday(row.Weekday),
-		StartMinute: row.StartMinute,
-		EndMinute:   row.EndMinute,
-		SlotLength:  time.Duration(row.LengthMinutes) * time.Minute,
-		Capacity:    row.Capacity,
+func (c *Calendar) addEntry(row dbgen.ListCalendarEntriesRow) {
+	interval := Interval{Start: row.StartsAt, End: row.EndsAt}
+	switch row.Kind {
+	case "range":
+		c.Ranges = append(c.Ranges, Range{
+			Weekday:     ParseISOWeekday(row.Weekday),
+			StartMinute: row.StartMinute,
+			EndMinute:   row.EndMinute,
+			SlotLength:  time.Duration(row.LengthMinutes) * time.Minute,
+			Capacity:    row.CarCount,
+		})
+	case "day_off":
+		c.DaysOff = append(c.DaysOff, row.StartsAt.UTC())
+	case "booking":
+		c.Occupied = append(c.Occupied, interval)
+	case "block":
+		c.Blocked = append(c.Blocked, slices.Repeat([]Interval{interval}, row.CarCount)...)
 	}
 }
 

@@ -2,6 +2,7 @@
 package schedule
 
 import (
+	"iter"
 	"slices"
 	"time"
 
@@ -78,20 +79,29 @@ func (d Day) ListFreeSlots() []Slot {
 
 // GenerateDays returns every day of the booking window at now, with the slots that are far enough ahead.
 func (c Calendar) GenerateDays(now time.Time) []Day {
-	return c.generateWindow(now, func(slot Slot) bool { return slot.Start.Sub(now) >= MinimumNotice })
+	return slices.Collect(c.iterateBookableDays(now))
 }
 
 // GenerateShopDays is GenerateDays for the repairer, which sees every slot that has not ended.
 func (c Calendar) GenerateShopDays(now time.Time) []Day {
-	return c.generateWindow(now, func(slot Slot) bool { return slot.End.After(now) })
+	return slices.Collect(c.iterateWindow(now, func(slot Slot) bool { return slot.End.After(now) }))
 }
 
-func (c Calendar) generateWindow(now time.Time, isListed func(Slot) bool) []Day {
-	return lo.Times(WindowDayCount, func(offset int) Day {
-		date := clock.ToDate(now).AddDate(0, 0, offset)
-		slots := slices.DeleteFunc(c.generateSlots(date), func(slot Slot) bool { return !isListed(slot) })
-		return Day{Date: date, IsDayOff: slices.ContainsFunc(c.DaysOff, date.Equal), Slots: slots}
-	})
+func (c Calendar) iterateBookableDays(now time.Time) iter.Seq[Day] {
+	return c.iterateWindow(now, func(slot Slot) bool { return slot.Start.Sub(now) >= MinimumNotice })
+}
+
+func (c Calendar) iterateWindow(now time.Time, isListed func(Slot) bool) iter.Seq[Day] {
+	return func(yield func(Day) bool) {
+		today := clock.ToDate(now)
+		for offset := range WindowDayCount {
+			date := today.AddDate(0, 0, offset)
+			slots := slices.DeleteFunc(c.generateSlots(date), func(slot Slot) bool { return !isListed(slot) })
+			if !yield(Day{Date: date, IsDayOff: slices.ContainsFunc(c.DaysOff, date.Equal), Slots: slots}) {
+				return
+			}
+		}
+	}
 }
 
 // HasConflict reports whether a booking that begins at start has no slot, or one that is over capacity.
@@ -122,7 +132,7 @@ func FindSlot(days []Day, start time.Time) (Slot, error) {
 
 // FindNextSlotStart returns the start of the first bookable slot, or nil when the window has none.
 func (c Calendar) FindNextSlotStart(now time.Time) *time.Time {
-	for _, day := range c.GenerateDays(now) {
+	for day := range c.iterateBookableDays(now) {
 		if slots := day.ListFreeSlots(); len(slots) > 0 {
 			return &slots[0].Start
 		}

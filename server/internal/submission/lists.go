@@ -2,6 +2,8 @@ package submission
 
 import (
 	"context"
+	"encoding/json"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,15 +12,28 @@ import (
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/estimate"
+	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/page"
 	"galbe.fr/server/internal/repaircase"
 )
 
 // CaseSummary is a driver's request with its latest submission.
 type CaseSummary struct {
-	Status     repaircase.Status
-	UpdatedAt  time.Time
-	Submission Submission
+	RequestID    uuid.UUID
+	Reference    string
+	Status       repaircase.Status
+	RepairerName string
+	TotalCents   int64
+	// Items are as they were submitted, without their photos.
+	Items []estimate.Item
+	// Photo is nil once the photos are deleted.
+	Photo *media.Photo
+	// SlotStart is nil without a booking.
+	SlotStart          *time.Time
+	UnreadMessageCount int
+	SubmittedAt        time.Time
+	UpdatedAt          time.Time
 }
 
 // Badges count what awaits a caller.
@@ -51,14 +66,35 @@ func (s *Service) ListCases(ctx context.Context, caller auth.Caller, query page.
 	rowPage := page.New(query, rows, func(row dbgen.ListCasesRow) page.Position {
 		return page.Position{Number: lo.Ternary[int64](row.IsOpen, 1, 0), Time: row.UpdatedAt, ID: row.ID}
 	})
-	ids := lo.Map(rowPage.Items, func(row dbgen.ListCasesRow, _ int) uuid.UUID { return *row.SubmissionID })
-	submissions, err := LoadSubmissions(ctx, s.db.Queries, ids, repaircase.ActorDriver, now)
-	if err != nil {
-		return empty, err
+	summaries, err := lo.MapErr(rowPage.Items, func(row dbgen.ListCasesRow, _ int) (CaseSummary, error) { return newCaseSummary(row) })
+	return page.Page[CaseSummary]{Items: summaries, NextCursor: rowPage.NextCursor}, err
+}
+
+func newCaseSummary(row dbgen.ListCasesRow) (CaseSummary, error) {
+	totals := dbgen.Submission{
+		TotalCents: row.TotalCents, AgreedTotalCents: row.AgreedTotalCents,
+		ApprovedChangesCents: row.ApprovedChangesCents, FinalTotalCents: row.FinalTotalCents,
 	}
-	return page.Convert(rowPage, func(row dbgen.ListCasesRow, index int) CaseSummary {
-		return CaseSummary{Status: repaircase.Status(row.Status), UpdatedAt: row.UpdatedAt, Submission: submissions[index]}
-	}), nil
+	summary := CaseSummary{
+		RequestID:          row.ID,
+		Reference:          repaircase.FormatReference(row.Number),
+		Status:             repaircase.Status(row.Status),
+		RepairerName:       row.BusinessName,
+		TotalCents:         repaircase.GetTotalCents(totals),
+		SlotStart:          row.SlotStart,
+		UnreadMessageCount: int(row.UnreadMessageCount),
+		SubmittedAt:        row.SubmittedAt,
+		UpdatedAt:          row.UpdatedAt,
+	}
+	if row.PhotoKey != nil {
+		summary.Photo = new(media.NewPhoto(dbgen.Media{
+			Key: *row.PhotoKey, Width: *row.Width, Height: *row.Height, Prediction: row.Prediction, QualityIssues: row.QualityIssues,
+		}))
+	}
+	if err := json.Unmarshal(row.ItemsSnapshot, &summary.Items); err != nil {
+		return CaseSummary{}, fmt.Errorf("decode the submitted items of request %s: %w", row.ID, err)
+	}
+	return summary, nil
 }
 
 // GetBadges counts caller's unread messages, and the cases that await its decision.

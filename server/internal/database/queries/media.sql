@@ -59,15 +59,17 @@ WHERE retention_check_at IS NULL AND key IN (SELECT media_key FROM damage_item_p
 
 -- name: ClaimRetentionChecks :many
 UPDATE media SET retention_check_at = NULL
-WHERE key IN (
-    SELECT due.key FROM media AS due WHERE due.retention_check_at <= @now::timestamptz LIMIT @row_limit FOR UPDATE SKIP LOCKED
-)
+WHERE key = ANY (ARRAY(
+    SELECT due.key FROM media AS due WHERE due.retention_check_at <= @now::timestamptz
+    ORDER BY due.retention_check_at LIMIT @row_limit FOR UPDATE SKIP LOCKED
+))
 RETURNING key;
 
 -- name: DeleteUnattachedMedia :many
+-- PostgreSQL cannot push a join condition into request_media, and would read all of it.
 DELETE FROM media
 WHERE key = ANY (@keys::uuid[])
-  AND NOT EXISTS (SELECT FROM request_media WHERE request_media.media_key = media.key)
+  AND key NOT IN (SELECT request_media.media_key FROM request_media WHERE request_media.media_key = ANY (@keys::uuid[]))
   AND NOT EXISTS (SELECT FROM repairer_photos WHERE repairer_photos.media_key = media.key)
 RETURNING key;
 

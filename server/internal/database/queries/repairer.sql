@@ -27,8 +27,13 @@ INSERT INTO repairer_photos (repairer_id, position, media_key) VALUES ($1, $2, $
 -- name: GetApprovedRepairer :one
 SELECT * FROM approved_repairers WHERE id = $1;
 
+-- name: ListApprovedRepairers :many
+SELECT * FROM approved_repairers WHERE id = ANY (@ids::uuid[]);
+
 -- name: ListApprovedRepairersInBox :many
-SELECT * FROM approved_repairers
+-- It returns thousands of rows around Paris, so it reads only columns of repairers_position_idx.
+SELECT id, lat, lng, body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent, rating_count, rating_sum
+FROM approved_repairers
 WHERE point(lng, lat) <@ box(point(@west::float8, @south::float8), point(@east::float8, @north::float8))
   AND services @> @services::text[];
 

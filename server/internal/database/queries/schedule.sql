@@ -2,15 +2,26 @@
 INSERT INTO slot_templates (repairer_id, weekday, start_minute, end_minute, length_minutes, capacity)
 VALUES ($1, $2, $3, $4, $5, $6);
 
--- name: ListSlotTemplates :many
-SELECT * FROM slot_templates WHERE repairer_id = ANY (@repairer_ids::uuid[]) ORDER BY weekday, start_minute;
-
--- name: ListDaysOff :many
-SELECT * FROM days_off WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND day >= @first_day ORDER BY day;
-
--- name: ListBookedIntervals :many
-SELECT repairer_id, slot_start, slot_end FROM bookings
-WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND status = 'booked' AND slot_end > @ends_after AND id <> @excluded_booking_id;
+-- name: ListCalendarEntries :many
+-- The four tables of a calendar in one round trip. A column that a kind does not use holds a filler.
+-- No slot lasts a day, so the conditions on slot_start only narrow the index scans.
+SELECT 'range'::text AS kind, repairer_id, weekday, start_minute, end_minute, length_minutes, capacity AS car_count,
+       @now::timestamptz AS starts_at, @now::timestamptz AS ends_at
+FROM slot_templates WHERE slot_templates.repairer_id = ANY (@repairer_ids::uuid[])
+UNION ALL
+SELECT 'day_off', repairer_id, 0, 0, 0, 0, 0, day::timestamp AT TIME ZONE 'UTC', @now
+FROM days_off WHERE days_off.repairer_id = ANY (@repairer_ids::uuid[]) AND day >= @today
+UNION ALL
+SELECT 'booking', repairer_id, 0, 0, 0, 0, 1, slot_start, slot_end
+FROM bookings
+WHERE bookings.repairer_id = ANY (@repairer_ids::uuid[]) AND status = 'booked' AND id <> @excluded_booking_id
+  AND bookings.slot_start > sqlc.arg(now)::timestamptz - interval '24 hours' AND bookings.slot_end > @now
+UNION ALL
+SELECT 'block', repairer_id, 0, 0, 0, 0, blocked_count, slot_start, slot_end
+FROM slot_blocks
+WHERE slot_blocks.repairer_id = ANY (@repairer_ids::uuid[])
+  AND slot_blocks.slot_start > sqlc.arg(now)::timestamptz - interval '24 hours' AND slot_blocks.slot_end > @now
+ORDER BY weekday, start_minute, starts_at;
 
 -- name: ListFutureBookings :many
 SELECT bookings.submission_id, bookings.slot_start FROM bookings
@@ -26,9 +37,6 @@ INSERT INTO days_off (repairer_id, day) VALUES ($1, $2) ON CONFLICT DO NOTHING;
 
 -- name: DeleteDayOff :exec
 DELETE FROM days_off WHERE repairer_id = $1 AND day = $2;
-
--- name: ListSlotBlocks :many
-SELECT * FROM slot_blocks WHERE repairer_id = ANY (@repairer_ids::uuid[]) AND slot_end > @ends_after;
 
 -- name: DeleteOverlappingSlotBlocks :many
 DELETE FROM slot_blocks

@@ -45,11 +45,29 @@ WHERE case_events.request_id = $1 AND case_events.kind IS NOT NULL
 ORDER BY case_events.id;
 
 -- name: ListCases :many
-SELECT id, submission_id, status, is_open, updated_at FROM requests
-WHERE (user_id = @user_id OR device_hash = @device_hash) AND submission_id IS NOT NULL
-  AND (is_open, updated_at, id) < (@cursor_is_open::boolean, @cursor_time::timestamptz, @cursor_id::uuid)
-ORDER BY is_open DESC, updated_at DESC, id DESC
-LIMIT @row_limit;
+-- The page is cut before the joins. The photo is the first one of the first item.
+SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_at,
+       submissions.total_cents, submissions.agreed_total_cents, submissions.approved_changes_cents, submissions.final_total_cents,
+       submissions.items_snapshot, submissions.submitted_at, repairers.business_name, bookings.slot_start,
+       media.key AS photo_key, media.width, media.height, media.prediction, media.quality_issues,
+       (
+           SELECT count(*) FROM messages
+           WHERE messages.submission_id = submissions.id AND messages.sender = 'repairer' AND NOT messages.is_read
+       ) AS unread_message_count
+FROM (
+    SELECT id, number, submission_id, status, is_open, updated_at FROM requests
+    WHERE (requests.user_id = @user_id OR requests.device_hash = @device_hash) AND submission_id IS NOT NULL
+      AND (is_open, updated_at, id) < (@cursor_is_open::boolean, @cursor_time::timestamptz, @cursor_id::uuid)
+    ORDER BY is_open DESC, updated_at DESC, id DESC
+    LIMIT @row_limit
+) AS listed
+JOIN submissions ON submissions.id = listed.submission_id
+JOIN repairers ON repairers.id = submissions.repairer_id
+LEFT JOIN bookings ON bookings.submission_id = submissions.id AND bookings.status <> 'released'
+LEFT JOIN submission_photos ON submission_photos.submission_id = submissions.id
+    AND submission_photos.item_id = (submissions.items_snapshot -> 0 ->> 'id')::uuid AND submission_photos.position = 0
+LEFT JOIN media ON media.key = submission_photos.media_key
+ORDER BY listed.is_open DESC, listed.updated_at DESC, listed.id DESC;
 
 -- name: ListInboxSubmissions :many
 SELECT id, response_deadline AS sort_time FROM submissions
