@@ -6,7 +6,7 @@ import { geocodeCommunes } from './geocoding';
 import type { Point } from './geometry';
 import { buildPostcodes } from './postcodes';
 
-const OUTPUT_DIRECTORY_URL = new URL('../../../server/internal/geo/', import.meta.url);
+const SERVER_DIRECTORY_URL = new URL('../../../server/', import.meta.url);
 const COORDINATE_DECIMALS = 4;
 
 function formatLabel(commune: Commune): string {
@@ -20,8 +20,8 @@ function formatPoint(point: Point | undefined): { lat: string; lng: string } {
   };
 }
 
-function writeTable(fileName: string, rows: Record<string, string>[]): void {
-  const url = new URL(fileName, OUTPUT_DIRECTORY_URL);
+function writeTable(filePath: string, rows: Record<string, string>[]): void {
+  const url = new URL(filePath, SERVER_DIRECTORY_URL);
   writeFileSync(url, stringify(rows, { header: true }));
   console.log(`Wrote ${rows.length} rows to ${url.pathname}`);
 }
@@ -30,7 +30,8 @@ const communes = loadCommunes();
 const geocoded = geocodeCommunes(communes);
 const pointsByInseeCode = new Map(geocoded.map((commune) => [commune.inseeCode, commune.point]));
 
-const postcodeRows = buildPostcodes(communes, geocoded).map(({ code, mainCommune, position }) => ({
+const postcodes = buildPostcodes(communes, geocoded);
+const postcodeRows = postcodes.map(({ code, mainCommune, position }) => ({
   postcode: code,
   label: formatLabel(mainCommune),
   ...formatPoint(position.point),
@@ -45,8 +46,12 @@ const communeRows = communes.flatMap((commune) =>
   })),
 );
 
-writeTable('postcodes.csv', postcodeRows);
+writeTable('internal/geo/postcodes.csv', postcodeRows);
 writeTable(
-  'communes.csv',
+  'internal/geo/communes.csv',
   sort(communeRows, (row) => row.postcode),
+);
+writeTable(
+  'bench/dataset/populations.csv',
+  postcodes.map(({ code, population }) => ({ postcode: code, population: String(population) })),
 );

@@ -1,4 +1,4 @@
-import { greatest, sort } from 'd3-array';
+import { greatest, sort, sum } from 'd3-array';
 import { type Commune, groupCommunesByPostcode } from './communes';
 import type { GeocodedCommune } from './geocoding';
 import { calculateCentroid, type Point } from './geometry';
@@ -10,6 +10,7 @@ export type Postcode = {
   /** The commune with the most inhabitants in this postcode. */
   mainCommune: Commune;
   position: Position;
+  population: number;
 };
 
 export function buildPostcodes(communes: Commune[], geocoded: GeocodedCommune[]): Postcode[] {
@@ -23,7 +24,7 @@ export function buildPostcodes(communes: Commune[], geocoded: GeocodedCommune[])
     if (!position) {
       throw new Error(`postcode ${code} has no geocoded commune in its EPCI or district`);
     }
-    return { code, mainCommune, position };
+    return { code, mainCommune, position, population: Math.round(sum(members, calculateWeight)) };
   });
   return sort(postcodes, (postcode) => postcode.code);
 }
