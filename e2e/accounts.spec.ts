@@ -144,7 +144,7 @@ test('the chosen language becomes that of the account', async ({ page, createApi
   const driver = await createDriver(createApi());
   await signIn(page, driver);
 
-  await getButton(page, 'Language').click();
+  await getButton(page, /^Language/).click();
   await getRadio(page, 'Français').click();
 
   await expect(getButton(page, 'Se déconnecter')).toBeVisible();

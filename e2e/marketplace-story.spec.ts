@@ -59,7 +59,7 @@ test('an empty installation becomes a marketplace through the app alone', async 
   });
 
   await test.step('the shop publishes an offer', async () => {
-    await getButton(shopPhone, 'Offers').click();
+    await getButton(shopPhone, /^Offers/).click();
     await getButton(shopPhone, 'New offer').click();
     await getField(shopPhone, 'Title').fill('Opening offer');
     await getField(shopPhone, 'Discount').fill('10');

@@ -98,5 +98,5 @@ test('a suspension is announced with its counts, and lasts until reinstatement',
   await page.reload();
   await page.getByRole('tab', { name: 'Shop' }).click();
 
-  await expect(getButton(page, 'Public page')).toBeVisible();
+  await expect(getButton(page, /^Public page/)).toBeVisible();
 });

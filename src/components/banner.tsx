@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../theme/tokens';
 import { AppText } from './app-text';
-import { Row } from './layout';
+import { FadeInView } from './fade-in-view';
 
 interface BannerProps {
   readonly icon: LucideIcon;
@@ -13,17 +13,20 @@ interface BannerProps {
 /** A warning across the screen, under its header. */
 export function Banner({ icon: Icon, message }: BannerProps): ReactElement {
   return (
-    <Row role="alert" aria-live="polite" style={styles.banner}>
+    <FadeInView role="alert" aria-live="polite" style={styles.banner}>
       <Icon size={sizes.iconSmall} color={colors.warning} />
       <AppText variant="secondaryStrong" color="warning">
         {message}
       </AppText>
-    </Row>
+    </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     backgroundColor: colors.warningTint,

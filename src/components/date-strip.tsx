@@ -79,7 +79,8 @@ export function DateStrip({ label, days, selectedDate, onSelect }: DateStripProp
 
   function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const x = layout.x - spacing.xl - (TILE_WIDTH + spacing.sm);
-    scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
+    // A long caption widens the first tile, which would leave it a few points off the margin.
+    scrollRef.current?.scrollTo({ x: x < TILE_WIDTH ? 0 : x, animated: false });
   }
 
   return (

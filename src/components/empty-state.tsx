@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '../theme/tokens';
 import { AppText } from './app-text';
+import { FadeInView } from './fade-in-view';
 import { Illustration } from './illustration';
 import { Column } from './layout';
 
@@ -23,7 +24,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <Column gap="xl" style={styles.state}>
+    <FadeInView style={styles.state}>
       <Illustration icon={icon} tone={tone} />
       <Column gap="sm">
         <AppText variant="title" role="heading" align="center">
@@ -34,10 +35,10 @@ export function EmptyState({
         </AppText>
       </Column>
       {children && <Column gap="sm">{children}</Column>}
-    </Column>
+    </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.md },
 });

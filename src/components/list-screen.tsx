@@ -4,6 +4,7 @@ import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItem } from 're
 import type { PagedQuery } from '../core/query/use-paged-query';
 import { colors } from '../theme/tokens';
 import { Button } from './button';
+import { FadeInView } from './fade-in-view';
 import { Column } from './layout';
 import { QueryState } from './query-state';
 import {
@@ -12,9 +13,9 @@ import {
   useRefreshControl,
   type FrameProps,
 } from './screen-frame';
-import { SkeletonCard } from './skeleton-card';
+import { SkeletonCard, type SkeletonCardProps } from './skeleton-card';
 
-const SKELETON = [1, 2, 3].map((row) => <SkeletonCard key={row} hasAvatar lineCount={1} />);
+const SKELETON_ROWS = [1, 2, 3];
 
 export function loadNextPage(query: PagedQuery<unknown>): void {
   if (query.hasNextPage && !query.isFetching) {
@@ -46,6 +47,8 @@ interface ListScreenProps<Item> extends FrameProps {
   readonly keyExtractor: (item: Item) => string;
   /** Shown above the items in every state. */
   readonly listHeader?: ReactElement;
+  /** The shape of an item while the list loads. */
+  readonly itemSkeleton?: SkeletonCardProps;
   /** An `EmptyState`. */
   readonly empty: ReactNode;
 }
@@ -55,16 +58,18 @@ export function ListScreen<Item>({
   renderItem,
   keyExtractor,
   listHeader,
+  itemSkeleton = { hasAvatar: true, lineCount: 1 },
   empty,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const { query } = frameProps;
   const refreshControl = useRefreshControl(query);
+  const skeleton = SKELETON_ROWS.map((row) => <SkeletonCard key={row} {...itemSkeleton} />);
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
         data={query.data}
-        renderItem={renderItem}
+        renderItem={(itemInfo) => <FadeInView>{renderItem(itemInfo)}</FadeInView>}
         keyExtractor={keyExtractor}
         refreshControl={refreshControl}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
@@ -72,7 +77,7 @@ export function ListScreen<Item>({
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <Column style={styles.state}>
-            <QueryState query={query} skeleton={SKELETON}>
+            <QueryState query={query} skeleton={skeleton}>
               {() => empty}
             </QueryState>
           </Column>

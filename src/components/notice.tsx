@@ -8,6 +8,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useErrorMessage } from '../core/api/use-error-message';
 import { colors, radii, sizes, spacing, tones, type Tone } from '../theme/tokens';
 import { AppText } from './app-text';
+import { FadeInView } from './fade-in-view';
 import { Column, Row } from './layout';
 
 const ICONS: Record<Tone, LucideIcon> = {
@@ -38,7 +39,7 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
   }, [isAlert, message]);
 
   return (
-    <Column
+    <FadeInView
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
@@ -56,7 +57,7 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
         </Column>
       </Row>
       {children}
-    </Column>
+    </FadeInView>
   );
 }
 
@@ -67,5 +68,5 @@ export function ErrorNotice({ error }: { readonly error: Error | null }): ReactE
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md, borderRadius: radii.field },
+  notice: { gap: spacing.md, padding: spacing.md, borderRadius: radii.field },
 });

@@ -34,6 +34,7 @@ export function PostcodeField<Values extends FieldValues, Output>({
       label={t('postcode.label')}
       inputMode="numeric"
       autoComplete="postal-code"
+      selectTextOnFocus
       returnKeyType="done"
       onSubmitEditing={onSubmitEditing}
       error={isPostcodeError(error) ? getErrorMessage(error) : undefined}

@@ -1,8 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
+import { FadeInView } from './fade-in-view';
 import { Column } from './layout';
 
 interface QueryStateProps<Data> {
@@ -14,6 +17,8 @@ interface QueryStateProps<Data> {
     refetch(): Promise<unknown>;
   };
   readonly skeleton: ReactNode;
+  /** Keeps the content at its own height, for a query that is one section of a screen. */
+  readonly inline?: boolean;
   readonly children: (data: Data) => ReactNode;
 }
 
@@ -21,11 +26,16 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   skeleton,
+  inline = false,
   children,
 }: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation();
   if (query.data !== undefined) {
-    return <>{children(query.data)}</>;
+    return (
+      <FadeInView style={[styles.content, !inline && styles.fill]}>
+        {children(query.data)}
+      </FadeInView>
+    );
   }
   if (query.isPaused) {
     return (
@@ -46,3 +56,8 @@ export function QueryState<Data>({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  fill: { flexGrow: 1 },
+});

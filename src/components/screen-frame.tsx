@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../core/query/use-is-online';
 import { colors, spacing } from '../theme/tokens';
@@ -75,9 +76,12 @@ export function ScreenFrame({
   return (
     <View style={[styles.frame, !footer && { paddingBottom: bottomInset }]}>
       <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
-      <ConnectionBanner query={query} />
-      <StorageBanner />
-      {children}
+      {/* What is there from the start comes in with the screen's own transition. */}
+      <LayoutAnimationConfig skipEntering>
+        <ConnectionBanner query={query} />
+        <StorageBanner />
+        {children}
+      </LayoutAnimationConfig>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
           <View

@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value> {
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   readonly disabled?: boolean;
+  /** Sizes each segment by its label, where equal widths would break a long one. */
+  readonly proportional?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -18,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   disabled = false,
+  proportional = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, disabled && styles.disabled]}>
@@ -32,6 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              proportional ? styles.proportional : styles.equal,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -58,8 +62,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   disabled: { opacity: opacities.disabled },
+  equal: { flex: 1 },
+  proportional: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -33,6 +33,8 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactE
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      // The backdrop has no name. Screen readers dismiss the sheet with its Close button.
+      backdropProps={{ accessible: false, importantForAccessibility: 'no' }}
       onClose={onClose}
       overlayColor={colors.surfaceDark}
       defaultOverlayOpacity={0.5}

@@ -4,7 +4,9 @@ import { useServices } from '../core/services';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { Card } from './card';
 
-interface SkeletonCardProps {
+export interface SkeletonCardProps {
+  /** Adds a wide block above the first row. */
+  readonly hasPhoto?: boolean;
   /** Adds a square at the start of the first row, for an avatar or a thumbnail. */
   readonly hasAvatar?: boolean;
   /** Adds a block at the end of the first row, for a price. */
@@ -14,6 +16,7 @@ interface SkeletonCardProps {
 }
 
 export function SkeletonCard({
+  hasPhoto = false,
   hasAvatar = false,
   hasFigure = false,
   lineCount = 0,
@@ -23,6 +26,7 @@ export function SkeletonCard({
     <Card>
       <Shimmer>
         <View style={styles.column}>
+          {hasPhoto && <View style={[styles.block, styles.photo]} />}
           <View style={styles.row}>
             {hasAvatar && <View style={[styles.block, styles.avatar]} />}
             <View style={styles.titles}>
@@ -45,6 +49,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: spacing.sm },
   block: { backgroundColor: colors.surfaceMuted, borderRadius: radii.small },
+  photo: { height: 120 },
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget },
   title: { width: '80%', height: 16 },
   subtitle: { width: '50%', height: 12 },

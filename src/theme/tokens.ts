@@ -57,6 +57,8 @@ export const sizes = {
   iconLarge: 24,
 } as const;
 
+export const durations = { fadeMs: 180 } as const;
+
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
 
 // Each name is both a file in assets/fonts and its PostScript name, so no style sets fontWeight.

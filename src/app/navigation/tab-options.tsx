@@ -1,16 +1,15 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCompact } from '../../components/use-is-compact';
 import { colors, fonts, radii, spacing } from '../../theme/tokens';
 
 const TAB_BAR_HEIGHT = 62;
-// Below this width, the labels of five tabs need a smaller size to fit.
-const COMPACT_WINDOW_WIDTH = 360;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompact();
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,

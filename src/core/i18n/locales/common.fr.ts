@@ -32,7 +32,7 @@ export const commonFr: typeof commonEn = {
   failure: 'Galbe a rencontré un problème. Vos données sont toujours sur ce téléphone.',
   offline: {
     banner: 'Vous êtes hors ligne.',
-    bannerWithAge: 'Vous êtes hors ligne. Mis à jour le {{dateTime}}.',
+    bannerWithAge: 'Vous êtes hors ligne.\nMis à jour le {{dateTime}}.',
     title: 'Pas de connexion',
     message: 'Cette page se chargera dès le retour du réseau.',
   },
@@ -53,7 +53,7 @@ export const commonFr: typeof commonEn = {
     region: 'Zone où le dégât a été repéré',
   },
   priceScale: {
-    caption: 'Marge d’ajustement du réparateur',
+    caption: 'Marge d’ajustement',
     label: '{{value}}, dans une fourchette de {{minimum}} à {{maximum}}',
   },
 

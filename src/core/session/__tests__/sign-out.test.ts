@@ -111,7 +111,7 @@ test('a response that is pending at sign-out never reaches the next user', async
   await app.restart();
   await pressTab('My cases');
 
-  expect(await screen.findByText('No case yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
   expect(readStorage(app.platform)).not.toMatch(/G-4F7K2M|camille/i);
 });
 

@@ -50,7 +50,7 @@ test('removing the last vehicle shows the empty state', async () => {
   await pressButton('Remove Renault Clio');
   await pressButton('Remove');
 
-  expect(await screen.findByText('No vehicle yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
 });
 
 test('a duplicate plate is an error of its field', async () => {

@@ -24,7 +24,7 @@ export const adviceEn = {
     published: 'Published',
     draft: 'Draft',
     empty: {
-      title: 'No article yet',
+      title: 'No articles yet',
       message: 'Published articles appear in drivers’ Advice tab.',
     },
   },

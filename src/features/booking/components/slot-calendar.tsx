@@ -86,7 +86,7 @@ export function SlotCalendar({
   }
 
   return (
-    <QueryState query={query} skeleton={<CalendarSkeleton />}>
+    <QueryState inline query={query} skeleton={<CalendarSkeleton />}>
       {renderDays}
     </QueryState>
   );

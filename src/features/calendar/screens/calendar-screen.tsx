@@ -8,12 +8,14 @@ import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
+import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { CalendarSkeleton } from '../../booking/components/calendar-skeleton';
 import { ConflictList } from '../components/conflict-list';
 import { DaysOffSection } from '../components/days-off-section';
 import { SlotSection } from '../components/slot-section';
 import { useCalendar, useShopSlots } from '../data/calendar-queries';
+
+const SKELETON = [1, 6].map((lineCount) => <SkeletonCard key={lineCount} lineCount={lineCount} />);
 
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation('calendar');
@@ -50,12 +52,12 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         )
       }
     >
-      <QueryState query={calendarQuery} skeleton={<CalendarSkeleton />}>
+      <QueryState query={calendarQuery} skeleton={SKELETON}>
         {({ conflicts, daysOff }) => (
           <>
             <ConflictList conflicts={conflicts} />
             {hasTemplate ? (
-              <QueryState query={slotsQuery} skeleton={<CalendarSkeleton />}>
+              <QueryState inline query={slotsQuery} skeleton={SKELETON}>
                 {({ days }) => <SlotSection days={days} />}
               </QueryState>
             ) : (

@@ -18,7 +18,7 @@ test('without a case, My cases offers an estimate', async () => {
 
   await pressTab('My cases');
 
-  expect(await screen.findByText('No case yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No cases yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'New estimate' })).toBeOnTheScreen();
 });
 

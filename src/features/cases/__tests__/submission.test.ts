@@ -29,7 +29,7 @@ test('a request opens its case, awaiting the repairer', async () => {
 
   await pressButton('Request this repairer');
 
-  expect(await screen.findByText('Reply by Wed 13 Jan, 09:00')).toBeOnTheScreen();
+  expect(await screen.findByText('The shop replies by Wed 13 Jan, 09:00')).toBeOnTheScreen();
 });
 
 test('going back from the new case shows it on Home, without the draft', async () => {

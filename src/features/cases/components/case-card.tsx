@@ -47,20 +47,22 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
         ) : (
           <IconTile icon={CarFront} />
         )}
-        <Column gap="none" fill>
-          <AppText variant="heading">{formatAreas(summary.zones)}</AppText>
-          <AppText variant="secondary">
-            {stage === 'unassigned'
-              ? t('title', { reference: summary.reference })
-              : `${summary.repairerName} · ${formatPrice(summary.totalCents)}`}
-          </AppText>
+        <Column gap="xs" fill>
+          <Column gap="none">
+            <AppText variant="heading">{formatAreas(summary.zones)}</AppText>
+            <AppText variant="secondary">
+              {stage === 'unassigned'
+                ? t('title', { reference: summary.reference })
+                : `${summary.repairerName} · ${formatPrice(summary.totalCents)}`}
+            </AppText>
+          </Column>
+          <UnreadBadge count={summary.unreadMessageCount} />
         </Column>
       </Row>
-      <UnreadBadge count={summary.unreadMessageCount} />
       <Divider />
-      <Row wrap justify="space-between">
+      <Row wrap>
         <CaseStatusBadge stage={stage} />
-        <Row gap="none">
+        <Row gap="none" style={styles.prompt}>
           <AppText variant="secondaryStrong" color={prompt ? 'primary' : 'textSecondary'}>
             {prompt ? t(`actions.${prompt}`) : date}
           </AppText>
@@ -73,4 +75,6 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
 
 const styles = StyleSheet.create({
   photo: { width: 56, height: 56 },
+  // It stays at the end of the row when it wraps.
+  prompt: { marginStart: 'auto' },
 });

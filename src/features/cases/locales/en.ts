@@ -6,7 +6,7 @@ export const casesEn = {
   seeAll: 'See all my cases',
   quotedText: '“{{text}}”',
   empty: {
-    title: 'No case yet',
+    title: 'No cases yet',
     message: 'Request a repairer from an estimate, and follow the repair here.',
     signIn: 'Sign in to see my cases',
   },
@@ -30,7 +30,7 @@ export const casesEn = {
   },
   headlines: {
     unassigned: 'Choose a repairer',
-    awaiting_repairer: 'Reply by\n{{deadline}}',
+    awaiting_repairer: 'The shop replies by\n{{deadline}}',
     accepted: 'Accepted at {{price}}',
     declined: '{{reason}}',
     booked: '{{dropOff}}',

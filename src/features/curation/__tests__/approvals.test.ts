@@ -95,7 +95,7 @@ test('an approved shop leaves the pending list', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('No shop is waiting')).toBeOnTheScreen();
+  expect(await screen.findByText('No shops waiting')).toBeOnTheScreen();
 });
 
 test.each([

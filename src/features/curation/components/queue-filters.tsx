@@ -11,8 +11,8 @@ import { colors, sizes, spacing } from '../../../theme/tokens';
 
 const STATUSES = ['pending', 'approved', 'suspended', 'rejected'] as const;
 const MAX_SEARCH_LENGTH = 100;
-// Four French labels need this width. The control scrolls on a narrower screen.
-const MIN_CONTROL_WIDTH = 316;
+// Four French labels need this width. The control scrolls when larger text needs more.
+const MIN_CONTROL_WIDTH = 280;
 
 interface QueueFiltersProps {
   readonly status: Schemas['RepairerStatus'];
@@ -34,6 +34,7 @@ export function QueueFilters({
       <HorizontalScroll>
         <View style={{ width: Math.max(width - 2 * spacing.xl, MIN_CONTROL_WIDTH * fontScale) }}>
           <SegmentedControl
+            proportional
             label={t('queue.statusLabel')}
             options={STATUSES.map((value) => ({ value, label: t(`queue.statuses.${value}`) }))}
             value={status}

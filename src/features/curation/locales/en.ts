@@ -17,7 +17,7 @@ export const curationEn = {
     },
     empty: {
       pending: {
-        title: 'No shop is waiting',
+        title: 'No shops waiting',
         message: 'New applications appear here, oldest first.',
       },
       approved: {

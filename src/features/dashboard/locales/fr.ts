@@ -30,7 +30,7 @@ export const dashboardFr: typeof dashboardEn = {
     empty: 'Vos clients peuvent vous noter une fois leur réparation marquée comme terminée.',
   },
   empty: {
-    title: 'Vos chiffres s’afficheront ici',
+    title: 'Pas encore de chiffres',
     message:
       'Ils démarrent dès qu’un automobiliste voit l’une de vos estimations. Une offre vous aide à vous démarquer.',
     action: 'Gérer les offres',

@@ -42,6 +42,20 @@ test('a postcode reaches the results with its leading zero', async () => {
   expect(await screen.findByRole('heading', { name: '3 estimates near 06000' })).toBeOnTheScreen();
 });
 
+test('the next estimate offers the previous postcode', async () => {
+  const { restart } = await renderApp();
+  await openLocation();
+  await submitPostcode('06000');
+  await restart();
+  await pressButton('New estimate');
+  await pressButton('Delete it and start again');
+  await pressButton('Back');
+
+  await openLocation();
+
+  expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('06000');
+});
+
 test('a complete postcode shows its town', async () => {
   await renderApp();
   await openLocation();

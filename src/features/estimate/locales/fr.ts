@@ -26,7 +26,7 @@ export const estimateFr: typeof estimateEn = {
   },
   damages: {
     title: 'Où sont les dégâts ?',
-    diagramHint: 'Touchez un élément pour l’ajouter · {{current}} sur {{limit}}',
+    diagramHint: 'Touchez l’élément abîmé · {{current}} sur {{limit}}',
     panels: {
       front_bumper: 'Ajouter le pare-chocs avant',
       rear_bumper: 'Ajouter le pare-chocs arrière',

@@ -28,11 +28,14 @@ const formSchema = z.object({ postcode: postcodeSchema });
 export function LocationScreen({ navigation, route }: ScreenProps<'Location'>): ReactElement {
   const { requestId } = route.params;
   const { t } = useTranslation('estimate');
-  const { geolocation } = useServices().platform;
+  const { platform, preferencesStore } = useServices();
   const isOnline = useIsOnline();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { postcode: '' } });
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { postcode: preferencesStore.getState().postcode ?? '' },
+  });
   const setLocation = useSetLocation(requestId);
-  const position = useMutation({ mutationFn: () => geolocation.getPosition() });
+  const position = useMutation({ mutationFn: () => platform.geolocation.getPosition() });
   const positionStatus = position.isError ? 'unavailable' : position.data?.status;
   const isSendingPostcode = setLocation.isPending && Boolean(setLocation.variables.postcode);
 

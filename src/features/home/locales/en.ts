@@ -1,7 +1,7 @@
 export const homeEn = {
   hero: {
     title: 'Scratch or dent?\nGet a price from a photo.',
-    message: 'Vetted body shops near you. No account needed.',
+    message: 'Vetted body shops near you.\nNo account needed.',
   },
   howItWorks: 'How it works',
   steps: {

@@ -20,6 +20,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const promotionsQuery = usePromotions();
   const casesQuery = useCases();
+  const cases = casesQuery.data ?? [];
   return (
     <Screen
       query={{
@@ -44,10 +45,10 @@ export function HomeScreen(): ReactElement {
         </Column>
         <NewEstimateButton variant="onDark" />
       </Column>
-      <ActiveCaseSection cases={casesQuery.data ?? []} />
       <DraftSection />
+      <ActiveCaseSection cases={cases} />
       <PromotionSection query={promotionsQuery} />
-      <HowItWorks />
+      {cases.length === 0 && <HowItWorks />}
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ test('without a malus, the screen says that claiming is cheaper', async () => {
   await openComparison();
   await fillPolicy();
 
-  await pressControl('radio', 'No malus');
+  await pressControl('radio', 'Not me');
 
   expect(screen.getByText('Claiming costs €28 less than paying yourself.')).toBeOnTheScreen();
 });

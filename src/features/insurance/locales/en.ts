@@ -1,12 +1,13 @@
 export const insuranceEn = {
   title: 'Pay yourself or claim?',
   link: 'Compare with your deductible and premium.',
+  repairPrice: 'Estimated price',
   fault: 'Who was at fault?',
-  faults: { driver: 'Me', shared: 'Both', none: 'No malus' },
+  faults: { driver: 'Me', shared: 'Both', none: 'Not me' },
   faultHints: {
     driver: 'This includes scraping a wall or a post.',
     shared: 'Fault is shared with another driver.',
-    none: 'Another party’s fault, or glass. Enter 0 if no deductible applies.',
+    none: 'Another party, or broken glass: no malus. Enter 0 if no deductible applies.',
   },
   fields: {
     deductible: { label: 'Deductible', rule: 'Enter €0 to €10,000.' },

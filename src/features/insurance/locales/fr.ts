@@ -3,12 +3,13 @@ import type { insuranceEn } from './en';
 export const insuranceFr: typeof insuranceEn = {
   title: 'Payer ou déclarer ?',
   link: 'Comparez avec votre franchise et votre prime.',
+  repairPrice: 'Prix estimé',
   fault: 'Qui est responsable ?',
-  faults: { driver: 'Moi', shared: 'Les deux', none: 'Sans malus' },
+  faults: { driver: 'Moi', shared: 'Les deux', none: 'Pas moi' },
   faultHints: {
     driver: 'Y compris pour un mur ou un poteau frotté.',
     shared: 'Les torts sont partagés avec un autre conducteur.',
-    none: 'Faute d’un tiers, ou bris de glace. Saisissez 0 s’il n’y a pas de franchise.',
+    none: 'Un tiers, ou un bris de glace : pas de malus. Saisissez 0 s’il n’y a pas de franchise.',
   },
   fields: {
     deductible: { label: 'Franchise', rule: 'De 0 à 10 000 €.' },

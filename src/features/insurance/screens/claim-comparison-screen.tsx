@@ -6,10 +6,11 @@ import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
-import { Column, Row } from '../../../components/layout';
+import { Column, Divider, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { SegmentedControl } from '../../../components/segmented-control';
+import { useFormatter } from '../../../core/format/use-formatter';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useServices } from '../../../core/services';
 import { ComparisonCard } from '../components/comparison-card';
@@ -22,6 +23,7 @@ const FAULTS: readonly Fault[] = ['driver', 'shared', 'none'];
 export function ClaimComparisonScreen({ route }: ScreenProps<'ClaimComparison'>): ReactElement {
   const { repairCents, isGlassOnly } = route.params;
   const { t } = useTranslation('insurance');
+  const { formatPrice } = useFormatter();
   const { preferencesStore } = useServices();
   const [fault, setFault] = useState<Fault>(isGlassOnly ? 'none' : 'driver');
   const { control } = useForm({
@@ -62,6 +64,11 @@ export function ClaimComparisonScreen({ route }: ScreenProps<'ClaimComparison'>)
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <Card>
+        <Row justify="space-between">
+          <AppText variant="overline">{t('repairPrice')}</AppText>
+          <AppText variant="figure">{formatPrice(repairCents)}</AppText>
+        </Row>
+        <Divider />
         <Column gap="xs">
           <AppText variant="secondaryStrong">{t('fault')}</AppText>
           <SegmentedControl
@@ -83,7 +90,9 @@ export function ClaimComparisonScreen({ route }: ScreenProps<'ClaimComparison'>)
       ) : (
         <Notice message={t('incomplete')} />
       )}
-      <Notice tone="neutral" message={t('declaration')} />
+      <AppText variant="secondaryStrong" align="center">
+        {t('declaration')}
+      </AppText>
       <AppText variant="secondary" align="center">
         {t('footnote')}
       </AppText>

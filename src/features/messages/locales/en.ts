@@ -20,7 +20,7 @@ export const messagesEn = {
   read: '{{time}} · Read',
   ownMessage: 'You: {{text}}, {{status}}',
   empty: {
-    title: 'No message yet',
+    title: 'No messages yet',
     message: 'Ask a question or add a detail about the repair.',
   },
 };

@@ -10,16 +10,14 @@ import { StackHeader } from '../../../components/header';
 import { Notice } from '../../../components/notice';
 import { QueryState } from '../../../components/query-state';
 import { SCREEN_CONTENT_STYLE, ScreenFrame } from '../../../components/screen-frame';
-import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { MessageComposer } from '../components/message-composer';
 import { MessageList } from '../components/message-list';
+import { ThreadSkeleton } from '../components/thread-skeleton';
 import { useMessages, useReadReceipt } from '../data/message-queries';
 
 const THREAD_POLL_INTERVAL_MS = 10_000;
-
-const SKELETON = [1, 2, 3].map((row) => <SkeletonCard key={row} />);
 
 /** Takes the height by which the keyboard lifts the footer, which would cover the newest messages. */
 function KeyboardSpacer(): ReactElement {
@@ -55,7 +53,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
         <MessageList ref={listRef} query={messagesQuery} />
       ) : (
         <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-          <QueryState query={messagesQuery} skeleton={SKELETON}>
+          <QueryState query={messagesQuery} skeleton={<ThreadSkeleton />}>
             {() => (
               <EmptyState
                 icon={MessageCircle}

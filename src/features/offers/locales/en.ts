@@ -5,7 +5,7 @@ export const offersEn = {
   amountBeforeTax: 'incl. tax ({{amount}} before tax)',
   statuses: { running: 'Running', scheduled: 'Scheduled', ended: 'Ended' },
   empty: {
-    title: 'No offer yet',
+    title: 'No offers yet',
     message: 'An offer appears on the home screen of drivers near you, and lowers your estimates.',
   },
   end: {

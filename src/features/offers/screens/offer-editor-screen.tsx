@@ -18,6 +18,8 @@ import { PeriodFields } from '../components/period-fields';
 import { useSaveOffer } from '../data/offer-queries';
 import { createOfferValues, offerSchema } from '../domain/offer-form';
 
+const DESCRIPTION_HEIGHT = 112;
+
 export function OfferEditorScreen({ navigation, route }: ScreenProps<'OfferEditor'>): ReactElement {
   const { offer } = route.params;
   const { t } = useTranslation(['offers', 'common']);
@@ -58,6 +60,7 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'OfferEdito
           name="body"
           label={t('form.body')}
           multiline
+          inputHeight={DESCRIPTION_HEIGHT}
           errorMessages={{ too_long: t('form.bodyTooLong') }}
         />
       </Card>

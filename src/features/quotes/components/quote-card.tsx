@@ -2,13 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
 import { Column, Divider, Row } from '../../../components/layout';
 import { Rating } from '../../../components/rating';
+import { useIsCompact } from '../../../components/use-is-compact';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { colors, sizes } from '../../../theme/tokens';
@@ -16,9 +17,6 @@ import { ServiceBadge } from '../../repairers/components/service-badge';
 import { formatDiscount } from '../../repairers/domain/format-discount';
 import { FILTER_SERVICES } from '../domain/search';
 import { NextDropOff } from './next-drop-off';
-
-// In a narrower window, the avatar and the price would break the shop's name inside a word.
-const MIN_AVATAR_WINDOW_WIDTH = 350;
 
 interface QuoteCardProps {
   readonly quote: Schemas['Quote'];
@@ -31,14 +29,15 @@ interface QuoteCardProps {
 export function QuoteCard({ quote, deadline, highlighted, onPress }: QuoteCardProps): ReactElement {
   const { t } = useTranslation(['quotes', 'common']);
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  // In a compact window, the avatar and the price would break the shop's name inside a word.
+  const isCompact = useIsCompact();
   const { repairer, offer } = quote;
   const services = FILTER_SERVICES.filter((service) => repairer.services.includes(service));
 
   return (
     <Card highlighted={highlighted} onPress={onPress}>
       <Row align="flex-start">
-        {width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <Avatar name={repairer.businessName} />}
+        {!isCompact && <Avatar name={repairer.businessName} />}
         <Column gap="none" fill>
           <AppText variant="heading">{repairer.businessName}</AppText>
           <Row gap="xs" wrap>

@@ -1,7 +1,7 @@
 import type { quotesEn } from './en';
 
 export const quotesFr: typeof quotesEn = {
-  pendingTitle: 'Estimations près de vous',
+  pendingTitle: 'Vos estimations',
   title_one: '{{count}} estimation près de {{postcode}}',
   title_other: '{{count}} estimations près de {{postcode}}',
   changeLocation: 'Changer de lieu',

@@ -71,7 +71,17 @@ test('each photo of the shop is labelled', async () => {
 
   await openFromOffer();
 
-  expect(await screen.findAllByRole('img', { name: /^Shop photo \d of 2$/ })).toHaveLength(2);
+  expect(await screen.findAllByRole('button', { name: /^Shop photo \d of 2$/ })).toHaveLength(2);
+});
+
+test('a photo of the shop opens in the viewer', async () => {
+  const { api } = await renderApp();
+  api.setResponse(GET_REPAIRER, { ...CHEAPEST_REPAIRER, photos: ['a', 'b'].map(createPhoto) });
+  await openFromOffer();
+
+  await pressButton('Shop photo 2 of 2');
+
+  expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });
 
 test('a skeleton shows while the repairer loads', async () => {

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
+import { PhotoViewer } from '../../../components/photo-viewer';
 import { Rating } from '../../../components/rating';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { spacing } from '../../../theme/tokens';
+import { opacities, spacing } from '../../../theme/tokens';
 import { RepairerMetrics } from './repairer-metrics';
 
 // The next photo shows at the edge, which invites a swipe.
@@ -18,6 +19,7 @@ const PHOTO_WIDTH_RATIO = 0.82;
 function ShopPhotos({ photos }: { readonly photos: readonly Schemas['Photo'][] }): ReactElement {
   const { t } = useTranslation('repairers');
   const [frameWidth, setFrameWidth] = useState(0);
+  const [openIndex, setOpenIndex] = useState<number>();
   const width = photos.length > 1 ? frameWidth * PHOTO_WIDTH_RATIO : frameWidth;
   return (
     <View onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}>
@@ -27,15 +29,24 @@ function ShopPhotos({ photos }: { readonly photos: readonly Schemas['Photo'][] }
         contentContainerStyle={styles.photos}
       >
         {photos.map((photo, index) => (
-          <Photo
+          <Pressable
             key={photo.key}
-            source={photo}
-            size="full"
-            label={t('shopPhoto', { current: index + 1, total: photos.length })}
-            style={[styles.photo, { width }]}
-          />
+            role="button"
+            aria-label={t('shopPhoto', { current: index + 1, total: photos.length })}
+            onPress={() => setOpenIndex(index)}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <Photo source={photo} size="full" style={[styles.photo, { width }]} />
+          </Pressable>
         ))}
       </ScrollView>
+      {openIndex !== undefined && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
     </View>
   );
 }
@@ -78,5 +89,6 @@ export function RepairerIdentityCard({
 const styles = StyleSheet.create({
   photos: { gap: 2 },
   photo: { height: 140, borderRadius: 0 },
+  pressed: { opacity: opacities.pressed },
   body: { padding: spacing.lg },
 });

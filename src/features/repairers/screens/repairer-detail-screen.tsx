@@ -56,7 +56,7 @@ export function RepairerDetailScreen({
         query={repairerQuery}
         skeleton={
           <>
-            <SkeletonCard hasAvatar lineCount={1} />
+            <SkeletonCard hasPhoto hasAvatar lineCount={1} />
             <SkeletonCard hasFigure lineCount={5} />
           </>
         }

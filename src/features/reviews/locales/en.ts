@@ -5,7 +5,7 @@ export const reviewsEn = {
   stars: '{{stars}} out of 5',
   verified: 'Every review comes from a repair booked on Galbe.',
   empty: {
-    title: 'No review yet',
+    title: 'No reviews yet',
     message: 'Drivers can review this shop once their repair is finished.',
   },
   own: 'Your review',

@@ -25,6 +25,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
       query={reviewsQuery}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReviewCard review={item} />}
+      itemSkeleton={{ hasFigure: true, lineCount: 1 }}
       listHeader={
         summary && (
           <Card>

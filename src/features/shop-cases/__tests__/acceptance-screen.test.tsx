@@ -37,7 +37,7 @@ test('an accepted request leaves the inbox', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('No request is waiting')).toBeOnTheScreen();
+  expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();
 });
 
 test.each([

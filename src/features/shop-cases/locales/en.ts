@@ -9,7 +9,7 @@ export const shopCasesEn = {
   inbox: {
     subtitle: 'Reply within 48 hours',
     empty: {
-      title: 'No request is waiting',
+      title: 'No requests waiting',
       message: 'When a driver chooses your shop, the photos and the price arrive here.',
       action: 'See your jobs',
     },
@@ -38,7 +38,7 @@ export const shopCasesEn = {
     guestTitle: 'Driver in {{city}}',
     ownMessage: 'You: {{text}}',
     empty: {
-      title: 'No message yet',
+      title: 'No messages yet',
       message: 'Open a request to ask the driver a question. Replies arrive here.',
     },
   },

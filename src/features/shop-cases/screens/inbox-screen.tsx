@@ -22,6 +22,7 @@ export function InboxScreen(): ReactElement {
       query={inboxQuery}
       header={<TabHeader title={t('common:tabs.inbox')} subtitle={t('inbox.subtitle')} />}
       listHeader={shop && getShopIssue(shop) ? <ShopIssueCard /> : undefined}
+      itemSkeleton={{ hasPhoto: true, hasFigure: true }}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <RequestCard

@@ -22,7 +22,7 @@ async function renderWithShop(changes = {}) {
 async function openProfile(changes) {
   const app = await renderWithShop(changes);
   await pressTab('Shop');
-  await pressButton('Profile and rates');
+  await pressButton(/^Profile and rates/);
   return app;
 }
 
@@ -78,7 +78,7 @@ test('the public page offers the repairer no estimate', async () => {
   await renderWithShop();
   await pressTab('Shop');
 
-  await pressButton('Public page');
+  await pressButton(/^Public page/);
 
   await screen.findByText('Charter approved');
   expect(screen.queryByRole('button', { name: 'New estimate' })).not.toBeOnTheScreen();
@@ -87,8 +87,8 @@ test('the public page offers the repairer no estimate', async () => {
 test('a pending shop has no public page', async () => {
   await renderWithShop({ status: 'pending' });
 
-  await screen.findByRole('button', { name: 'Offers' });
-  expect(screen.queryByRole('button', { name: 'Public page' })).not.toBeOnTheScreen();
+  await screen.findByRole('button', { name: /^Offers/ });
+  expect(screen.queryByRole('button', { name: /^Public page/ })).not.toBeOnTheScreen();
 });
 
 test('a saved rate appears on the Shop tab', async () => {

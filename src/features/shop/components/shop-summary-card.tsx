@@ -22,9 +22,7 @@ export function ShopSummaryCard({ shop }: { readonly shop: Schemas['Shop'] }): R
         )}
         <Column gap="xs" fill>
           <AppText variant="bodyStrong">{shop.businessName}</AppText>
-          <AppText variant="secondary">
-            {shop.address}, {shop.postcode} {shop.city}
-          </AppText>
+          <AppText variant="secondary">{`${shop.address}\n${shop.postcode} ${shop.city}`}</AppText>
           <ShopStatusBadge status={shop.status} />
         </Column>
       </Row>
