@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
@@ -13,7 +13,12 @@ import { FailureScreen } from './failure-screen';
 import { createI18n } from './i18n';
 import { RootNavigator } from './navigation/root-navigator';
 
-export function App({ platform }: { readonly platform: Platform }): ReactElement {
+interface AppProvidersProps {
+  readonly platform: Platform;
+  readonly children: ReactNode;
+}
+
+export function AppProviders({ platform, children }: AppProvidersProps): ReactElement {
   const [i18n] = useState(() => createI18n(selectLanguage(platform.getLanguageCodes())));
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -22,14 +27,20 @@ export function App({ platform }: { readonly platform: Platform }): ReactElement
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <ErrorBoundary FallbackComponent={FailureScreen}>
-              <AppStateProvider platform={platform}>
-                <RootNavigator />
-              </AppStateProvider>
+              <AppStateProvider platform={platform}>{children}</AppStateProvider>
             </ErrorBoundary>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({ platform }: { readonly platform: Platform }): ReactElement {
+  return (
+    <AppProviders platform={platform}>
+      <RootNavigator />
+    </AppProviders>
   );
 }
 

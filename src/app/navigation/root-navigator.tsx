@@ -13,18 +13,24 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
 };
 
-export function RootNavigator(): ReactElement {
+export function RootStack({ role }: { readonly role: string }): ReactElement {
   const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+    >
+      {role === 'repairer' ? renderRepairerScreens() : renderDriverScreens()}
+      {renderSharedScreens()}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
   const role = useUser()?.role ?? 'driver';
   return (
     // A guest who signs in as a driver stays on the same screen. Another role starts afresh.
     <NavigationContainer key={role} theme={theme}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-      >
-        {role === 'repairer' ? renderRepairerScreens() : renderDriverScreens()}
-        {renderSharedScreens()}
-      </Stack.Navigator>
+      <RootStack role={role} />
     </NavigationContainer>
   );
 }
