@@ -20,6 +20,9 @@ const (
 	// jpegCoefficientBytes is what image/jpeg keeps per sample between the scans of a progressive file.
 	jpegCoefficientBytes = 4
 
+	// heicBytesPerPixel was measured on a 48-megapixel file of 8 bits per sample.
+	heicBytesPerPixel = 5
+
 	pngBitDepthOffset  = 24
 	pngInterlaceOffset = 28
 )
@@ -96,6 +99,9 @@ func readPNGBytesPerPixel(file io.Reader, _ image.Config) (float64, error) {
 	return bytesPerPixel, nil
 }
 
-func getHEICBytesPerPixel(io.Reader, image.Config) (float64, error) {
-	return rgbaBytesPerPixel, nil
+func getHEICBytesPerPixel(_ io.Reader, header image.Config) (float64, error) {
+	if header.ColorModel == color.NRGBA64Model {
+		return 2 * heicBytesPerPixel, nil
+	}
+	return heicBytesPerPixel, nil
 }

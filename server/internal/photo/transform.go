@@ -23,7 +23,19 @@ func reduceImage(source image.Image, maxSide int, filter imaging.ResampleFilter)
 	scaleSide := func(side int) int {
 		return max(1, int(math.Round(float64(side*maxSide)/float64(longSide))))
 	}
-	return imaging.Resize(source, scaleSide(size.X), scaleSide(size.Y), filter)
+	return imaging.Resize(convertCMYK(source), scaleSide(size.X), scaleSide(size.Y), filter)
+}
+
+// convertCMYK overwrites a CMYK image with its RGBA form. Package imaging would allocate for each CMYK
+// pixel, and a copy would double the memory.
+func convertCMYK(source image.Image) image.Image {
+	cmyk, isCMYK := source.(*image.CMYK)
+	if !isCMYK {
+		return source
+	}
+	converted := &image.RGBA{Pix: cmyk.Pix, Stride: cmyk.Stride, Rect: cmyk.Rect}
+	draw.Draw(converted, cmyk.Rect, cmyk, cmyk.Rect.Min, draw.Src)
+	return converted
 }
 
 // flattenImage composes source over white. The result is an *image.YCbCr or an *image.RGBA, the

@@ -3,6 +3,7 @@ package testsupport
 import (
 	"context"
 	"crypto/rand"
+	"crypto/sha256"
 	"net/http"
 	"strings"
 	"sync"
@@ -57,14 +58,33 @@ func (c *Client) WithSession(session api.Session) *Client {
 
 // WithHeader returns a copy of c that also sends a header.
 func (c *Client) WithHeader(name, value string) *Client {
-	client := &Client{Header: c.Header.Clone(), User: c.User, server: c.server}
+	client := *c
+	client.Header = c.Header.Clone()
 	client.Header.Set(name, value)
-	return client
+	return &client
 }
 
 // WithIdempotencyKey returns a copy of c that sends the same new key with every call.
 func (c *Client) WithIdempotencyKey() *Client {
 	return c.WithHeader("Idempotency-Key", uuid.NewString())
+}
+
+// InsertUser returns a new account that is signed in on a device. Unlike NewDriver, it hashes no
+// password, so a test can create hundreds.
+func (s *Server) InsertUser(role auth.Role, name string) *Client {
+	s.tb.Helper()
+	return s.InsertSession(s.createUser(role, name))
+}
+
+// InsertSession returns a client with a new device id and a new session of userID.
+func (s *Server) InsertSession(userID uuid.UUID) *Client {
+	s.tb.Helper()
+	user, err := s.DB.GetUser(s.tb.Context(), userID)
+	require.NoError(s.tb, err)
+	token := rand.Text()
+	tokenHash := sha256.Sum256([]byte(token))
+	require.NoError(s.tb, s.DB.InsertSession(s.tb.Context(), dbgen.InsertSessionParams{TokenHash: tokenHash[:], UserID: userID, LastUsedAt: s.Clock.Now()}))
+	return s.NewGuest().WithSession(api.Session{Token: token, User: api.User{ID: userID, Email: user.Email, Name: user.Name}})
 }
 
 // createUser inserts a French-speaking account.

@@ -2,6 +2,7 @@ package testsupport
 
 import (
 	"bytes"
+	"cmp"
 	"encoding/json"
 	"io"
 	"mime/multipart"
@@ -21,6 +22,8 @@ type Client struct {
 	User api.User
 
 	server *Server
+	// baseURL replaces the address of server when it is not empty.
+	baseURL string
 }
 
 // NewAnonymousClient returns a client without credentials.
@@ -33,6 +36,13 @@ func (s *Server) NewGuest() *Client {
 	client := s.NewAnonymousClient()
 	client.Header.Set("X-Device-Id", uuid.NewString())
 	return client
+}
+
+// WithBaseURL returns a copy of c that calls another replica.
+func (c *Client) WithBaseURL(baseURL string) *Client {
+	client := *c
+	client.baseURL = baseURL
+	return &client
 }
 
 // Get sends a GET request.
@@ -93,23 +103,35 @@ func (c *Client) PostForm(path string, parts ...FormPart) *Response {
 
 // Send sends content unchanged.
 func (c *Client) Send(method, path, contentType string, content []byte) *Response {
+	c.server.tb.Helper()
+	response, err := c.TrySend(method, path, contentType, content)
+	require.NoError(c.server.tb, err)
+	return response
+}
+
+// TrySend is Send that returns a network error.
+func (c *Client) TrySend(method, path, contentType string, content []byte) (*Response, error) {
 	tb := c.server.tb
 	tb.Helper()
-	request, err := http.NewRequestWithContext(tb.Context(), method, c.server.httpServer.URL+path, bytes.NewReader(content))
+	request, err := http.NewRequestWithContext(tb.Context(), method, cmp.Or(c.baseURL, c.server.httpServer.URL)+path, bytes.NewReader(content))
 	require.NoError(tb, err)
 	request.Header = c.Header.Clone()
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)
 	}
 	received, err := c.server.httpServer.Client().Do(request)
-	require.NoError(tb, err)
+	if err != nil {
+		return nil, err
+	}
 	defer received.Body.Close()
 	body, err := io.ReadAll(received.Body)
-	require.NoError(tb, err)
+	if err != nil {
+		return nil, err
+	}
 
 	response := &Response{Status: received.StatusCode, Header: received.Header, Body: body, tb: tb}
 	response.requireContract(request)
-	return response
+	return response, nil
 }
 
 // SendConcurrently calls send from count goroutines at once, and returns the responses by index.

@@ -2,7 +2,6 @@ package testsupport
 
 import (
 	"bytes"
-	"encoding/binary"
 	"image"
 	"image/color"
 	"image/jpeg"
@@ -55,9 +54,8 @@ func EncodeEXIF(orientation byte) []byte {
 
 // InsertAPP1Segment returns jpegFile with a first APP1 segment, the container of EXIF and XMP.
 func InsertAPP1Segment(jpegFile []byte, identifier string, payload []byte) []byte {
-	const startOfImageLength, lengthFieldLength = 2, 2
-	header := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(lengthFieldLength+len(identifier)+len(payload)))
-	return slices.Concat(jpegFile[:startOfImageLength], header, []byte(identifier), payload, jpegFile[startOfImageLength:])
+	const startOfImageLength = 2
+	return slices.Concat(jpegFile[:startOfImageLength], encodeSegment(0xE1, append([]byte(identifier), payload...)), jpegFile[startOfImageLength:])
 }
 
 // InsertOrientation returns jpegFile with an EXIF orientation.

@@ -18,6 +18,9 @@ import (
 	"galbe.fr/server/internal/maintenance"
 )
 
+// MailFrom is the sender of every email.
+const MailFrom = "Galbe <no-reply@galbe.test>"
+
 // Email is a message that the Inbox received.
 type Email struct {
 	*enmime.Envelope
@@ -29,23 +32,47 @@ type Email struct {
 type Inbox struct {
 	// IsRefusing makes the server refuse every recipient, with a reply that quotes its address.
 	IsRefusing atomic.Bool
+	// IsDown makes the server close each connection before its greeting.
+	IsDown atomic.Bool
+	// WaitingDeliveryCount is the number of deliveries that BlockDeliveries holds.
+	WaitingDeliveryCount atomic.Int64
+	// URL is the value of SMTP_URL.
+	URL string
 
 	server *Server
-	mutex  sync.Mutex
-	emails []Email
+	// deliveryLock is write-locked while deliveries are blocked.
+	deliveryLock sync.RWMutex
+	mutex        sync.Mutex
+	emails       []Email
 }
 
-// StartWorkers runs the background jobs until the test ends, and returns the inbox of their emails.
-func (s *Server) StartWorkers() *Inbox {
+// StartInbox runs an SMTP server until the test ends.
+func (s *Server) StartInbox() *Inbox {
 	s.tb.Helper()
 	inbox := &Inbox{server: s}
 	listener, err := new(net.ListenConfig).Listen(s.tb.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(s.tb, err)
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }))
-	go func() { _ = smtpServer.Serve(listener) }() // It returns when the cleanup closes it.
+	go func() { _ = smtpServer.Serve(inboxListener{listener, inbox}) }() // It returns when the cleanup closes it.
 	s.tb.Cleanup(func() { _ = smtpServer.Close() })
+	inbox.URL = "smtp://" + listener.Addr().String()
+	return inbox
+}
 
-	s.dependencies.MailSender, err = mail.NewSender("smtp://"+listener.Addr().String(), "Galbe <no-reply@galbe.test>")
+// BlockDeliveries leaves each delivery unanswered at its recipient until unblock is called.
+func (i *Inbox) BlockDeliveries() (unblock func()) {
+	i.deliveryLock.Lock()
+	unblock = sync.OnceFunc(i.deliveryLock.Unlock)
+	i.server.tb.Cleanup(unblock)
+	return unblock
+}
+
+// StartWorkers runs the background jobs until the test ends, and returns the inbox of their emails.
+func (s *Server) StartWorkers() *Inbox {
+	s.tb.Helper()
+	inbox := s.StartInbox()
+	var err error
+	s.dependencies.MailSender, err = mail.NewSender(inbox.URL, MailFrom)
 	require.NoError(s.tb, err)
 	stop, err := app.StartWorkers(s.tb.Context(), s.dependencies)
 	require.NoError(s.tb, err)
@@ -82,6 +109,22 @@ func FilterEmails(emails []Email, address string) []Email {
 	return lo.Filter(emails, func(email Email, _ int) bool { return slices.Contains(email.Recipients, address) })
 }
 
+type inboxListener struct {
+	net.Listener
+
+	inbox *Inbox
+}
+
+func (l inboxListener) Accept() (net.Conn, error) {
+	for {
+		connection, err := l.Listener.Accept()
+		if err != nil || !l.inbox.IsDown.Load() {
+			return connection, err
+		}
+		_ = connection.Close()
+	}
+}
+
 type smtpSession struct {
 	inbox      *Inbox
 	recipients []string
@@ -92,6 +135,12 @@ func (s *smtpSession) Logout() error                        { return nil }
 func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(address string, _ *smtp.RcptOptions) error {
+	if !s.inbox.deliveryLock.TryRLock() {
+		s.inbox.WaitingDeliveryCount.Add(1)
+		s.inbox.deliveryLock.RLock()
+		s.inbox.WaitingDeliveryCount.Add(-1)
+	}
+	defer s.inbox.deliveryLock.RUnlock()
 	if s.inbox.IsRefusing.Load() {
 		return &smtp.SMTPError{Code: 451, Message: address + " is unavailable"}
 	}

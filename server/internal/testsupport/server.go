@@ -59,6 +59,14 @@ func NewServer(tb testing.TB, options ...func(*app.Dependencies)) *Server {
 	return server
 }
 
+// WithTest returns a view of s whose clients and factories report to the subtest tb.
+func (s *Server) WithTest(tb testing.TB) *Server {
+	tb.Helper()
+	view := *s
+	view.tb = tb
+	return &view
+}
+
 func applyOptions[Value any](value *Value, options []func(*Value)) {
 	for _, option := range options {
 		option(value)

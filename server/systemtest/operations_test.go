@@ -1,0 +1,113 @@
+package systemtest
+
+import (
+	"io"
+	"net/http"
+	"os"
+	"os/exec"
+	"path/filepath"
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"galbe.fr/server/api"
+	"galbe.fr/server/dev/illustration"
+	"galbe.fr/server/internal/pricing"
+	"galbe.fr/server/internal/testsupport"
+	"galbe.fr/server/internal/vision"
+)
+
+func TestBinaryServesPhotoToQuotes(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	shopID := d.CreateRepairer()
+	guest := d.NewGuest().WithBaseURL(d.startReplica().waitForURL())
+	file := testsupport.EncodeJPEG(t, illustration.DrawDamage(pricing.ZoneLeftDoor, vision.Scratch, 0))
+
+	photo := testsupport.Decode[api.Photo](guest.UploadFile(file), http.StatusCreated)
+	input := guest.NewRequestInput(api.DamageItemInput{ID: uuid.New(), Zone: api.ZoneLeftDoor, PhotoKeys: []uuid.UUID{photo.Key}})
+	request := guest.CreateAnalysedRequest(input)
+	quotes := guest.ListQuotes(input.ID, "").Items
+
+	assert.NotNil(t, request.Items[0].Assessment.AiType)
+	require.Len(t, quotes, 1)
+	assert.Equal(t, shopID, quotes[0].Repairer.ID)
+	assert.Positive(t, quotes[0].TotalCents)
+}
+
+func TestReplicasStartTogetherOnAnEmptyDatabase(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	setting := "DATABASE_URL=" + testsupport.CreateEmptyDatabase(t)
+
+	replicas := []*process{d.startReplica(setting), d.startReplica(setting), d.startReplica(setting)}
+
+	for _, replica := range replicas {
+		client := d.NewAnonymousClient().WithBaseURL(replica.waitForURL())
+		client.Get("/readyz").RequireStatus(http.StatusNoContent)
+		assert.Len(t, testsupport.Get[api.ArticlePage](client, "/articles?language=fr").Items, 10)
+	}
+}
+
+func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	replica := d.startReplica("METRICS_ADDRESS=127.0.0.1:0")
+	client := d.NewAnonymousClient().WithBaseURL(replica.waitForURL())
+	client.Get("/postcodes/75011").RequireStatus(http.StatusOK)
+	client.Get("/cases").RequireStatus(http.StatusUnauthorized)
+	client.Get("/metrics").RequireStatus(http.StatusNotFound)
+
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, replica.waitForListener("METRICS_ADDRESS")+"/metrics", nil)
+	require.NoError(t, err)
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+
+	for _, expected := range []string{
+		`galbe_http_request_duration_seconds_count{code="200",method="get",route="/postcodes/{postcode}"} 1`,
+		`galbe_http_request_duration_seconds_count{code="401",method="get",route="/cases"} 1`,
+		`galbe_http_request_duration_seconds_count{code="404",method="get",route=""} 1`,
+		"galbe_pending_emails 0", "galbe_database_max_connections", "go_goroutines",
+	} {
+		assert.Contains(t, string(body), expected)
+	}
+}
+
+func runScript(t *testing.T, settings []string, name, backupDirectory string) {
+	t.Helper()
+	command := exec.CommandContext(t.Context(), filepath.Join("..", "scripts", name), backupDirectory)
+	command.Env = slices.Concat(os.Environ(), settings)
+	output, err := command.CombinedOutput()
+	require.NoError(t, err, "%s needs pg_dump and pg_restore on PATH: %s", name, output)
+}
+
+func TestRestoredBackupServesTheSameCasesPhotosAndEmails(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	cases := d.createAcceptedCases(2, 1)
+	booked := cases[0]
+	booked.Book(slotStart).RequireStatus(http.StatusCreated)
+	backupDirectory := filepath.Join(t.TempDir(), "backup")
+	restoredSettings := []string{"DATABASE_URL=" + testsupport.CreateEmptyDatabase(t), "MEDIA_DIRECTORY=" + filepath.Join(t.TempDir(), "media")}
+
+	runScript(t, d.listSettings(), "backup.sh", backupDirectory)
+	runScript(t, restoredSettings, "restore.sh", backupDirectory)
+
+	unblock := d.inbox.BlockDeliveries()
+	replica := d.startReplica(restoredSettings...)
+	photoPath := "/media/" + booked.Input.Items[0].PhotoKeys[0].String()
+	for _, path := range []string{"/cases/" + booked.Input.ID.String(), photoPath, photoPath + "?size=thumbnail"} {
+		actual := booked.Driver.WithBaseURL(replica.waitForURL()).Get(path)
+		actual.RequireStatus(http.StatusOK)
+		assert.Equal(t, booked.Driver.Get(path).Body, actual.Body, path)
+	}
+	bookSlot(cases[1], replica).RequireProblem(http.StatusConflict, api.ProblemCodeSlotTaken)
+	require.Eventually(t, func() bool { return d.inbox.WaitingDeliveryCount.Load() == 2 }, waitTimeout, pollInterval)
+	unblock()
+}
