@@ -5,9 +5,9 @@ const rootDirectory = path.resolve(__dirname, '../..');
 const pagePath = path.join(__dirname, 'index.html');
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 
-module.exports = ({ cacheName }, { mode }) => ({
+module.exports = ({ cacheName, entry = 'index' }, { mode }) => ({
   context: rootDirectory,
-  entry: ['./dev/preview/index.tsx', pagePath],
+  entry: [`./dev/preview/${entry}.tsx`, pagePath],
   output: { publicPath: '/' },
   cache: {
     type: 'filesystem',

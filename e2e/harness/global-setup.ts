@@ -12,7 +12,7 @@ import { startInbox } from './inbox';
 import { PREVIEW_DIRECTORY, RUN_DIRECTORY, SEED_MEDIA_DIRECTORY, SERVER_BINARY } from './run';
 import { startServer } from './server';
 
-async function runCommand(command: string, commandArguments: string[]): Promise<void> {
+export async function runCommand(command: string, commandArguments: string[]): Promise<void> {
   try {
     await promisify(execFile)(command, commandArguments, { cwd: ROOT_DIRECTORY });
   } catch (error) {
@@ -32,7 +32,7 @@ async function buildPreview(): Promise<void> {
   ]);
 }
 
-async function buildServer(): Promise<void> {
+export async function buildServer(): Promise<void> {
   await runCommand('go', ['-C', 'server', 'build', '-o', SERVER_BINARY, './dev']);
 }
 
