@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveCase } from '../../../../dev/fake-api/resources/cases';
 import {
   ACCEPTED_CASE,
   AWAITING_CASE,
@@ -11,6 +12,7 @@ import {
 } from '../../../../dev/testing/case-fixtures';
 import { openOnlyCase, renderWithCase } from '../../../../dev/testing/case-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
+import { createTestEnvironment } from '../../../../dev/testing/test-environment';
 import { pressTab } from '../../../../dev/testing/user-actions';
 
 test('without a case, My cases offers an estimate', async () => {
@@ -61,4 +63,17 @@ test('an open case is readable offline after a restart, without an earlier visit
   await openOnlyCase();
 
   expect(await screen.findByRole('heading', { name: 'Wed 13 Jan, 08:30' })).toBeOnTheScreen();
+});
+
+test('a list of 500 cases renders only those near the screen', async () => {
+  const environment = createTestEnvironment();
+  for (let index = 0; index < 500; index++) {
+    const request = { ...COMPLETED_CASE.request, id: `request-${index}` };
+    saveCase(environment.api.database, { ...COMPLETED_CASE, request });
+  }
+  await renderApp(environment);
+
+  await pressTab('My cases');
+
+  expect((await screen.findAllByText('Completed')).length).toBeLessThan(50);
 });

@@ -139,6 +139,14 @@ test('each day in Paris has one separator', async () => {
   ]);
 });
 
+test('the 23-hour day of the spring clock change is yesterday just after midnight', async () => {
+  jest.setSystemTime(new Date('2027-03-28T22:30:00Z'));
+
+  await openThread(createMessage('Ready soon', '2027-03-28T10:00:00Z'));
+
+  expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
+});
+
 test('reaching the oldest message loads the previous page', async () => {
   const environment = createTestEnvironment();
   environment.api.setHandler('GET /submissions/{submissionId}/messages', ({ query }) =>
@@ -162,4 +170,10 @@ test('a closed thread has no field', async () => {
 
   expect(await screen.findByText('This conversation is closed.')).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIELD)).toBeNull();
+});
+
+test('a thread of 500 messages renders only those near the screen', async () => {
+  await openThread(...Array.from({ length: 500 }, (_, index) => createMessage(`Text ${index}`)));
+
+  expect((await screen.findAllByText(/^Text \d+$/)).length).toBeLessThan(50);
 });
