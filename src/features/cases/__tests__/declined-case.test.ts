@@ -62,6 +62,19 @@ test('applying a proposal corrects the item, then shows prices', async () => {
   ]);
 });
 
+test('a quote names the damage of an applied proposal', async () => {
+  const proposals = [{ itemId, damageType: 'crack', severity: 3 } as const];
+  const items = request.items.flatMap((item) => [item, { ...item, id: 'second-item' }]);
+  const declinedCase = createDeclinedCase({ reason: 'damage_underestimated', proposals });
+  await openCaseDetail(changeCase(declinedCase, { request: { items } }));
+  await pressButton('Apply and see new prices');
+  await screen.findByText('3 estimates near 69003');
+
+  await pressButton(/Carrosserie Lumière/);
+
+  expect(await screen.findByLabelText('Price per damage')).toHaveTextContent(/Left door · Crack/);
+});
+
 test('an edit keeps the request’s id and the server’s remaining photos', async () => {
   const { api } = await openCaseDetail(createDeclinedCase({ reason: 'photos_unusable' }));
   await pressButton('Edit damages and photos');

@@ -51,7 +51,10 @@ export function CaseFooter({ repairCase, action }: CaseFooterProps): ReactElemen
             disabled={!isOnline}
             loading={applyProposals.isPending}
             onPress={() =>
-              applyProposals.mutate(listPendingProposals(repairCase), { onSuccess: openResults })
+              applyProposals.mutate(listPendingProposals(repairCase), {
+                // `openResults` would cache the request as it was before the corrections.
+                onSuccess: () => navigation.navigate('Results', { requestId }),
+              })
             }
           />
         </>

@@ -5,14 +5,13 @@ import { AppText } from '../../../components/app-text';
 import { Column } from '../../../components/layout';
 import { loadNextPage, NextPageState } from '../../../components/list-screen';
 import type { Schemas } from '../../../core/api/types';
+import { addDays, convertToCalendarDate } from '../../../core/format/calendar-date';
 import { useFormatter } from '../../../core/format/use-formatter';
 import type { PagedQuery } from '../../../core/query/use-paged-query';
 import { colors, spacing } from '../../../theme/tokens';
 import { MessageBubble } from './message-bubble';
 
 type Message = Schemas['Message'];
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface MessageListProps {
   readonly query: PagedQuery<Message>;
@@ -24,15 +23,15 @@ export function MessageList({ query, ref }: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
   const { formatLongDate } = useFormatter();
   const [openedAt] = useState(Date.now);
-  const now = Math.max(openedAt, query.dataUpdatedAt);
+  const today = convertToCalendarDate(Math.max(openedAt, query.dataUpdatedAt));
   const messages = query.data ?? [];
 
   function getDayLabel({ sentAt }: Message): string {
-    const day = formatLongDate(sentAt);
-    if (day === formatLongDate(now)) {
+    const sentDate = convertToCalendarDate(sentAt);
+    if (sentDate === today) {
       return t('today');
     }
-    return day === formatLongDate(now - DAY_MS) ? t('yesterday') : day;
+    return sentDate === addDays(today, -1) ? t('yesterday') : formatLongDate(sentAt);
   }
 
   function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {

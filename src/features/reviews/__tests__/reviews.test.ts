@@ -56,6 +56,15 @@ test('a failed review keeps its comment', async () => {
   expect(screen.getByLabelText(COMMENT)).toHaveDisplayValue('Like new');
 });
 
+test('going back with an unpublished comment asks for confirmation', async () => {
+  await openCaseDetail(COMPLETED_CASE);
+  await fillField(COMMENT, 'Like new');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave this form?')).toBeOnTheScreen();
+});
+
 test('Repairer detail shows the two latest reviews', async () => {
   await openReviewedRepairer();
 
