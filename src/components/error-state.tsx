@@ -9,7 +9,7 @@ import { EmptyState } from './empty-state';
 interface ErrorStateProps {
   readonly error: unknown;
   readonly onRetry: () => void;
-  /** Buttons that offer another way forward. */
+  /** Buttons for alternative actions. */
   readonly children?: ReactNode;
 }
 

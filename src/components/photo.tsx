@@ -14,8 +14,7 @@ import { PhotoRegionMark } from './photo-region-mark';
 const MIN_MARKED_FRAME_LENGTH = 72;
 
 /** A file on the phone, or a photo on the server, whose `region` is marked and kept in view. */
-export type PhotoSource =
-  { readonly fileName: string } | { readonly url: string } | Schemas['Photo'];
+type PhotoSource = { readonly fileName: string } | { readonly url: string } | Schemas['Photo'];
 
 interface PhotoProps {
   readonly source: PhotoSource;

@@ -18,6 +18,11 @@ export function getCurrentDate(): string {
   return convertToCalendarDate(Date.now());
 }
 
+/** Compares calendar days in Paris, whatever the phone's time zone. */
+export function isSameDay(first: string | number, second: string | number): boolean {
+  return convertToCalendarDate(first) === convertToCalendarDate(second);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

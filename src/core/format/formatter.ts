@@ -31,8 +31,6 @@ export interface Formatter {
   formatDayMonthYear(date: DateInput): string;
   /** `Jan`. */
   formatMonth(date: DateInput): string;
-  /** `31 Jan 2027`. */
-  formatFullDate(date: DateInput): string;
   /** `Wed 13 Jan`. */
   formatDate(date: DateInput): string;
   /** `Wednesday 13 January`. */
@@ -93,7 +91,6 @@ export function createFormatter(language: Language): Formatter {
     formatDayMonth: createDateFormat({ day: 'numeric', month: 'short' }),
     formatDayMonthYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatMonth: createDateFormat({ month: 'short' }),
-    formatFullDate: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatDate,
     formatLongDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatWeekday: createDateFormat({ weekday: 'short' }),

@@ -16,7 +16,7 @@ export interface LocalData {
   refreshServerData(): void;
   /** Erases the copies of the server's data: the query cache, the reminders and shared files. */
   eraseServerData(): Promise<void>;
-  /** Erases what the user entered: the draft, its photos and the last postcode. */
+  /** Erases the user's input: every draft with its photos, the postcode and the insurance policy. */
   eraseUserInput(): void;
 }
 

@@ -6,6 +6,7 @@ import { Button } from '../../../components/button';
 import { ChoiceRow } from '../../../components/choice-row';
 import { Column } from '../../../components/layout';
 import { Sheet } from '../../../components/sheet';
+import { toggleItem } from '../../../core/forms/toggle-item';
 import { WEEKDAYS, type Weekday } from '../domain/template';
 
 interface CopyDayButtonProps {
@@ -17,14 +18,6 @@ export function CopyDayButton({ source, onCopy }: CopyDayButtonProps): ReactElem
   const { t } = useTranslation('calendar');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [targets, setTargets] = useState<readonly Weekday[]>([]);
-
-  function toggleTarget(weekday: Weekday): void {
-    setTargets(
-      targets.includes(weekday)
-        ? targets.filter((target) => target !== weekday)
-        : [...targets, weekday],
-    );
-  }
 
   return (
     <Column gap="none">
@@ -44,7 +37,7 @@ export function CopyDayButton({ source, onCopy }: CopyDayButtonProps): ReactElem
               role="checkbox"
               label={t(`weekdays.${weekday}`)}
               checked={targets.includes(weekday)}
-              onPress={() => toggleTarget(weekday)}
+              onPress={() => setTargets(toggleItem(targets, weekday))}
             />
           ))}
         </Column>

@@ -7,7 +7,7 @@ import { ValueRow } from '../../../components/value-row';
 import { useFormatter } from '../../../core/format/use-formatter';
 import type { CaseProps } from './case-props';
 
-/** Renders nothing without a booking that stands. */
+/** Renders nothing unless the booking's status is `booked` or `done`. */
 export function BookingCard({ repairCase }: CaseProps): ReactElement | null {
   const { t } = useTranslation('cases');
   const { formatDate, formatDateTime } = useFormatter();

@@ -10,7 +10,7 @@ import { getCurrentTotalCents } from '../domain/prices';
 import type { CaseProps } from './case-props';
 import { ShopShortcuts } from './shop-shortcuts';
 
-/** Says where the case stands, with the fact that matters most in that status. */
+/** Shows the case's status, with the main date or price of that status. */
 export function CaseHero({ repairCase }: CaseProps): ReactElement {
   const { t } = useTranslation('cases');
   const { formatDate, formatDateTime, formatPrice } = useFormatter();

@@ -37,7 +37,7 @@ function ProposalCard({ repairCase }: CaseProps): ReactElement {
   );
 }
 
-/** The ways forward of a case that no repairer has, apart from the footer's action. */
+/** The actions of a declined or unassigned case, except the footer's primary action. */
 export function RepairerOptions({ repairCase }: CaseProps): ReactElement {
   const { t } = useTranslation('cases');
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { useServices } from '../../../core/services';
 import { planReminders } from '../domain/reminder-plan';
 import { useCases } from './case-queries';
 
-/** Keeps the phone's reminders in step with the cases, and opens the case of a pressed one. */
+/** Synchronises the phone's reminders with the cases, and opens the case of a pressed one. */
 export function useCaseReminders(): void {
   const { t } = useTranslation('cases');
   const { formatTime } = useFormatter();

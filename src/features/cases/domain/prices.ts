@@ -2,7 +2,7 @@ import type { Schemas } from '../../../core/api/types';
 
 type Submission = Schemas['Submission'];
 
-/** Returns what the driver pays as the case stands. A pending change is not part of it. */
+/** Returns the total that the driver currently owes, excluding a pending price change. */
 export function getCurrentTotalCents(submission: Submission): number {
   return (
     submission.finalTotalCents ??

@@ -4,7 +4,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const DROP_OFF_NOTICE_HOURS = 24;
 
 // notifee allows 50 pending notifications on Android, and iOS keeps 64.
-export const MAX_REMINDER_COUNT = 50;
+const MAX_REMINDER_COUNT = 50;
 
 const REPLY_REMINDERS = [
   { kind: 'reply', delayHours: 4 },

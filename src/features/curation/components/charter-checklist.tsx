@@ -3,10 +3,10 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../../components/choice-row';
 import { Column } from '../../../components/layout';
+import { toggleItem } from '../../../core/forms/toggle-item';
 import { CHARTER_ICONS } from '../../shop/components/charter-icons';
 import { FieldError } from '../../shop/components/field-error';
 import { CHARTER_ITEMS } from '../../shop/domain/charter';
-import { toggleItem } from '../../shop/domain/shop-form';
 import type { DecisionValues } from '../domain/decision';
 
 export function CharterChecklist({

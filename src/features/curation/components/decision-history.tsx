@@ -14,10 +14,10 @@ export function DecisionHistory({
   readonly curatedShop: Schemas['CuratedShop'];
 }): ReactElement {
   const { t } = useTranslation('curation');
-  const { formatFullDate, formatTime } = useFormatter();
+  const { formatDayMonthYear, formatTime } = useFormatter();
 
   function formatEntry(instant: string, curatorName?: string): string {
-    const dateTime = `${formatFullDate(instant)}, ${formatTime(instant)}`;
+    const dateTime = `${formatDayMonthYear(instant)}, ${formatTime(instant)}`;
     return curatorName ? `${dateTime} · ${curatorName}` : dateTime;
   }
 

@@ -17,7 +17,7 @@ interface QueueCardProps {
 
 export function QueueCard({ summary, onPress }: QueueCardProps): ReactElement {
   const { t } = useTranslation(['curation', 'shop']);
-  const { formatFullDate } = useFormatter();
+  const { formatDayMonthYear } = useFormatter();
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -31,7 +31,9 @@ export function QueueCard({ summary, onPress }: QueueCardProps): ReactElement {
             {t('shop:siretValue', { siret: formatSiret(summary.regNumber) })}
           </AppText>
           <AppText variant="secondaryStrong" color="primary">
-            {t(`queue.since.${summary.status}`, { date: formatFullDate(summary.statusChangedAt) })}
+            {t(`queue.since.${summary.status}`, {
+              date: formatDayMonthYear(summary.statusChangedAt),
+            })}
           </AppText>
         </Column>
         <ChevronRight size={sizes.icon} color={colors.textSecondary} />

@@ -12,7 +12,7 @@ import { convertAreaToZone } from '../../damage/domain/area';
 import { listUsablePhotos } from '../domain/draft';
 import { useDraft } from '../store/draft-context';
 
-/** Leads back to the estimate in progress. Renders nothing without one. */
+/** Links to the draft estimate. Renders nothing without one. */
 export function DraftSection(): ReactElement | null {
   const { t } = useTranslation('estimate');
   const { formatAreas } = useDamageTexts();

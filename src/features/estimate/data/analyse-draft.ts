@@ -77,7 +77,7 @@ async function saveDraft(dependencies: Dependencies): Promise<Schemas['RepairReq
   }
 }
 
-/** Takes the draft from the phone to the model's result. A second call resumes where one failed. */
+/** Uploads and analyses the draft. After a failure, the next call skips the completed uploads. */
 export async function analyseDraft(dependencies: Dependencies): Promise<AnalysisOutcome> {
   const savedRequest = await saveDraft(dependencies);
   if (!savedRequest) {

@@ -14,7 +14,7 @@ export const REJECTION_CODES = [
   'photo_missing',
 ] as const satisfies ErrorCode[];
 
-export type RejectionCode = (typeof REJECTION_CODES)[number];
+type RejectionCode = (typeof REJECTION_CODES)[number];
 
 export interface LocalPhoto {
   /** The name of the file in the app's storage. */
@@ -26,7 +26,7 @@ export interface LocalPhoto {
 }
 
 /** A photo of a request that was loaded back from the server. The phone has no file for it. */
-export interface ServerPhoto {
+interface ServerPhoto {
   readonly key: string;
   readonly url: string;
   readonly rejection?: undefined;
@@ -47,7 +47,7 @@ export interface DraftItem {
 export interface Draft {
   /** Also the id of the request on the server. */
   readonly id: string;
-  /** Rises at each edit, so that the server can refuse a delayed older copy. */
+  /** Is incremented at each edit, so that the server can refuse a delayed older copy. */
   readonly version: number;
   readonly reason: Schemas['Reason'];
   readonly items: readonly DraftItem[];

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { Schemas } from '../../../core/api/types';
 import { addDays, getCurrentDate } from '../../../core/format/calendar-date';
-import { createEuroAmountSchema } from '../../../core/forms/euro-amount';
+import { createEuroAmountSchema, formatPriceInput } from '../../../core/forms/euro-amount';
 import { createIntegerSchema } from '../../../core/forms/integer';
 import type { Language } from '../../../core/i18n/language';
-import { formatPriceInput } from '../../shop-cases/domain/acceptance';
 
 export const OFFER_KINDS = ['pct', 'fixed'] as const;
 

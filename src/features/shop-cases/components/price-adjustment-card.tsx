@@ -10,14 +10,9 @@ import { Column } from '../../../components/layout';
 import { PriceScale } from '../../../components/price-scale';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { parseEuroAmount } from '../../../core/forms/euro-amount';
+import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amount';
 import { useLanguage } from '../../../core/i18n/use-language';
-import {
-  clampPrice,
-  formatPriceInput,
-  PRICE_STEP_CENTS,
-  type AcceptanceValues,
-} from '../domain/acceptance';
+import { clampPrice, PRICE_STEP_CENTS, type AcceptanceValues } from '../domain/acceptance';
 import { ReasonField } from './reason-field';
 import { StepButtons } from './step-buttons';
 

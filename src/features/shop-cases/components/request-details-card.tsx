@@ -6,6 +6,7 @@ import { Notice } from '../../../components/notice';
 import { ValueRow } from '../../../components/value-row';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
+import { isAfterDeadline } from '../../estimate/domain/details';
 
 /** What the driver said of the vehicle and the deadline. Renders nothing when they said neither. */
 export function RequestDetailsCard({
@@ -22,9 +23,7 @@ export function RequestDetailsCard({
     return null;
   }
   const isLate =
-    completionDeadline !== undefined &&
-    booking?.status === 'booked' &&
-    booking.expectedReadyDate > completionDeadline;
+    booking?.status === 'booked' && isAfterDeadline(booking.expectedReadyDate, completionDeadline);
 
   return (
     <Card label={t('detail.requestDetails')}>

@@ -6,13 +6,13 @@ import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
 import type { Schemas } from '../../../core/api/types';
+import { isSameDay } from '../../../core/format/calendar-date';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { radii } from '../../../theme/tokens';
 import { UnreadBadge } from '../../messages/components/unread-badge';
 import { useMessageSummary } from '../../messages/data/use-message-summary';
 import { useCaseTexts } from '../data/use-case-texts';
 import { useCurrentTime } from '../data/use-current-time';
-import { isSameDay } from '../domain/jobs';
 import { CaseThumbnail } from './case-thumbnail';
 
 interface ThreadCardProps {
@@ -29,7 +29,7 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactElement {
   const { isOwn, photos, sentAt } = thread.lastMessage;
   const text = summariseMessage(thread.lastMessage);
   const isUnread = summary.unreadMessageCount > 0;
-  const isFromToday = isSameDay(sentAt, useCurrentTime(), formatter);
+  const isFromToday = isSameDay(sentAt, useCurrentTime());
 
   return (
     <Card onPress={onPress}>

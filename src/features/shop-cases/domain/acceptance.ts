@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Schemas } from '../../../core/api/types';
 import { createEuroAmountSchema } from '../../../core/forms/euro-amount';
-import type { Language } from '../../../core/i18n/language';
+import { createIntegerSchema } from '../../../core/forms/integer';
 import { reasonTextSchema } from './reason';
 
 export const MAX_REPAIR_DAYS = 30;
@@ -15,21 +15,13 @@ export interface AcceptanceValues {
   adjustmentReason: string;
 }
 
-const repairDaysSchema = z
-  .string()
-  .trim()
-  .min(1, 'required')
-  .regex(/^\d+$/, 'invalid')
-  .transform(Number)
-  .pipe(z.number().min(1, 'out_of_range').max(MAX_REPAIR_DAYS, 'out_of_range'));
-
 /** Outputs an adjustment only when the typed price differs from the total of `quote`. */
 export function createAcceptanceSchema(
   quote: Schemas['Quote'],
 ): z.ZodType<Schemas['AcceptanceInput'], AcceptanceValues> {
   return z
     .object({
-      repairDays: repairDaysSchema,
+      repairDays: createIntegerSchema(1, MAX_REPAIR_DAYS),
       price: createEuroAmountSchema(quote.minimumTotalCents, quote.maximumTotalCents),
       adjustmentReason: reasonTextSchema,
     })
@@ -60,10 +52,4 @@ export function clampPrice(priceCents: number, quote: Schemas['Quote']): number 
 export function estimateRepairDays(quote: Schemas['Quote']): number {
   const totalHours = quote.lines.reduce((sum, { hours = 0 }) => sum + hours, 0);
   return clampRepairDays(Math.ceil(totalHours / WORKING_HOURS_PER_DAY));
-}
-
-/** Writes an amount without a currency or digit groups, so that `parseEuroAmount` reads it back. */
-export function formatPriceInput(priceCents: number, language: Language): string {
-  const text = (priceCents / 100).toFixed(priceCents % 100 === 0 ? 0 : 2);
-  return language === 'fr' ? text.replace('.', ',') : text;
 }

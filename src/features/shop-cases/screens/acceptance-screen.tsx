@@ -9,7 +9,7 @@ import { StackHeader } from '../../../components/header';
 import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { parseEuroAmount } from '../../../core/forms/euro-amount';
+import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amount';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
@@ -25,7 +25,6 @@ import {
   clampRepairDays,
   createAcceptanceSchema,
   estimateRepairDays,
-  formatPriceInput,
   MAX_REPAIR_DAYS,
 } from '../domain/acceptance';
 

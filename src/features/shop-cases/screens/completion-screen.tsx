@@ -11,7 +11,7 @@ import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { parseEuroAmount } from '../../../core/forms/euro-amount';
+import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amount';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
@@ -25,7 +25,6 @@ import { ShopCaseLoader } from '../components/shop-case-loader';
 import { useCaseTexts } from '../data/use-case-texts';
 import { useReturnToCase } from '../data/use-return-to-case';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
-import { formatPriceInput } from '../domain/acceptance';
 import { createCompletionSchema } from '../domain/completion';
 
 function CompletionForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {

@@ -10,6 +10,7 @@ import { ListScreen } from '../../../components/list-screen';
 import { Section } from '../../../components/section';
 import { SegmentedControl } from '../../../components/segmented-control';
 import type { Schemas } from '../../../core/api/types';
+import { isSameDay } from '../../../core/format/calendar-date';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { CalendarButton } from '../../calendar/components/calendar-button';
@@ -19,7 +20,6 @@ import { JobCard } from '../components/job-card';
 import { useShopCases } from '../data/shop-case-queries';
 import { useCurrentTime } from '../data/use-current-time';
 import { getPrimaryAction } from '../domain/actions';
-import { isSameDay } from '../domain/jobs';
 
 const VIEWS = ['jobs', 'accepted', 'past'] as const;
 
@@ -37,10 +37,10 @@ export function JobsScreen(): ReactElement {
   function getDayHeading(index: number): string | undefined {
     const slotStart = casesQuery.data?.[index]?.slotStart;
     const previousSlotStart = casesQuery.data?.[index - 1]?.slotStart;
-    if (!slotStart || (previousSlotStart && isSameDay(slotStart, previousSlotStart, formatter))) {
+    if (!slotStart || (previousSlotStart && isSameDay(slotStart, previousSlotStart))) {
       return undefined;
     }
-    return isSameDay(slotStart, nowMs, formatter)
+    return isSameDay(slotStart, nowMs)
       ? t('jobs.today', { date: formatter.formatDayMonth(slotStart) })
       : formatter.formatLongDate(slotStart);
   }

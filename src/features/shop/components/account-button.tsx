@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
 
-/** A header's way to the repairer's account, which stays open whatever the state of the shop. */
+/** A header button that opens the repairer's account, whatever the status of the shop. */
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

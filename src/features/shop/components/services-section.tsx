@@ -6,9 +6,10 @@ import { Card } from '../../../components/card';
 import { ChoiceRow } from '../../../components/choice-row';
 import { Column } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
+import { toggleItem } from '../../../core/forms/toggle-item';
 import { SERVICE_ICONS } from '../../repairers/components/service-badge';
 import { useShopFormContext } from '../data/use-shop-form';
-import { EXTRA_SERVICES, MAIN_SERVICES, toggleItem } from '../domain/shop-form';
+import { EXTRA_SERVICES, MAIN_SERVICES } from '../domain/shop-form';
 import { FieldError } from './field-error';
 
 export function ServicesSection(): ReactElement {

@@ -86,8 +86,3 @@ export function convertShopToForm(shop: Schemas['Shop'], formatter: Formatter): 
     charterAccepted: true,
   };
 }
-
-/** Removes `item` from `items` when it is there, and appends it otherwise. */
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}

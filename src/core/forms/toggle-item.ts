@@ -1,0 +1,4 @@
+/** Removes `item` from `items` when it is there, and appends it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
