@@ -28,6 +28,22 @@ import { reviewsEn } from '../features/reviews/locales/en';
 import { reviewsFr } from '../features/reviews/locales/fr';
 import { shopCasesEn } from '../features/shop-cases/locales/en';
 import { shopCasesFr } from '../features/shop-cases/locales/fr';
+import { shopEn } from '../features/shop/locales/en';
+import { shopFr } from '../features/shop/locales/fr';
+import { calendarEn } from '../features/calendar/locales/en';
+import { calendarFr } from '../features/calendar/locales/fr';
+import { offersEn } from '../features/offers/locales/en';
+import { offersFr } from '../features/offers/locales/fr';
+import { dashboardEn } from '../features/dashboard/locales/en';
+import { dashboardFr } from '../features/dashboard/locales/fr';
+import { curationEn } from '../features/curation/locales/en';
+import { curationFr } from '../features/curation/locales/fr';
+import { adviceEn } from '../features/advice/locales/en';
+import { adviceFr } from '../features/advice/locales/fr';
+import { weatherEn } from '../features/weather/locales/en';
+import { weatherFr } from '../features/weather/locales/fr';
+import { insuranceEn } from '../features/insurance/locales/en';
+import { insuranceFr } from '../features/insurance/locales/fr';
 
 const en = {
   common: commonEn,
@@ -35,6 +51,7 @@ const en = {
   damage: damageEn,
   estimate: estimateEn,
   home: homeEn,
+  insurance: insuranceEn,
   map: mapEn,
   quotes: quotesEn,
   repairers: repairersEn,
@@ -44,6 +61,13 @@ const en = {
   messages: messagesEn,
   reviews: reviewsEn,
   shopCases: shopCasesEn,
+  shop: shopEn,
+  calendar: calendarEn,
+  offers: offersEn,
+  dashboard: dashboardEn,
+  curation: curationEn,
+  advice: adviceEn,
+  weather: weatherEn,
 };
 
 const fr: typeof en = {
@@ -52,6 +76,7 @@ const fr: typeof en = {
   damage: damageFr,
   estimate: estimateFr,
   home: homeFr,
+  insurance: insuranceFr,
   map: mapFr,
   quotes: quotesFr,
   repairers: repairersFr,
@@ -61,6 +86,13 @@ const fr: typeof en = {
   messages: messagesFr,
   reviews: reviewsFr,
   shopCases: shopCasesFr,
+  shop: shopFr,
+  calendar: calendarFr,
+  offers: offersFr,
+  dashboard: dashboardFr,
+  curation: curationFr,
+  advice: adviceFr,
+  weather: weatherFr,
 };
 
 declare module 'i18next' {
