@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { test as baseTest, type Page, type Route } from '@playwright/test';
+import { test as baseTest, type Page, type Route, type ViewportSize } from '@playwright/test';
 import type { LaunchOptions } from '../../dev/preview/gallery';
 import type { Language } from '../../src/core/i18n/language';
 import { POSTCODES } from '../harness';
@@ -31,7 +31,7 @@ export class Gallery {
     private readonly samples: Samples,
   ) {}
 
-  async openScene(scene: Scene): Promise<void> {
+  async openScene(scene: Scene, viewport: ViewportSize = PHONE_VIEWPORTS[0]): Promise<void> {
     const tabNavigator = findTabNavigator(scene.route);
     const options: LaunchOptions = {
       route: tabNavigator
@@ -41,7 +41,7 @@ export class Gallery {
       stores: { preferences: { postcode: POSTCODES.lyon }, ...scene.stores?.(this.samples) },
       isOnline: !scene.startsOffline,
     };
-    await this.page.setViewportSize(PHONE_VIEWPORTS[0]);
+    await this.page.setViewportSize(viewport);
     await this.page.evaluate((launchOptions) => window.launchApp(launchOptions), options);
     await this.waitUntilIdle();
   }

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/commands/settings';
 import { LANGUAGES } from '../../src/core/i18n/language';
 import { listViolations } from './accessibility';
@@ -12,12 +12,11 @@ const SCENES = [...DRIVER_SCENES, ...REPAIRER_SCENES, ...CURATOR_SCENES];
 const MAX_IMAGE_HEIGHT = 2000;
 const STILLNESS_INTERVAL_MS = 300;
 
-/** Makes the viewport as tall as the scrolling content of the screen, or of its open sheet. */
-async function fitViewport(page: Page, { width, height }: { width: number; height: number }) {
+/** Makes the viewport as tall as the screen's scrolling content. */
+async function fitViewport(page: Page, { width, height }: ViewportSize): Promise<void> {
   await page.setViewportSize({ width, height });
   const hiddenHeight = await page.evaluate(() => {
-    const topLayer = document.querySelector('[aria-modal]') ?? document.body;
-    const scrollViews = [...topLayer.querySelectorAll('div')].filter(
+    const scrollViews = [...document.querySelectorAll('div')].filter(
       (view) =>
         view.scrollHeight > view.clientHeight && getComputedStyle(view).overflowY === 'auto',
     );
@@ -26,7 +25,7 @@ async function fitViewport(page: Page, { width, height }: { width: number; heigh
   await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_IMAGE_HEIGHT) });
 }
 
-/** Waits for the end of a move that follows a resize, such as a sheet's or the map's. */
+/** Waits for the end of an animation, such as a sheet's or the map's. */
 async function waitUntilStill(page: Page): Promise<void> {
   let previousImage: Buffer;
   let image = await page.screenshot();
@@ -41,13 +40,15 @@ async function waitUntilStill(page: Page): Promise<void> {
 async function captureState(gallery: Gallery, scene: Scene, state: string): Promise<void> {
   const { page } = gallery;
   const name = `${getSceneName(scene)}.${state}`;
-  for (const language of LANGUAGES) {
-    await gallery.setLanguage(scene, language);
-    for (const viewport of PHONE_VIEWPORTS) {
-      await fitViewport(page, viewport);
-      if (scene.interact) {
-        await waitUntilStill(page);
-      }
+  for (const viewport of PHONE_VIEWPORTS) {
+    // An open sheet does not follow a resize, so an interaction is repeated at each size.
+    if (scene.interact) {
+      await gallery.openScene(scene, viewport);
+      await scene.interact(page);
+    }
+    for (const language of LANGUAGES) {
+      await gallery.setLanguage(scene, language);
+      await (scene.interact ? waitUntilStill(page) : fitViewport(page, viewport));
       const directoryName = `${language}-${viewport.width}`;
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
@@ -60,7 +61,6 @@ async function captureState(gallery: Gallery, scene: Scene, state: string): Prom
 async function captureScene(gallery: Gallery, scene: Scene): Promise<void> {
   await gallery.restoreCalls();
   await gallery.openScene(scene);
-  await scene.interact?.(gallery.page);
   await captureState(gallery, scene, 'content');
 
   if (!scene.variant) {
