@@ -1,6 +1,8 @@
 package systemtest
 
 import (
+	"image"
+	"image/color"
 	"io"
 	"net/http"
 	"os"
@@ -14,18 +16,31 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"galbe.fr/server/api"
-	"galbe.fr/server/dev/illustration"
-	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/testsupport"
-	"galbe.fr/server/internal/vision"
 )
+
+// generateScratchedPanel returns shaded red paint with three white lines. The real model must take it
+// for a vehicle, which it does not with a flat drawing of a car.
+func generateScratchedPanel() image.Image {
+	panel := image.NewRGBA(image.Rect(0, 0, 640, 480))
+	for y := range 480 {
+		shade := func(level int) uint8 { return uint8(level * (300 + y) / 780) }
+		for x := range 640 {
+			panel.SetRGBA(x, y, color.RGBA{shade(180), shade(20), shade(20), 255})
+			if offset := y - 200 - x/5; x > 150 && x < 480 && offset >= 0 && offset < 69 && offset%23 < 2 {
+				panel.Set(x, y, color.White)
+			}
+		}
+	}
+	return panel
+}
 
 func TestBinaryServesPhotoToQuotes(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
 	shopID := d.CreateRepairer()
 	guest := d.NewGuest().WithBaseURL(d.startReplica().waitForURL())
-	file := testsupport.EncodeJPEG(t, illustration.DrawDamage(pricing.ZoneLeftDoor, vision.Scratch, 0))
+	file := testsupport.EncodeJPEG(t, generateScratchedPanel())
 
 	photo := testsupport.Decode[api.Photo](guest.UploadFile(file), http.StatusCreated)
 	input := guest.NewRequestInput(api.DamageItemInput{ID: uuid.New(), Zone: api.ZoneLeftDoor, PhotoKeys: []uuid.UUID{photo.Key}})
