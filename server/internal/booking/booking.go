@@ -62,6 +62,10 @@ func (s *Service) CreateBooking(ctx context.Context, caller auth.Caller, key ide
 		if err != nil {
 			return dbgen.Booking{}, err
 		}
+		// Only a retry after a release finds another booking, or none, on the request.
+		if request.Booking != nil && request.Booking.ID == id {
+			return *request.Booking, nil
+		}
 		return getBooking(ctx, tx, id)
 	})
 }

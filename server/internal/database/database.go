@@ -16,7 +16,6 @@ import (
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 	"github.com/samber/lo"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"galbe.fr/server/internal/database/dbgen"
 )
@@ -63,11 +62,7 @@ func ParseURL(databaseURL string) (*pgxpool.Config, error) {
 	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, connectTimeout)
 	config.PingTimeout = cmp.Or(config.PingTimeout, pingTimeout)
 	config.ConnConfig.RuntimeParams = lo.Assign(defaultParameters, config.ConnConfig.RuntimeParams)
-	// Without this codec, pgx converts each uuid.UUID through its text form.
-	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
-		pgxuuid.Register(conn.TypeMap())
-		return nil
-	}
+	config.AfterConnect = registerUUIDCodec
 	return config, nil
 }
 

@@ -4,10 +4,17 @@ import (
 	"context"
 
 	"github.com/riverqueue/river"
+	"github.com/samber/lo"
 )
 
-// InsertJob queues a job that runs only if the transaction commits.
-func (tx Tx) InsertJob(ctx context.Context, arguments river.JobArgs) error {
-	_, err := tx.jobs.InsertTx(ctx, tx.Conn, arguments, nil)
-	return WrapError(err, "insert job "+arguments.Kind())
+// InsertJobs queues jobs that run only if the transaction commits.
+func (tx Tx) InsertJobs(ctx context.Context, jobs ...river.JobArgs) error {
+	if len(jobs) == 0 {
+		return nil
+	}
+	rows := lo.Map(jobs, func(arguments river.JobArgs, _ int) river.InsertManyParams {
+		return river.InsertManyParams{Args: arguments}
+	})
+	_, err := tx.jobs.InsertManyTx(ctx, tx.Conn, rows)
+	return WrapError(err, "insert job "+jobs[0].Kind())
 }

@@ -3,6 +3,7 @@ package estimate
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,18 +35,24 @@ type QuoteList struct {
 // Its number of queries does not depend on that of repairers. Errors: InvalidTransition, LocationRequired.
 func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UUID, search Search) (QuoteList, error) {
 	return s.quoteCandidates(ctx, caller, id, func(tx database.Tx, request *Request) ([]repairer.Candidate, error) {
-		request.Search = search
-		err := tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
-			ID:             id,
-			SearchSort:     string(search.Sort),
-			SearchServices: enum.Convert[string](search.Services),
-			SearchRadiusKm: search.RadiusKm,
-		})
-		if err != nil {
-			return nil, fmt.Errorf("set request search: %w", err)
+		if err := saveSearch(ctx, tx, request, search); err != nil {
+			return nil, err
 		}
 		return listCandidates(ctx, tx, *request, search)
 	})
+}
+
+func saveSearch(ctx context.Context, tx database.Tx, request *Request, search Search) error {
+	if saved := request.Search; saved.Sort == search.Sort && saved.RadiusKm == search.RadiusKm && slices.Equal(saved.Services, search.Services) {
+		return nil
+	}
+	request.Search = search
+	return database.WrapError(tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
+		ID:             request.ID,
+		SearchSort:     string(search.Sort),
+		SearchServices: enum.Convert[string](search.Services),
+		SearchRadiusKm: search.RadiusKm,
+	}), "set request search")
 }
 
 // ListRepairerQuotes is ListQuotes for one repairer, under the saved radius and without filters. The

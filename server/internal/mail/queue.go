@@ -33,22 +33,31 @@ func (sendArguments) InsertOpts() river.InsertOpts { return river.InsertOpts{Que
 
 // QueueEmail stores email and the job that sends it once tx commits.
 func QueueEmail(ctx context.Context, tx database.Tx, email Email, now time.Time) error {
-	content, err := json.Marshal(email)
-	if err != nil {
-		return fmt.Errorf("encode email: %w", err)
+	return QueueEmails(ctx, tx, []Email{email}, now)
+}
+
+// QueueEmails is QueueEmail for several emails, whose jobs take one statement.
+func QueueEmails(ctx context.Context, tx database.Tx, emails []Email, now time.Time) error {
+	var jobs []river.JobArgs
+	for _, email := range emails {
+		content, err := json.Marshal(email)
+		if err != nil {
+			return fmt.Errorf("encode email: %w", err)
+		}
+		id := uuid.New()
+		err = tx.InsertPendingEmail(ctx, dbgen.InsertPendingEmailParams{
+			ID:          id,
+			RecipientID: email.Recipient.UserID,
+			RequestID:   email.RequestID,
+			Content:     content,
+			ExpiresAt:   now.Add(cmp.Or(email.Lifetime, defaultLifetime)),
+		})
+		if err != nil {
+			return database.WrapError(err, "insert pending email")
+		}
+		jobs = append(jobs, sendArguments{EmailID: id})
 	}
-	id := uuid.New()
-	err = tx.InsertPendingEmail(ctx, dbgen.InsertPendingEmailParams{
-		ID:          id,
-		RecipientID: email.Recipient.UserID,
-		RequestID:   email.RequestID,
-		Content:     content,
-		ExpiresAt:   now.Add(cmp.Or(email.Lifetime, defaultLifetime)),
-	})
-	if err != nil {
-		return database.WrapError(err, "insert pending email")
-	}
-	return tx.InsertJob(ctx, sendArguments{EmailID: id})
+	return tx.InsertJobs(ctx, jobs...)
 }
 
 // AddWorker registers the worker that delivers queued emails. River retries a failed delivery.

@@ -59,7 +59,7 @@ func DeleteUnattachedPhotos(ctx context.Context, tx database.Tx, keys []uuid.UUI
 	if err != nil || len(deletedKeys) == 0 {
 		return database.WrapError(err, "delete media")
 	}
-	return tx.InsertJob(ctx, deleteFilesArguments{Keys: deletedKeys})
+	return tx.InsertJobs(ctx, deleteFilesArguments{Keys: deletedKeys})
 }
 
 type deleteFilesArguments struct {

@@ -94,13 +94,10 @@ func queueEmails(ctx context.Context, tx database.Tx, request *Request, plan ema
 		recipient := mail.Recipient{Address: request.GuestEmail, Language: request.GuestLanguage}
 		emails = append(emails, mail.Email{Kind: mail.KindGuestUpdate, Recipient: recipient, Facts: mail.Facts{Reference: request.Reference}})
 	}
-	for _, email := range emails {
-		email.RequestID = &request.ID
-		if err := mail.QueueEmail(ctx, tx, email, now); err != nil {
-			return err
-		}
+	for index := range emails {
+		emails[index].RequestID = &request.ID
 	}
-	return nil
+	return mail.QueueEmails(ctx, tx, emails, now)
 }
 
 func newEmailFacts(request *Request, shop dbgen.GetShopContactRow, driver dbgen.User, note string) mail.Facts {

@@ -11,6 +11,7 @@ import (
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/problem"
 )
 
 const weekdayCount = 7
@@ -29,12 +30,12 @@ func NewService(db *database.DB, clock clock.Clock) *Service {
 // ListDays returns the booking window of an approved repairer. Errors: NotFound.
 func (s *Service) ListDays(ctx context.Context, repairerID uuid.UUID) ([]Day, error) {
 	now := s.clock.Now()
-	if _, err := s.db.GetApprovedRepairer(ctx, repairerID); err != nil {
-		return nil, database.WrapLookupError(err, "repairer", repairerID)
-	}
 	calendar, err := LoadCalendar(ctx, s.db.Queries, repairerID, uuid.Nil, now)
 	if err != nil {
 		return nil, err
+	}
+	if !calendar.isRepairerApproved {
+		return nil, problem.NewNotFoundError("repairer", repairerID)
 	}
 	return calendar.GenerateDays(now), nil
 }
@@ -83,6 +84,8 @@ func (c *Calendar) addEntry(row dbgen.ListCalendarEntriesRow) {
 			SlotLength:  time.Duration(row.LengthMinutes) * time.Minute,
 			Capacity:    row.CarCount,
 		})
+	case "approval":
+		c.isRepairerApproved = true
 	case "day_off":
 		c.DaysOff = append(c.DaysOff, row.StartsAt.UTC())
 	case "booking":

@@ -52,6 +52,8 @@ type Calendar struct {
 	Occupied []Interval
 	// Blocked has one interval per car that the repairer booked by telephone.
 	Blocked []Interval
+
+	isRepairerApproved bool
 }
 
 // Slot is a drop-off appointment.

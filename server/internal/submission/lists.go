@@ -53,13 +53,18 @@ func (s *Service) ListCases(ctx context.Context, caller auth.Caller, query page.
 		return empty, err
 	}
 	now, owner := s.clock.Now(), caller.ToOwner()
-	if err := repaircase.ApplyCallerDeadlines(ctx, s.db, caller, now); err != nil {
-		return empty, err
-	}
-	rows, err := s.db.ListCases(ctx, dbgen.ListCasesParams{
+	bounds := dbgen.ListCasesParams{
 		UserID: owner.UserID, DeviceHash: owner.DeviceHash,
 		CursorIsOpen: after.Number > 0, CursorTime: after.Time, CursorID: after.ID, RowLimit: query.GetRowLimit(),
-	})
+	}
+	rows, err := s.db.ListCases(ctx, bounds)
+	// A deadline has rarely passed, so reading first spares most calls a query.
+	if len(rows) > 0 && !now.Before(rows[0].EarliestDeadlineAt) {
+		if err := repaircase.ApplyCallerDeadlines(ctx, s.db, caller, now); err != nil {
+			return empty, err
+		}
+		rows, err = s.db.ListCases(ctx, bounds)
+	}
 	if err != nil {
 		return empty, database.WrapError(err, "list cases")
 	}

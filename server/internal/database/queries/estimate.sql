@@ -15,8 +15,7 @@ SET vehicle_make = @vehicle_make, vehicle_model = @vehicle_model, vehicle_class 
 WHERE requests.id = @id;
 
 -- name: SetRequestSearch :exec
-UPDATE requests SET search_sort = $2, search_services = $3, search_radius_km = $4
-WHERE id = $1 AND (search_sort <> $2 OR search_services <> $3 OR search_radius_km <> $4);
+UPDATE requests SET search_sort = $2, search_services = $3, search_radius_km = $4 WHERE id = $1;
 
 -- name: ListDamageItems :many
 SELECT * FROM damage_items WHERE request_id = $1 ORDER BY position;

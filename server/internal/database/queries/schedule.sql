@@ -3,18 +3,20 @@ INSERT INTO slot_templates (repairer_id, weekday, start_minute, end_minute, leng
 VALUES ($1, $2, $3, $4, $5, $6);
 
 -- name: ListCalendarEntries :many
--- The four tables of a calendar in one round trip. A column that a kind does not use holds a filler.
+-- A calendar and its approval in one round trip. A column that a kind does not use holds a filler.
 -- No slot lasts a day, so the conditions on slot_start only narrow the index scans.
 SELECT 'range'::text AS kind, repairer_id, weekday, start_minute, end_minute, length_minutes, capacity AS car_count,
        @now::timestamptz AS starts_at, @now::timestamptz AS ends_at
 FROM slot_templates WHERE slot_templates.repairer_id = ANY (@repairer_ids::uuid[])
+UNION ALL
+SELECT 'approval', id, 0, 0, 0, 0, 0, @now, @now FROM approved_repairers WHERE approved_repairers.id = ANY (@repairer_ids::uuid[])
 UNION ALL
 SELECT 'day_off', repairer_id, 0, 0, 0, 0, 0, day::timestamp AT TIME ZONE 'UTC', @now
 FROM days_off WHERE days_off.repairer_id = ANY (@repairer_ids::uuid[]) AND day >= @today
 UNION ALL
 SELECT 'booking', repairer_id, 0, 0, 0, 0, 1, slot_start, slot_end
 FROM bookings
-WHERE bookings.repairer_id = ANY (@repairer_ids::uuid[]) AND status = 'booked' AND id <> @excluded_booking_id
+WHERE bookings.repairer_id = ANY (@repairer_ids::uuid[]) AND status = 'booked' AND bookings.id <> @excluded_booking_id
   AND bookings.slot_start > sqlc.arg(now)::timestamptz - interval '24 hours' AND bookings.slot_end > @now
 UNION ALL
 SELECT 'block', repairer_id, 0, 0, 0, 0, blocked_count, slot_start, slot_end

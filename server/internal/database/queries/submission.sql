@@ -46,7 +46,8 @@ ORDER BY case_events.id;
 
 -- name: ListCases :many
 -- The page is cut before the joins. The photo is the first one of the first item.
-SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_at,
+-- earliest_deadline_at also covers the later pages.
+SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_at, listed.earliest_deadline_at,
        submissions.total_cents, submissions.agreed_total_cents, submissions.approved_changes_cents, submissions.final_total_cents,
        submissions.items_snapshot, submissions.submitted_at, repairers.business_name, bookings.slot_start,
        media.key AS photo_key, media.width, media.height, media.prediction, media.quality_issues,
@@ -55,7 +56,9 @@ SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_a
            WHERE messages.submission_id = submissions.id AND messages.sender = 'repairer' AND NOT messages.is_read
        ) AS unread_message_count
 FROM (
-    SELECT id, number, submission_id, status, is_open, updated_at FROM requests
+    SELECT id, number, submission_id, status, is_open, updated_at,
+           coalesce(min(deadline_at) OVER (), '9999-01-01')::timestamptz AS earliest_deadline_at
+    FROM requests
     WHERE (requests.user_id = @user_id OR requests.device_hash = @device_hash) AND submission_id IS NOT NULL
       AND (is_open, updated_at, id) < (@cursor_is_open::boolean, @cursor_time::timestamptz, @cursor_id::uuid)
     ORDER BY is_open DESC, updated_at DESC, id DESC
