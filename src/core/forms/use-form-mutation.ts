@@ -48,8 +48,15 @@ export function useFormMutation<Values extends FieldValues, Output, Result>({
     },
   });
 
+  function submit(): void {
+    // The keyboard's return key stays active while the button shows its spinner.
+    if (!mutation.isPending) {
+      void form.handleSubmit((output) => mutation.mutate(output, { onSuccess }))();
+    }
+  }
+
   return {
-    submit: () => void form.handleSubmit((output) => mutation.mutate(output, { onSuccess }))(),
+    submit,
     isPending: mutation.isPending,
     error: listFormErrors(mutation.error).length > 0 ? null : mutation.error,
   };

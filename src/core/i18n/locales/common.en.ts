@@ -24,6 +24,12 @@ export const commonEn = {
     retry: 'Try again',
     save: 'Save',
   },
+  discard: {
+    title: 'Leave this form?',
+    message: 'What you typed will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
   loading: 'Loading',
   step: 'Step {{current}} of {{total}}',
   errorTitle: 'That did not work',

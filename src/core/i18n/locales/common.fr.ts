@@ -26,6 +26,12 @@ export const commonFr: typeof commonEn = {
     retry: 'Réessayer',
     save: 'Enregistrer',
   },
+  discard: {
+    title: 'Quitter ce formulaire ?',
+    message: 'Votre saisie sera perdue.',
+    confirm: 'Quitter',
+    cancel: 'Continuer la saisie',
+  },
   loading: 'Chargement',
   step: 'Étape {{current}} sur {{total}}',
   errorTitle: 'Cela n’a pas fonctionné',

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DRIVER, REPAIRER_USER } from '../../../../dev/fake-api/resources/accounts';
 import { createSignedInEnvironment, openAccount } from '../../../../dev/testing/account-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { openRepairerAccount } from '../../../../dev/testing/shop-flow';
 import { advanceTime } from '../../../../dev/testing/timers';
+
+// The native switches name their state differently.
+const VALUE_PROP = Platform.OS === 'ios' ? 'value' : 'on';
 
 async function openDriverAccount() {
   const app = await renderApp(await createSignedInEnvironment(DRIVER));
@@ -23,7 +27,7 @@ async function allowTraining() {
 test('training is off by default', async () => {
   await openDriverAccount();
 
-  expect(getSwitch()).toHaveProp('value', false);
+  expect(getSwitch()).toHaveProp(VALUE_PROP, false);
 });
 
 test('opting in is saved', async () => {
@@ -32,7 +36,7 @@ test('opting in is saved', async () => {
   await allowTraining();
 
   expect(api.listCalls('PATCH /me').at(-1).body).toEqual({ allowsTraining: true });
-  expect(getSwitch()).toHaveProp('value', true);
+  expect(getSwitch()).toHaveProp(VALUE_PROP, true);
 });
 
 test('a failed save shows its error and restores the switch', async () => {
@@ -42,7 +46,7 @@ test('a failed save shows its error and restores the switch', async () => {
   await allowTraining();
 
   expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
-  expect(getSwitch()).toHaveProp('value', false);
+  expect(getSwitch()).toHaveProp(VALUE_PROP, false);
 });
 
 test('a guest has no opt-in', async () => {

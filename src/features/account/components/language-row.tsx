@@ -7,7 +7,7 @@ import { Column } from '../../../components/layout';
 import { Sheet } from '../../../components/sheet';
 import { LANGUAGES, type Language } from '../../../core/i18n/language';
 import { useServices } from '../../../core/services';
-import { MenuRow } from './menu';
+import { MenuRow } from '../../../components/menu';
 
 // Each language is named in itself, so that its speakers find it from any other.
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components/confirmation-sheet';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useServices } from '../../../core/services';
-import { MenuRow } from './menu';
+import { MenuRow } from '../../../components/menu';
 
 /** Lets a guest erase the device's requests, on the server and on the phone. */
 export function RemoveRequestsRow(): ReactElement {

@@ -22,7 +22,7 @@ import { useRequestResetCode } from '../data/use-request-reset-code';
 import { newPasswordSchema, resetCodeSchema } from '../domain/credentials';
 import { FormIntroduction } from './form-introduction';
 import { PasswordField } from './password-field';
-import { SubmitButton } from './submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 
 const formSchema = z.object({ code: resetCodeSchema, password: newPasswordSchema });
 

@@ -13,7 +13,7 @@ import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useRequestResetCode } from '../data/use-request-reset-code';
 import { EmailField } from './contact-fields';
 import { FormIntroduction } from './form-introduction';
-import { SubmitButton } from './submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 
 const formSchema = z.object({ email: emailSchema });
 

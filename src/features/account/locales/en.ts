@@ -43,12 +43,6 @@ export const accountEn = {
     account_deleted: 'Your account has been deleted.',
     requests_removed: 'Your requests have been removed.',
   },
-  discard: {
-    title: 'Leave this form?',
-    message: 'What you typed will be lost.',
-    confirm: 'Leave',
-    cancel: 'Keep editing',
-  },
   signIn: {
     title: 'Sign in',
     heading: 'Welcome back',

@@ -46,12 +46,6 @@ export const accountFr: typeof accountEn = {
     account_deleted: 'Votre compte a été supprimé.',
     requests_removed: 'Vos demandes ont été supprimées.',
   },
-  discard: {
-    title: 'Quitter ce formulaire ?',
-    message: 'Votre saisie sera perdue.',
-    confirm: 'Quitter',
-    cancel: 'Continuer la saisie',
-  },
   signIn: {
     title: 'Se connecter',
     heading: 'Bon retour',

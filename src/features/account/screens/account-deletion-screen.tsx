@@ -21,7 +21,7 @@ import { useUser } from '../../../core/session/use-user';
 import { colors, sizes } from '../../../theme/tokens';
 import { FormIntroduction } from '../components/form-introduction';
 import { PasswordField } from '../components/password-field';
-import { SubmitButton } from '../components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { currentPasswordSchema } from '../domain/credentials';
 
 const formSchema = z.object({ password: currentPasswordSchema });

@@ -17,7 +17,7 @@ import { Screen } from '../../../components/screen';
 import { useSession } from '../../../core/session/use-session';
 import { GuestCard, UserCard } from '../components/identity-card';
 import { LanguageRow } from '../components/language-row';
-import { Menu, MenuRow } from '../components/menu';
+import { Menu, MenuRow } from '../../../components/menu';
 import { RemoveRequestsRow } from '../components/remove-requests-row';
 import { SignOutButton } from '../components/sign-out-button';
 import { TrainingRow } from '../components/training-row';

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../../core/navigation/routes';
 import { useServices } from '../../../core/services';
 import { createNextKeyProps } from '../components/field-props';
 import { PasswordField } from '../components/password-field';
-import { SubmitButton } from '../components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { currentPasswordSchema, newPasswordSchema } from '../domain/credentials';
 
 const formSchema = z.object({

@@ -14,9 +14,9 @@ import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useServices } from '../../../core/services';
 import { useUser } from '../../../core/session/use-user';
 import { NameField, PhoneField } from '../components/contact-fields';
-import { DiscardGuard } from '../components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { createNextKeyProps } from '../components/field-props';
-import { SubmitButton } from '../components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { profileSchema } from '../domain/credentials';
 
 export function ProfileScreen(): ReactElement {

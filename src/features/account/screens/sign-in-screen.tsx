@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../../core/navigation/routes';
 import { sizes } from '../../../theme/tokens';
 import { FormIntroduction } from '../components/form-introduction';
 import { SignInFields } from '../components/sign-in-fields';
-import { SubmitButton } from '../components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { useCloseOnSignIn } from '../data/use-close-on-sign-in';
 import { useSignInForm } from '../data/use-sign-in-form';
 

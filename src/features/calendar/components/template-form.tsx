@@ -10,8 +10,8 @@ import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { DiscardGuard } from '../../account/components/discard-guard';
-import { SubmitButton } from '../../account/components/submit-button';
+import { DiscardGuard } from '../../../components/discard-guard';
+import { SubmitButton } from '../../../components/submit-button';
 import { useSaveTemplate } from '../data/calendar-queries';
 import {
   copyRanges,

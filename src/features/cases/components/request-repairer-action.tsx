@@ -30,8 +30,10 @@ export function RequestRepairerAction({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { mutate: submit, error, isPending } = useSubmitRequest(requestId);
+  const { mutate: submit, error, isPending, variables: sentQuoteId } = useSubmitRequest(requestId);
   const changedQuote = hasErrorCode(error, 'quote_changed') ? error.quote : undefined;
+  // Leaving out a damage gives another quote, which an earlier refusal does not concern.
+  const isErrorCurrent = quote.id === sentQuoteId || quote.id === changedQuote?.id;
 
   function openCase(): void {
     navigation.reset({
@@ -51,14 +53,13 @@ export function RequestRepairerAction({
 
   return (
     <>
-      {changedQuote ? (
+      {isErrorCurrent && changedQuote && (
         <Notice
           tone="warning"
           message={t('submit.priceChanged', { price: formatPrice(changedQuote.totalCents) })}
         />
-      ) : (
-        <ErrorNotice error={error} />
       )}
+      {!changedQuote && <ErrorNotice error={error} />}
       <AppText variant="secondary" align="center">
         {t('submit.hint')}
       </AppText>

@@ -5,7 +5,7 @@ import { ChoiceRow } from '../../../components/choice-row';
 import { Column } from '../../../components/layout';
 import { toggleItem } from '../../../core/forms/toggle-item';
 import { CHARTER_ICONS } from '../../shop/components/charter-icons';
-import { FieldError } from '../../shop/components/field-error';
+import { FieldError } from '../../../components/field-error';
 import { CHARTER_ITEMS } from '../../shop/domain/charter';
 import type { DecisionValues } from '../domain/decision';
 

@@ -12,7 +12,7 @@ import { ValueRow } from '../../../components/value-row';
 import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { SubmitButton } from '../../account/components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { useCuratedShopCommands } from '../data/approval-queries';
 import {
   createDecisionSchema,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/sheet';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { SubmitButton } from '../../account/components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { IdentityFields } from '../../shop/components/identity-fields';
 import { identitySchema } from '../../shop/domain/shop-form';
 import { formatSiret } from '../../shop/domain/siret';

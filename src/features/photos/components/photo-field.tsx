@@ -7,7 +7,7 @@ import { useServices } from '../../../core/services';
 import { PhotoGrid } from '../../estimate/components/photo-grid';
 import { usePhotoPicker } from '../../estimate/data/use-photo-picker';
 import { getPhotoId } from '../../estimate/domain/draft';
-import { FieldError } from '../../shop/components/field-error';
+import { FieldError } from '../../../components/field-error';
 import { removePhotoFiles } from '../data/photo-files';
 import { MAX_ATTACHMENT_COUNT, type PhotoList } from '../domain/photo-list';
 

@@ -13,7 +13,7 @@ import { unwrapResponse } from '../../../core/api/api-client';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { useServices } from '../../../core/services';
-import { DiscardGuard } from '../../account/components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { invalidateCases } from '../../cases/data/case-queries';
 import { invalidateReviews } from '../data/review-queries';
 import { StarPicker } from './stars';

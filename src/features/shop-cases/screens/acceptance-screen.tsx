@@ -13,7 +13,7 @@ import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amou
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../account/components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { CommandButton } from '../components/command-button';
 import { PriceAdjustmentCard } from '../components/price-adjustment-card';
 import { RequestDetailsCard } from '../components/request-details-card';

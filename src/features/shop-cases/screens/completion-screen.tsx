@@ -15,7 +15,7 @@ import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amou
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../account/components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { PhotoField } from '../../photos/components/photo-field';
 import { useFormPhotos, usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { usePhotoUpload } from '../../photos/data/use-photo-upload';

@@ -12,7 +12,7 @@ import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../account/components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { CommandButton } from '../components/command-button';
 import { ProposalList } from '../components/proposal-list';
 import { ReasonField } from '../components/reason-field';

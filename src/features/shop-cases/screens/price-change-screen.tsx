@@ -12,7 +12,7 @@ import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../account/components/discard-guard';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { NewTotal } from '../../cases/components/new-total';
 import { getCurrentTotalCents } from '../../cases/domain/prices';
 import { PhotoField } from '../../photos/components/photo-field';

@@ -7,7 +7,7 @@ import { Column } from '../../../components/layout';
 import { useShopFormContext } from '../data/use-shop-form';
 import { CHARTER_ITEMS } from '../domain/charter';
 import { CHARTER_ICONS } from './charter-icons';
-import { FieldError } from './field-error';
+import { FieldError } from '../../../components/field-error';
 import { PointRow } from './point-row';
 
 export function CharterSection(): ReactElement {

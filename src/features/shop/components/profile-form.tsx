@@ -9,15 +9,15 @@ import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { DiscardGuard } from '../../account/components/discard-guard';
-import { SubmitButton } from '../../account/components/submit-button';
+import { DiscardGuard } from '../../../components/discard-guard';
+import { SubmitButton } from '../../../components/submit-button';
 import { usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { useSaveShop } from '../data/use-save-shop';
 import { useShopForm } from '../data/use-shop-form';
 import { listSections, SECTIONS } from '../domain/sections';
 import { convertShopToForm } from '../domain/shop-form';
 import { getLockedIdentity } from '../domain/shop-status';
-import { FieldError } from './field-error';
+import { FieldError } from '../../../components/field-error';
 import { FormSection } from './form-section';
 
 export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {

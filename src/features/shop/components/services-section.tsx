@@ -10,7 +10,7 @@ import { toggleItem } from '../../../core/forms/toggle-item';
 import { SERVICE_ICONS } from '../../repairers/components/service-badge';
 import { useShopFormContext } from '../data/use-shop-form';
 import { EXTRA_SERVICES, MAIN_SERVICES } from '../domain/shop-form';
-import { FieldError } from './field-error';
+import { FieldError } from '../../../components/field-error';
 
 export function ServicesSection(): ReactElement {
   const { t } = useTranslation(['shop', 'repairers']);

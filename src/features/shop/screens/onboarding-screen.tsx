@@ -5,7 +5,7 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { StackHeader } from '../../../components/header';
 import { Screen } from '../../../components/screen';
-import { SubmitButton } from '../../account/components/submit-button';
+import { SubmitButton } from '../../../components/submit-button';
 import { AccountButton } from '../components/account-button';
 import { CharterCheckbox } from '../components/charter-section';
 import { FormSection } from '../components/form-section';

@@ -10,7 +10,7 @@ import { TabHeader } from '../../../components/header';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
-import { Menu, MenuRow } from '../../account/components/menu';
+import { Menu, MenuRow } from '../../../components/menu';
 import { AccountButton } from '../components/account-button';
 import { RatesSummary } from '../components/rates-summary';
 import { ShopIssueCard } from '../components/shop-issue-card';

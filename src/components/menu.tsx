@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { AppText } from '../../../components/app-text';
-import { Card } from '../../../components/card';
-import { Column, Divider } from '../../../components/layout';
-import { Section } from '../../../components/section';
-import { colors, sizes, spacing } from '../../../theme/tokens';
+import { AppText } from './app-text';
+import { Card } from './card';
+import { Column, Divider } from './layout';
+import { Section } from './section';
+import { colors, sizes, spacing } from '../theme/tokens';
 
 interface MenuRowProps {
   readonly icon: LucideIcon;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/app-text';
+import { AppText } from './app-text';
 
 /** The error of a control that is not a text field. */
 export function FieldError({ message }: { readonly message: string }): ReactElement {

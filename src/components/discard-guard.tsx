@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from '../../../components/confirmation-sheet';
+import { ConfirmationSheet } from './confirmation-sheet';
 
 // The header's button and Android's send GO_BACK, and the iOS swipe sends POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before the user goes back from a form with unsaved text. Other navigation proceeds. */
 export function DiscardGuard({ isDirty }: { readonly isDirty: boolean }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 

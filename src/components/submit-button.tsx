@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../../components/button';
-import { ErrorNotice } from '../../../components/notice';
-import { hasErrorCode } from '../../../core/api/api-error';
-import type { FormMutation } from '../../../core/forms/use-form-mutation';
-import { useIsOnline } from '../../../core/query/use-is-online';
+import { Button, type ButtonProps } from './button';
+import { ErrorNotice } from './notice';
+import { hasErrorCode } from '../core/api/api-error';
+import type { FormMutation } from '../core/forms/use-form-mutation';
+import { useIsOnline } from '../core/query/use-is-online';
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'disabled'> {
   readonly mutation: FormMutation;
