@@ -111,6 +111,6 @@ SELECT (
        (
            SELECT count(*) FROM submissions
            JOIN messages ON messages.submission_id = submissions.id
-           WHERE submissions.repairer_id = @repairer_id AND submissions.last_message_sequence IS NOT NULL
+           WHERE submissions.repairer_id = @repairer_id
              AND messages.sender = 'driver' AND NOT messages.is_read
        ) AS unread_message_count;
