@@ -1253,13 +1253,28 @@ paths:
         '200': { $ref: '#/components/responses/ShopCase' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /submissions/{submissionId}/withdraw-price-change:
+    parameters:
+      - $ref: '#/components/parameters/SubmissionId'
+    post:
+      operationId: withdrawPriceChange
+      summary: Withdraw the extra work that the driver has not answered
+      description: 'Errors: 409 `invalid_transition` when no change is pending, as after an answer.'
+      security:
+        - bearer: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/ShopCase' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /price-changes/{priceChangeId}/answer:
     parameters:
       - $ref: '#/components/parameters/PriceChangeId'
     post:
       operationId: answerPriceChange
       summary: Approve or refuse extra work
-      description: 'Repeating the same answer succeeds.'
+      description: 'Repeating the same answer succeeds. Errors: 409 `invalid_transition` once the change is withdrawn.'
       security:
         - bearer: []
       requestBody:
@@ -2073,6 +2088,7 @@ components:
         - price_change_requested
         - price_change_approved
         - price_change_refused
+        - price_change_withdrawn
     Actor:
       type: string
       enum: [driver, repairer, system]
@@ -2368,6 +2384,7 @@ components:
         - no_show
         - cancel
         - request_price_change
+        - withdraw_price_change
     Customer:
       type: object
       required: [name, phone, email]
@@ -2920,8 +2937,8 @@ components:
           }
     PriceChangeStatus:
       type: string
-      description: 'A pending change lapses when its case is closed.'
-      enum: [pending, approved, refused, lapsed]
+      description: 'The repairer can withdraw a pending change, which lapses when its case is closed.'
+      enum: [pending, approved, refused, withdrawn, lapsed]
     PriceChangeInput:
       type: object
       required: [amountCents, reason, photoKeys]

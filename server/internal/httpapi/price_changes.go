@@ -21,6 +21,16 @@ func (s *Server) CreatePriceChange(
 	return api.CreatePriceChange200JSONResponse{ShopCaseJSONResponse: encodeShopCase(updated)}, nil
 }
 
+func (s *Server) WithdrawPriceChange(
+	ctx context.Context, request api.WithdrawPriceChangeRequestObject,
+) (api.WithdrawPriceChangeResponseObject, error) {
+	updated, err := s.Submissions.WithdrawPriceChange(ctx, newShopCall(ctx, request.SubmissionID, request.Params.IdempotencyKey))
+	if err != nil {
+		return nil, err
+	}
+	return api.WithdrawPriceChange200JSONResponse{ShopCaseJSONResponse: encodeShopCase(updated)}, nil
+}
+
 func (s *Server) AnswerPriceChange(
 	ctx context.Context, request api.AnswerPriceChangeRequestObject,
 ) (api.AnswerPriceChangeResponseObject, error) {

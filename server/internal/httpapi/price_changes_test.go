@@ -66,7 +66,7 @@ func TestPendingPriceChangeBlocksAnotherAndTheFinish(t *testing.T) {
 
 	c.PostAsShop("price-changes", newPriceChangeInput(c)).RequireProblem(http.StatusConflict, api.ProblemCodePriceChangePending)
 	c.PostAsShop("finish", api.CompletionInput{}).RequireProblem(http.StatusConflict, api.ProblemCodePriceChangePending)
-	assert.Equal(t, []api.ShopCaseAction{"cancel"}, c.GetShopCase().Actions)
+	assert.Equal(t, []api.ShopCaseAction{"withdraw_price_change", "cancel"}, c.GetShopCase().Actions)
 }
 
 func TestPriceChangeNeedsTheCarAtTheShop(t *testing.T) {

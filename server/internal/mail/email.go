@@ -31,6 +31,7 @@ const (
 	KindPriceChangeRequested Kind = "price_change_requested"
 	KindPriceChangeApproved  Kind = "price_change_approved"
 	KindPriceChangeRefused   Kind = "price_change_refused"
+	KindPriceChangeWithdrawn Kind = "price_change_withdrawn"
 	KindVehicleReady         Kind = "vehicle_ready"
 	KindPasswordReset        Kind = "password_reset"
 	KindShopApproved         Kind = "shop_approved"

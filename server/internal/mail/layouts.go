@@ -79,6 +79,7 @@ var layoutsByKind = map[Kind]layout{
 	KindPriceChangeRequested: {fieldExtraAmount, toneWarning, []field{fieldPriceIfApproved, fieldShop, fieldShopPhone, fieldReference}, nil, ""},
 	KindPriceChangeApproved:  {fieldExtraAmount, toneSuccess, nil, answerDetails, ""},
 	KindPriceChangeRefused:   {fieldExtraAmount, toneDanger, nil, answerDetails, ""},
+	KindPriceChangeWithdrawn: {fieldAgreedPrice, tonePrimary, []field{fieldShop, fieldShopPhone, fieldReference}, nil, ""},
 	KindVehicleReady:         {fieldAgreedPrice, toneSuccess, []field{fieldShop, fieldShopAddress, fieldShopPhone, fieldReference}, nil, ""},
 	KindPasswordReset:        {fieldResetCode, tonePrimary, nil, nil, ""},
 	KindShopApproved:         {fieldNone, tonePrimary, nil, nil, ""},

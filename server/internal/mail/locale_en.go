@@ -129,7 +129,7 @@ var english = locale{
 			subject: "{shop} asks you to approve extra work",
 			heading: "Extra work needs your answer",
 			intro:   "{shop} has found more to repair on your car. Your price changes only if you approve.",
-			outro:   "Open My cases in the Galbe app to see the photos, then approve or refuse. The shop cannot close the repair until you answer.",
+			outro:   "Open My cases in the Galbe app to see the photos, then approve or refuse. The shop is waiting for your answer.",
 		},
 		KindPriceChangeApproved: {
 			subject: "Extra work approved on case {reference}",
@@ -142,6 +142,12 @@ var english = locale{
 			heading: "The extra work is refused",
 			intro:   "{customer} has refused the extra work, so the price does not change.",
 			outro:   "Finish the agreed repair, or write to the driver in the Galbe app.",
+		},
+		KindPriceChangeWithdrawn: {
+			subject: "{shop} has withdrawn its request for extra work",
+			heading: "The extra work is withdrawn",
+			intro:   "{shop} has withdrawn its request for extra work, so your price does not change.",
+			outro:   "You no longer need to answer. If you still want this work done, call the shop.",
 		},
 		KindVehicleReady: {
 			subject: "Your vehicle is ready at {shop}",

@@ -129,7 +129,7 @@ var french = locale{
 			subject: "{shop} demande votre accord pour un supplément",
 			heading: "Un supplément attend votre réponse",
 			intro:   "{shop} a constaté d’autres travaux à faire sur votre véhicule. Votre prix ne change que si vous acceptez.",
-			outro:   "Ouvrez votre dossier dans l’application Galbe pour voir les photos, puis acceptez ou refusez. L’atelier attend votre réponse pour terminer.",
+			outro:   "Ouvrez votre dossier dans l’application Galbe pour voir les photos, puis acceptez ou refusez. L’atelier attend votre réponse.",
 		},
 		KindPriceChangeApproved: {
 			subject: "Supplément accepté pour le dossier {reference}",
@@ -142,6 +142,12 @@ var french = locale{
 			heading: "Le supplément est refusé",
 			intro:   "{customer} a refusé les travaux supplémentaires. Le prix ne change donc pas.",
 			outro:   "Terminez la réparation convenue, ou écrivez à votre client dans l’application Galbe.",
+		},
+		KindPriceChangeWithdrawn: {
+			subject: "{shop} a retiré sa demande de supplément",
+			heading: "Le supplément est retiré",
+			intro:   "{shop} a retiré sa demande de travaux supplémentaires. Votre prix ne change donc pas.",
+			outro:   "Vous n’avez plus à répondre. Si vous souhaitez tout de même ces travaux, appelez l’atelier.",
 		},
 		KindVehicleReady: {
 			subject: "Votre véhicule est prêt chez {shop}",

@@ -48,6 +48,8 @@ func selectEmails(transition Transition, hasBooking bool) emailPlan {
 		plan.toRepairer = mail.KindPriceChangeApproved
 	case TriggerRefusePriceChange:
 		plan.toRepairer = mail.KindPriceChangeRefused
+	case TriggerWithdrawPriceChange:
+		plan.toDriver = mail.KindPriceChangeWithdrawn
 	case TriggerFinish:
 		plan.toDriver = mail.KindVehicleReady
 	case TriggerNoShow:

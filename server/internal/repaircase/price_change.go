@@ -12,10 +12,11 @@ import (
 
 // The statuses of a price change.
 const (
-	PriceChangePending  = "pending"
-	PriceChangeApproved = "approved"
-	PriceChangeRefused  = "refused"
-	PriceChangeLapsed   = "lapsed"
+	PriceChangePending   = "pending"
+	PriceChangeApproved  = "approved"
+	PriceChangeRefused   = "refused"
+	PriceChangeWithdrawn = "withdrawn"
+	PriceChangeLapsed    = "lapsed"
 )
 
 // GetMaximumFinalTotalCents returns the agreed price plus the approved changes, or nil before acceptance.
@@ -32,7 +33,7 @@ func findPendingPriceChange(ctx context.Context, tx database.Tx, submissionID uu
 	return pending, database.WrapError(err, "list price changes")
 }
 
-// settlePriceChange records the driver's answer to the pending change, or its lapse when the case closes.
+// settlePriceChange records the driver's answer to the pending change, its withdrawal, or its lapse when the case closes.
 func settlePriceChange(ctx context.Context, tx database.Tx, request *Request, transition Transition) error {
 	change := request.PriceChange
 	switch transition.Trigger {
@@ -43,6 +44,8 @@ func settlePriceChange(ctx context.Context, tx database.Tx, request *Request, tr
 		request.Submission.ApprovedChangesCents += change.AmountCents
 	case TriggerRefusePriceChange:
 		change.Status, change.AnsweredAt = PriceChangeRefused, &transition.OccurredAt
+	case TriggerWithdrawPriceChange:
+		change.Status = PriceChangeWithdrawn
 	default:
 		change.Status = PriceChangeLapsed
 	}

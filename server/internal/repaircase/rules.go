@@ -35,9 +35,10 @@ const (
 	TriggerDeleteAccount  Trigger = "delete_account"
 	TriggerExpire         Trigger = "expire"
 
-	TriggerRequestPriceChange Trigger = "request_price_change"
-	TriggerApprovePriceChange Trigger = "approve_price_change"
-	TriggerRefusePriceChange  Trigger = "refuse_price_change"
+	TriggerRequestPriceChange  Trigger = "request_price_change"
+	TriggerApprovePriceChange  Trigger = "approve_price_change"
+	TriggerRefusePriceChange   Trigger = "refuse_price_change"
+	TriggerWithdrawPriceChange Trigger = "withdraw_price_change"
 )
 
 const (
@@ -87,9 +88,10 @@ var rulesByTrigger = map[Trigger]rule{
 	TriggerDeleteAccount:  {openStatuses, Cancelled, ActorServer, EventCancelled, nil},
 	TriggerExpire:         {statusesBeforeBooking, Expired, ActorServer, EventExpired, []guard{requireDeadline(TriggerExpire)}},
 
-	TriggerRequestPriceChange: {[]Status{InRepair}, InRepair, ActorRepairer, EventPriceChangeRequested, []guard{requireNoPendingPriceChange}},
-	TriggerApprovePriceChange: {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeApproved, []guard{requirePendingPriceChange}},
-	TriggerRefusePriceChange:  {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeRefused, []guard{requirePendingPriceChange}},
+	TriggerRequestPriceChange:  {[]Status{InRepair}, InRepair, ActorRepairer, EventPriceChangeRequested, []guard{requireNoPendingPriceChange}},
+	TriggerApprovePriceChange:  {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeApproved, []guard{requirePendingPriceChange}},
+	TriggerRefusePriceChange:   {[]Status{InRepair}, InRepair, ActorDriver, EventPriceChangeRefused, []guard{requirePendingPriceChange}},
+	TriggerWithdrawPriceChange: {[]Status{InRepair}, InRepair, ActorRepairer, EventPriceChangeWithdrawn, []guard{requirePendingPriceChange}},
 }
 
 func requireAccount(state State, _ time.Time) error {

@@ -94,6 +94,7 @@ const (
 	EventPriceChangeRequested EventKind = "price_change_requested"
 	EventPriceChangeApproved  EventKind = "price_change_approved"
 	EventPriceChangeRefused   EventKind = "price_change_refused"
+	EventPriceChangeWithdrawn EventKind = "price_change_withdrawn"
 )
 
 // The stored statuses of a booking. The contract has no released booking.

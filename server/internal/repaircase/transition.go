@@ -151,7 +151,7 @@ func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventP
 	switch transition.Kind {
 	case EventSubmitted, EventAccepted, EventCompleted:
 		row.TotalCents = new(GetTotalCents(*request.Submission))
-	case EventPriceChangeRequested, EventPriceChangeApproved, EventPriceChangeRefused:
+	case EventPriceChangeRequested, EventPriceChangeApproved, EventPriceChangeRefused, EventPriceChangeWithdrawn:
 		row.TotalCents = &request.PriceChange.AmountCents
 	case EventBooked, EventRescheduled, EventReleased:
 		row.SlotStart = &request.Booking.SlotStart

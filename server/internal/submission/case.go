@@ -48,6 +48,7 @@ var (
 		{repaircase.TriggerReceive, "receive"},
 		{repaircase.TriggerFinish, "finish"},
 		{repaircase.TriggerRequestPriceChange, "request_price_change"},
+		{repaircase.TriggerWithdrawPriceChange, "withdraw_price_change"},
 		{repaircase.TriggerNoShow, "no_show"},
 		{repaircase.TriggerCancelRepair, "cancel"},
 	}

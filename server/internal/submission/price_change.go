@@ -58,6 +58,11 @@ func (s *Service) CreatePriceChange(ctx context.Context, call ShopCall, input Pr
 	return s.runShopAction(ctx, call, shopAction{trigger: repaircase.TriggerRequestPriceChange, input: input, apply: apply})
 }
 
+// WithdrawPriceChange drops the change that the driver has not answered, so that the repair can be finished.
+func (s *Service) WithdrawPriceChange(ctx context.Context, call ShopCall) (ShopCase, error) {
+	return s.applyShopTrigger(ctx, call, repaircase.TriggerWithdrawPriceChange, nil)
+}
+
 // AnswerPriceChange approves or refuses a pending change. Repeating an answer changes nothing.
 // Errors: InvalidTransition.
 func (s *Service) AnswerPriceChange(ctx context.Context, caller auth.Caller, id uuid.UUID, isApproved bool) (Case, error) {

@@ -27,11 +27,12 @@ var english = locale{
 	noAfterPhotos:  "The repairer added no photo of the finished work.",
 	footer:         "Galbe produced this summary from what the driver and the repairer recorded in the app. It does not replace the repairer’s invoice.",
 	priceKinds: map[PriceKind]string{
-		PriceEstimate:       "Galbe estimate",
-		PriceAgreed:         "Price agreed with the repairer",
-		PriceChangeApproved: "Extra work, approved",
-		PriceChangeRefused:  "Extra work, refused",
-		PriceChangeLapsed:   "Extra work, not answered",
+		PriceEstimate:        "Galbe estimate",
+		PriceAgreed:          "Price agreed with the repairer",
+		PriceChangeApproved:  "Extra work, approved",
+		PriceChangeRefused:   "Extra work, refused",
+		PriceChangeWithdrawn: "Extra work, withdrawn by the repairer",
+		PriceChangeLapsed:    "Extra work, not answered",
 	},
 	zones: map[pricing.Zone]string{
 		pricing.ZoneFrontBumper: "Front bumper",

@@ -27,11 +27,12 @@ var french = locale{
 	noAfterPhotos:  "Le réparateur n’a pas ajouté de photo du travail terminé.",
 	footer:         "Galbe a établi ce récapitulatif à partir de ce que le client et le réparateur ont saisi dans l’application. Il ne remplace pas la facture du réparateur.",
 	priceKinds: map[PriceKind]string{
-		PriceEstimate:       "Estimation Galbe",
-		PriceAgreed:         "Prix convenu avec le réparateur",
-		PriceChangeApproved: "Travaux supplémentaires acceptés",
-		PriceChangeRefused:  "Travaux supplémentaires refusés",
-		PriceChangeLapsed:   "Travaux supplémentaires sans réponse",
+		PriceEstimate:        "Estimation Galbe",
+		PriceAgreed:          "Prix convenu avec le réparateur",
+		PriceChangeApproved:  "Travaux supplémentaires acceptés",
+		PriceChangeRefused:   "Travaux supplémentaires refusés",
+		PriceChangeWithdrawn: "Travaux supplémentaires retirés par l’atelier",
+		PriceChangeLapsed:    "Travaux supplémentaires sans réponse",
 	},
 	zones: map[pricing.Zone]string{
 		pricing.ZoneFrontBumper: "Pare-chocs avant",

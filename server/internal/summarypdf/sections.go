@@ -87,7 +87,7 @@ func (d *document) appendPriceEntry(entry PriceEntry) {
 	switch entry.Kind {
 	case PriceChangeApproved:
 		amount.text = "+ " + amount.text
-	case PriceChangeRefused, PriceChangeLapsed:
+	case PriceChangeRefused, PriceChangeWithdrawn, PriceChangeLapsed:
 		amount = paragraph{styleSecondary, "(" + amount.text + ")"}
 	default:
 	}

@@ -47,11 +47,12 @@ type PriceKind string
 
 // The price kinds. The amount of a change is an extra, and that of the others is a total.
 const (
-	PriceEstimate       PriceKind = "estimate"
-	PriceAgreed         PriceKind = "agreed"
-	PriceChangeApproved PriceKind = "approved"
-	PriceChangeRefused  PriceKind = "refused"
-	PriceChangeLapsed   PriceKind = "lapsed"
+	PriceEstimate        PriceKind = "estimate"
+	PriceAgreed          PriceKind = "agreed"
+	PriceChangeApproved  PriceKind = "approved"
+	PriceChangeRefused   PriceKind = "refused"
+	PriceChangeWithdrawn PriceKind = "withdrawn"
+	PriceChangeLapsed    PriceKind = "lapsed"
 )
 
 // PriceEntry is a row of the price history.

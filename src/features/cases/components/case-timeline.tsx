@@ -17,6 +17,7 @@ const STOPPING_KINDS: readonly CaseEvent['kind'][] = [
   'no_show',
   'expired',
   'price_change_refused',
+  'price_change_withdrawn',
 ];
 
 interface CaseTimelineProps {

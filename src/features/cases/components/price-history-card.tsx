@@ -19,6 +19,7 @@ const STATUS_TONES: Record<Schemas['PriceChangeStatus'], Tone> = {
   pending: 'warning',
   approved: 'success',
   refused: 'danger',
+  withdrawn: 'neutral',
   lapsed: 'neutral',
 };
 
@@ -26,7 +27,7 @@ function ChangeEntry({ change }: { readonly change: Schemas['PriceChange'] }): R
   const { t } = useTranslation('cases');
   const { formatDayMonth, formatPrice } = useFormatter();
   const { status } = change;
-  const isVoid = status === 'refused' || status === 'lapsed';
+  const isVoid = status !== 'pending' && status !== 'approved';
   return (
     <Column gap="sm">
       <Divider />

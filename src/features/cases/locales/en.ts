@@ -64,6 +64,7 @@ export const casesEn = {
     price_change_requested: 'Extra work proposed: +{{price}}',
     price_change_approved: 'Extra work approved: +{{price}}',
     price_change_refused: 'Extra work refused: +{{price}}',
+    price_change_withdrawn: 'Extra work withdrawn: +{{price}}',
     completed: 'Repair completed',
     cancelled: {
       viewer: 'Cancelled by you',
@@ -119,6 +120,7 @@ export const casesEn = {
       pending: 'Awaiting an answer',
       approved: 'Approved',
       refused: 'Refused',
+      withdrawn: 'Withdrawn',
       lapsed: 'Not answered',
     },
     reduction: 'Reduction',

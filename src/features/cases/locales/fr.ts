@@ -66,6 +66,7 @@ export const casesFr: typeof casesEn = {
     price_change_requested: 'Supplément proposé : +{{price}}',
     price_change_approved: 'Supplément accepté : +{{price}}',
     price_change_refused: 'Supplément refusé : +{{price}}',
+    price_change_withdrawn: 'Supplément retiré : +{{price}}',
     completed: 'Travaux terminés',
     cancelled: {
       viewer: 'Annulé par vous',
@@ -121,6 +122,7 @@ export const casesFr: typeof casesEn = {
       pending: 'En attente de réponse',
       approved: 'Accepté',
       refused: 'Refusé',
+      withdrawn: 'Retiré',
       lapsed: 'Sans réponse',
     },
     reduction: 'Remise',

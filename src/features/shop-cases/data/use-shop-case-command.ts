@@ -13,7 +13,7 @@ export type ShopCaseCommand =
   | { readonly action: 'release' | 'cancel'; readonly body: Schemas['ReasonInput'] }
   | { readonly action: 'request_price_change'; readonly body: Schemas['PriceChangeInput'] }
   | { readonly action: 'finish'; readonly body: Schemas['CompletionInput'] }
-  | { readonly action: 'receive' | 'no_show' };
+  | { readonly action: 'receive' | 'no_show' | 'withdraw_price_change' };
 
 interface CommandParams {
   readonly path: { readonly submissionId: string };
@@ -36,6 +36,8 @@ function postCommand(
       return unwrapResponse(api.POST(`${path}/${command.action}`, { params, body: command.body }));
     case 'request_price_change':
       return unwrapResponse(api.POST(`${path}/price-changes`, { params, body: command.body }));
+    case 'withdraw_price_change':
+      return unwrapResponse(api.POST(`${path}/withdraw-price-change`, { params }));
     case 'finish':
       return unwrapResponse(api.POST(`${path}/finish`, { params, body: command.body }));
     case 'receive':

@@ -106,12 +106,18 @@ export const shopCasesEn = {
     withdraw: 'Withdraw acceptance',
     receive: 'Vehicle received',
     request_price_change: 'Extra work found',
+    withdraw_price_change: 'Withdraw the extra work',
     finish: 'Repair finished',
     no_show: 'Driver did not come',
     release: 'Release the slot',
     cancel: 'Cancel the repair',
   },
   confirmations: {
+    withdraw_price_change: {
+      title: 'Withdraw the extra work?',
+      message: 'The driver is told, and you can finish the repair without it.',
+      confirm: 'Yes, withdraw it',
+    },
     receive: {
       title: 'Is the vehicle here?',
       message: 'The driver will see that the repair has started.',

@@ -108,12 +108,18 @@ export const shopCasesFr: typeof shopCasesEn = {
     withdraw: 'Retirer votre accord',
     receive: 'Véhicule reçu',
     request_price_change: 'Travaux supplémentaires',
+    withdraw_price_change: 'Retirer le supplément',
     finish: 'Réparation terminée',
     no_show: 'Client absent',
     release: 'Libérer le créneau',
     cancel: 'Annuler la réparation',
   },
   confirmations: {
+    withdraw_price_change: {
+      title: 'Retirer le supplément ?',
+      message: 'Le client sera prévenu, et vous pourrez terminer la réparation sans ce supplément.',
+      confirm: 'Oui, le retirer',
+    },
     receive: {
       title: 'Le véhicule est là ?',
       message: 'Le client verra que la réparation a commencé.',
