@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { AppText } from '../../../components/app-text';
 import { Notice } from '../../../components/notice';
+import { useOpenUrl } from '../../../core/device/use-open-url';
 import { colors, fonts, radii, spacing, typography, type TextVariant } from '../../../theme/tokens';
 
 const HTTPS_URL_PATTERN = /^https:\/\/\S+$/i;
@@ -54,16 +54,14 @@ function createRules(openUrl: (url: string) => void): RenderRules {
 
 export function MarkdownBody({ markdown }: { readonly markdown: string }): ReactElement {
   const { t } = useTranslation('advice');
-  const { mutate: openUrl, isError } = useMutation({
-    mutationFn: (url: string) => Linking.openURL(url),
-  });
+  const { openUrl, hasFailed } = useOpenUrl();
   const rules = useMemo(() => createRules(openUrl), [openUrl]);
   return (
     <>
       <Markdown rules={rules} style={markdownStyles}>
         {markdown}
       </Markdown>
-      {isError && <Notice tone="danger" message={t('linkError')} />}
+      {hasFailed && <Notice tone="danger" message={t('linkError')} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Schemas } from '../../../core/api/types';
+import { useOpenUrl } from '../../../core/device/use-open-url';
 
 interface ShopLinks {
   readonly address: string;
@@ -11,9 +11,7 @@ interface ShopLinks {
 }
 
 export function useShopLinks(contact: Schemas['ShopContact']): ShopLinks {
-  const { mutate: openUrl, isError } = useMutation({
-    mutationFn: (url: string) => Linking.openURL(url),
-  });
+  const { openUrl, hasFailed } = useOpenUrl();
   // The shop's coordinates can be those of its town, so the maps app gets the address.
   const address = `${contact.address}, ${contact.postcode} ${contact.city}`;
   const directionsPrefix = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
@@ -21,6 +19,6 @@ export function useShopLinks(contact: Schemas['ShopContact']): ShopLinks {
     address,
     callShop: () => openUrl(`tel:${contact.phone}`),
     openDirections: () => openUrl(directionsPrefix + encodeURIComponent(address)),
-    hasFailed: isError,
+    hasFailed,
   };
 }

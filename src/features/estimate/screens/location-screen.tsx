@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import { ErrorNotice, Notice } from '../../../components/notice';
 import { isPostcodeError, PostcodeField } from '../../../components/postcode-field';
 import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
+import { usePosition } from '../../../core/device/use-position';
 import { postcodeSchema } from '../../../core/forms/postcode';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useIsOnline } from '../../../core/query/use-is-online';
@@ -28,31 +28,21 @@ const formSchema = z.object({ postcode: postcodeSchema });
 export function LocationScreen({ navigation, route }: ScreenProps<'Location'>): ReactElement {
   const { requestId } = route.params;
   const { t } = useTranslation('estimate');
-  const { platform, preferencesStore } = useServices();
+  const { preferencesStore } = useServices();
   const isOnline = useIsOnline();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { postcode: preferencesStore.getState().postcode ?? '' },
   });
   const setLocation = useSetLocation(requestId);
-  const position = useMutation({ mutationFn: () => platform.geolocation.getPosition() });
-  const positionStatus = position.isError ? 'unavailable' : position.data?.status;
+  const position = usePosition({
+    onFound: (coordinates) => sendLocation({ coordinates }),
+    onFailure: () => form.setFocus('postcode'),
+  });
   const isSendingPostcode = setLocation.isPending && Boolean(setLocation.variables.postcode);
 
   function sendLocation(location: Schemas['LocationInput']): void {
     setLocation.mutate(location, { onSuccess: () => navigation.popTo('Results', { requestId }) });
-  }
-
-  function sendPosition(): void {
-    position.mutate(undefined, {
-      onSuccess: (result) => {
-        if (result.status === 'found') {
-          sendLocation({ coordinates: { lat: result.lat, lng: result.lng } });
-        } else {
-          form.setFocus('postcode');
-        }
-      },
-    });
   }
 
   function sendPostcode(): void {
@@ -82,11 +72,9 @@ export function LocationScreen({ navigation, route }: ScreenProps<'Location'>): 
           label={t('location.usePosition')}
           disabled={!isOnline}
           loading={position.isPending || (setLocation.isPending && !isSendingPostcode)}
-          onPress={sendPosition}
+          onPress={position.requestPosition}
         />
-        {positionStatus && positionStatus !== 'found' && (
-          <Notice tone="warning" message={t(`location.${positionStatus}`)} />
-        )}
+        {position.failure && <Notice tone="warning" message={t(`location.${position.failure}`)} />}
         <Row>
           <Column fill>
             <Divider />

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
 import { Button } from '../../../components/button';
@@ -12,6 +11,7 @@ import { Column, Divider, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { ValueRow } from '../../../components/value-row';
 import type { Schemas } from '../../../core/api/types';
+import { useOpenUrl } from '../../../core/device/use-open-url';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { formatPhone } from '../../../core/forms/phone';
 
@@ -22,7 +22,7 @@ interface CustomerContactProps {
 
 function CustomerContact({ customer, reference }: CustomerContactProps): ReactElement {
   const { t } = useTranslation('shopCases');
-  const link = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
+  const { openUrl, hasFailed } = useOpenUrl();
   // An address can hold "?" or "&", which would start the URL's own fields.
   const recipient = customer.email.split('@').map(encodeURIComponent).join('@');
   const subject = encodeURIComponent(t('detail.emailSubject', { reference }));
@@ -47,7 +47,7 @@ function CustomerContact({ customer, reference }: CustomerContactProps): ReactEl
           icon={Phone}
           label={t('detail.call')}
           style={styles.button}
-          onPress={() => link.mutate(`tel:${customer.phone}`)}
+          onPress={() => openUrl(`tel:${customer.phone}`)}
         />
         <Button
           compact
@@ -55,10 +55,10 @@ function CustomerContact({ customer, reference }: CustomerContactProps): ReactEl
           icon={Mail}
           label={t('detail.email')}
           style={styles.button}
-          onPress={() => link.mutate(`mailto:${recipient}?subject=${subject}`)}
+          onPress={() => openUrl(`mailto:${recipient}?subject=${subject}`)}
         />
       </Row>
-      {link.isError && <Notice tone="warning" message={t('detail.linkFailed')} />}
+      {hasFailed && <Notice tone="warning" message={t('detail.linkFailed')} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -7,23 +6,14 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Notice } from '../../../components/notice';
-import { useServices } from '../../../core/services';
+import { usePosition } from '../../../core/device/use-position';
 import { useShopFormContext } from '../data/use-shop-form';
 
 export function PositionCard(): ReactElement {
   const { t } = useTranslation('shop');
-  const { geolocation } = useServices().platform;
   const { control } = useShopFormContext();
   const { field, fieldState } = useController({ control, name: 'coordinates' });
-  const position = useMutation({
-    mutationFn: () => geolocation.getPosition(),
-    onSuccess: (result) => {
-      if (result.status === 'found') {
-        field.onChange({ lat: result.lat, lng: result.lng });
-      }
-    },
-  });
-  const positionStatus = position.isError ? 'unavailable' : position.data?.status;
+  const position = usePosition({ onFound: field.onChange });
 
   if (field.value) {
     return (
@@ -50,11 +40,9 @@ export function PositionCard(): ReactElement {
         icon={LocateFixed}
         label={t('position.use')}
         loading={position.isPending}
-        onPress={() => position.mutate()}
+        onPress={position.requestPosition}
       />
-      {positionStatus && positionStatus !== 'found' && (
-        <Notice tone="warning" message={t(`position.${positionStatus}`)} />
-      )}
+      {position.failure && <Notice tone="warning" message={t(`position.${position.failure}`)} />}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,9 +8,9 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Notice } from '../../../components/notice';
 import { PostcodeField } from '../../../components/postcode-field';
+import { usePosition } from '../../../core/device/use-position';
 import { postcodeSchema } from '../../../core/forms/postcode';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { useServices } from '../../../core/services';
 import type { WeatherLocation } from '../domain/forecast';
 
 const formSchema = z.object({ postcode: postcodeSchema });
@@ -22,18 +21,9 @@ export function LocationForm({
   readonly onChoose: (location: WeatherLocation) => void;
 }): ReactElement {
   const { t } = useTranslation(['weather', 'estimate']);
-  const { geolocation } = useServices().platform;
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { postcode: '' } });
-  const position = useMutation({
-    mutationFn: () => geolocation.getPosition(),
-    onSuccess: (result) => {
-      if (result.status === 'found') {
-        onChoose({ lat: result.lat, lng: result.lng });
-      }
-    },
-  });
-  const positionStatus = position.isError ? 'unavailable' : position.data?.status;
+  const position = usePosition({ onFound: onChoose });
 
   function submitPostcode(): void {
     void form.handleSubmit(({ postcode }) => onChoose({ postcode }))();
@@ -50,10 +40,10 @@ export function LocationForm({
         label={t('estimate:location.usePosition')}
         disabled={!isOnline}
         loading={position.isPending}
-        onPress={() => position.mutate()}
+        onPress={position.requestPosition}
       />
-      {positionStatus && positionStatus !== 'found' && (
-        <Notice tone="warning" message={t(`estimate:location.${positionStatus}`)} />
+      {position.failure && (
+        <Notice tone="warning" message={t(`estimate:location.${position.failure}`)} />
       )}
     </Card>
   );
