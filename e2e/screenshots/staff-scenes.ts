@@ -1,4 +1,3 @@
-import { createFormatter } from '../../src/core/format/formatter';
 import { SECTIONS } from '../../src/features/shop/domain/sections';
 import { convertShopToForm } from '../../src/features/shop/domain/shop-form';
 import { getRadio } from '../harness';
@@ -27,7 +26,7 @@ function createOnboardingScene(section: string): Scene {
     variant: `onboarding-${section}`,
     user: 'newRepairer',
     stores: ({ shop }) => ({
-      onboarding: { section, values: convertShopToForm(shop, createFormatter('en')) },
+      onboarding: { section, values: convertShopToForm(shop, 'en') },
     }),
   };
 }

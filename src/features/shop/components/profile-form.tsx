@@ -7,8 +7,8 @@ import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
-import { useFormatter } from '../../../core/format/use-formatter';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
+import { useLanguage } from '../../../core/i18n/use-language';
 import { DiscardGuard } from '../../../components/discard-guard';
 import { SubmitButton } from '../../../components/submit-button';
 import { usePhotoCleanup } from '../../photos/data/use-form-photos';
@@ -23,7 +23,7 @@ import { FormSection } from './form-section';
 export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
   const { t } = useTranslation(['shop', 'common']);
   const navigation = useNavigation();
-  const form = useShopForm(convertShopToForm(shop, useFormatter()));
+  const form = useShopForm(convertShopToForm(shop, useLanguage()));
   const saveShop = useSaveShop(form);
   const lockedIdentity = getLockedIdentity(shop);
   const isRejected = shop.status === 'rejected';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Schemas } from '../../../core/api/types';
-import type { Formatter } from '../../../core/format/formatter';
+import { formatPriceInput } from '../../../core/forms/euro-amount';
 import { formatPhone, phoneSchema } from '../../../core/forms/phone';
 import { postcodeSchema } from '../../../core/forms/postcode';
+import type { Language } from '../../../core/i18n/language';
 import { createPhotosSchema } from '../../photos/domain/photo-list';
 import { ratesSchema } from './rates';
 import { formatSiret, siretSchema } from './siret';
@@ -62,11 +63,7 @@ export const EMPTY_SHOP_FORM: ShopFormValues = {
   charterAccepted: false,
 };
 
-export function convertShopToForm(shop: Schemas['Shop'], formatter: Formatter): ShopFormValues {
-  function formatRate(cents: number): string {
-    return formatter.formatPrice(cents).replace(/[\s€]/g, '');
-  }
-
+export function convertShopToForm(shop: Schemas['Shop'], language: Language): ShopFormValues {
   return {
     businessName: shop.businessName,
     regNumber: formatSiret(shop.regNumber),
@@ -77,9 +74,9 @@ export function convertShopToForm(shop: Schemas['Shop'], formatter: Formatter): 
     coordinates: shop.coordinates ?? null,
     photos: shop.photos,
     rates: {
-      bodyRateCents: formatRate(shop.rates.bodyRateCents),
-      paintRateCents: formatRate(shop.rates.paintRateCents),
-      glassRateCents: formatRate(shop.rates.glassRateCents),
+      bodyRateCents: formatPriceInput(shop.rates.bodyRateCents, language),
+      paintRateCents: formatPriceInput(shop.rates.paintRateCents, language),
+      glassRateCents: formatPriceInput(shop.rates.glassRateCents, language),
       markupPct: String(shop.rates.markupPct),
     },
     services: shop.services,
