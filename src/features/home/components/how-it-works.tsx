@@ -3,10 +3,8 @@ import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
-import { IconTile } from '../../../components/icon-tile';
-import { Column, Row } from '../../../components/layout';
+import { PointRow } from '../../../components/point-row';
 import { Section } from '../../../components/section';
 
 const STEPS = [
@@ -21,13 +19,12 @@ export function HowItWorks(): ReactElement {
     <Section title={t('howItWorks')}>
       <Card>
         {STEPS.map(({ name, icon }) => (
-          <Row key={name} gap="md">
-            <IconTile icon={icon} />
-            <Column gap="none" fill>
-              <AppText variant="bodyStrong">{t(`steps.${name}.title`)}</AppText>
-              <AppText variant="secondary">{t(`steps.${name}.message`)}</AppText>
-            </Column>
-          </Row>
+          <PointRow
+            key={name}
+            icon={icon}
+            title={t(`steps.${name}.title`)}
+            description={t(`steps.${name}.message`)}
+          />
         ))}
       </Card>
     </Section>

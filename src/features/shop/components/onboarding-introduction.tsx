@@ -9,10 +9,10 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { TabHeader } from '../../../components/header';
 import { Illustration } from '../../../components/illustration';
+import { PointRow } from '../../../components/point-row';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import { AccountButton } from './account-button';
-import { PointRow } from './point-row';
 
 const REQUIREMENTS = [
   { name: 'siret', icon: FileText },

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/app-text';
-import { IconTile } from '../../../components/icon-tile';
-import { Column, Row } from '../../../components/layout';
+import { AppText } from './app-text';
+import { IconTile } from './icon-tile';
+import { Column, Row } from './layout';
 
 interface PointRowProps {
   readonly icon: LucideIcon;
