@@ -25,7 +25,7 @@ function listStoredFiles() {
 
 test('a draft survives a restart with its note, photos and keys', async () => {
   store.setNote(itemId, 'Car park');
-  store.recordUpload(await addPhoto(), { key: 'key-1' });
+  store.recordUpload({ fileName: await addPhoto(), key: 'key-1' });
 
   const restartedStore = await DraftStore.load(platform);
 
@@ -81,7 +81,7 @@ test('discarding the draft deletes its files', async () => {
 });
 
 test('a new photo replaces a rejected one and its file', async () => {
-  store.recordUpload(await addPhoto(), { rejection: 'not_a_vehicle' });
+  store.recordUpload({ fileName: await addPhoto(), rejection: 'not_a_vehicle' });
 
   const fileName = await addPhoto();
 

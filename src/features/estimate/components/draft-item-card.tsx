@@ -8,7 +8,8 @@ import { Column, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { TextField } from '../../../components/text-field';
 import { spacing } from '../../../theme/tokens';
-import { usePhotoPicker } from '../data/use-photo-picker';
+import { PhotoGrid } from '../../photos/components/photo-grid';
+import { usePhotoPicker } from '../../photos/data/use-photo-picker';
 import {
   listUsablePhotos,
   MAX_NOTE_LENGTH,
@@ -18,7 +19,6 @@ import {
 import { useDraftStore } from '../store/draft-context';
 import { AreaSelect } from './area-select';
 import { CaptureGuide } from './capture-guide';
-import { PhotoGrid } from './photo-grid';
 import { PickerProblemNotice } from './picker-problem-notice';
 
 interface DraftItemCardProps {

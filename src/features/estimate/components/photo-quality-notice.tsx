@@ -8,7 +8,7 @@ import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import type { Schemas } from '../../../core/api/types';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { usePhotoPicker } from '../data/use-photo-picker';
+import { usePhotoPicker } from '../../photos/data/use-photo-picker';
 import { useDraftStore } from '../store/draft-context';
 import { PickerProblemNotice } from './picker-problem-notice';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/notice';
-import type { PickerProblem } from '../data/use-photo-picker';
+import type { PickerProblem } from '../../photos/data/use-photo-picker';
 import { MAX_PHOTOS_PER_ITEM } from '../domain/draft';
 
 interface PickerProblemNoticeProps {

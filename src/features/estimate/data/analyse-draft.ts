@@ -1,18 +1,11 @@
-import pMap from 'p-map';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
-import { uploadPhoto } from '../../../core/api/upload-photo';
 import type { Services } from '../../../core/services';
-import {
-  createRequestInput,
-  isReadyForAnalysis,
-  listLocalPhotos,
-  REJECTION_CODES,
-} from '../domain/draft';
+import { sendWithPhotos } from '../../photos/data/send-with-photos';
+import { getRejectionCode } from '../../photos/domain/draft-photo';
+import { createRequestInput, isReadyForAnalysis, listLocalPhotos } from '../domain/draft';
 import type { DraftStore } from '../store/draft-store';
-
-const UPLOAD_CONCURRENCY = 2;
 
 type Dependencies = Pick<Services, 'api' | 'platform'> & { readonly draftStore: DraftStore };
 
@@ -27,51 +20,41 @@ export type AnalysisOutcome =
       readonly error: unknown;
     };
 
-/** Records the photo's key or rejection in the draft, and returns whether it was accepted. */
-async function uploadDraftPhoto(dependencies: Dependencies, fileName: string): Promise<boolean> {
-  try {
-    const { key } = await uploadPhoto(dependencies, fileName, 'damage');
-    dependencies.draftStore.recordUpload(fileName, { key });
-    return true;
-  } catch (error) {
-    const rejection = REJECTION_CODES.find((code) => hasErrorCode(error, code));
-    if (!rejection) {
-      throw error;
-    }
-    dependencies.draftStore.recordUpload(fileName, { rejection });
-    return false;
-  }
-}
-
 /** Uploads the photos that have no key, then stores the request. Returns null if photos are needed. */
 async function sendDraft(dependencies: Dependencies): Promise<Schemas['RepairRequest'] | null> {
   const { api, draftStore } = dependencies;
-  const pendingPhotos = listLocalPhotos(draftStore.getDraft()).filter(
-    (photo) => !photo.key && !photo.rejection,
-  );
-  const acceptances = await pMap(
-    pendingPhotos,
-    (photo) => uploadDraftPhoto(dependencies, photo.fileName),
-    { concurrency: UPLOAD_CONCURRENCY },
-  );
 
-  const draft = draftStore.getDraft();
-  if (acceptances.includes(false) || !draft || !isReadyForAnalysis(draft)) {
-    return null;
+  async function sendRequest(): Promise<Schemas['RepairRequest'] | null> {
+    const draft = draftStore.getDraft();
+    return draft && isReadyForAnalysis(draft)
+      ? unwrapResponse(api.POST('/requests', { body: createRequestInput(draft) }))
+      : null;
   }
-  return unwrapResponse(api.POST('/requests', { body: createRequestInput(draft) }));
+
+  try {
+    return await sendWithPhotos(dependencies, {
+      photos: listLocalPhotos(draftStore.getDraft()).filter((photo) => !photo.rejection),
+      purpose: 'damage',
+      onPhotoChange: (photo) => draftStore.recordUpload(photo),
+      send: sendRequest,
+    });
+  } catch (error) {
+    if (getRejectionCode(error)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
-/** Sends the draft, and starts again once if the server no longer has its request or its photos. */
+/** Sends the draft, and sends it again under a new id if the server has closed its request. */
 async function saveDraft(dependencies: Dependencies): Promise<Schemas['RepairRequest'] | null> {
   try {
     return await sendDraft(dependencies);
   } catch (error) {
-    if (hasErrorCode(error, 'invalid_transition', 'version_conflict', 'not_found')) {
-      dependencies.draftStore.renewId();
-    } else if (!hasErrorCode(error, 'media_not_found')) {
+    if (!hasErrorCode(error, 'invalid_transition', 'version_conflict', 'not_found')) {
       throw error;
     }
+    dependencies.draftStore.renewId();
     dependencies.draftStore.clearPhotoKeys();
     return sendDraft(dependencies);
   }

@@ -1,38 +1,11 @@
-import type { ErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { convertAreaToZone, convertZoneToArea, type Area } from '../../damage/domain/area';
+import { isLocalPhoto, type DraftPhoto, type LocalPhoto } from '../../photos/domain/draft-photo';
 import type { PanelId } from './car-panels';
 
 export const MAX_ITEM_COUNT = 6;
 export const MAX_PHOTOS_PER_ITEM = 3;
 export const MAX_NOTE_LENGTH = 500;
-
-export const REJECTION_CODES = [
-  'not_a_vehicle',
-  'media_too_large',
-  'media_unsupported',
-  'photo_missing',
-] as const satisfies ErrorCode[];
-
-type RejectionCode = (typeof REJECTION_CODES)[number];
-
-export interface LocalPhoto {
-  /** The name of the file in the app's storage. */
-  readonly fileName: string;
-  /** The server's key, once uploaded. */
-  readonly key?: string;
-  /** Why the photo cannot be used. It stays on screen, and is not part of the request. */
-  readonly rejection?: RejectionCode;
-}
-
-/** A photo of a request that was loaded back from the server. The phone has no file for it. */
-interface ServerPhoto {
-  readonly key: string;
-  readonly url: string;
-  readonly rejection?: undefined;
-}
-
-export type DraftPhoto = LocalPhoto | ServerPhoto;
 
 export interface DraftItem {
   readonly id: string;
@@ -53,14 +26,6 @@ export interface Draft {
   readonly items: readonly DraftItem[];
   /** As typed. They are sent apart from the items, when the driver asks for prices. */
   readonly details?: Schemas['RequestDetails'];
-}
-
-export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
-  return 'fileName' in photo;
-}
-
-export function getPhotoId(photo: DraftPhoto): string {
-  return isLocalPhoto(photo) ? photo.fileName : photo.key;
 }
 
 export function listUsablePhotos(item: DraftItem): DraftPhoto[] {

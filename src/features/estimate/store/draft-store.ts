@@ -3,15 +3,19 @@ import type { Schemas } from '../../../core/api/types';
 import { loadPersistedStore } from '../../../core/storage/persisted-store';
 import type { Platform } from '../../../platform/platform';
 import {
-  convertRequestToDraft,
+  clearPhotoKey,
   getPhotoId,
   isLocalPhoto,
+  replaceLocalPhoto,
+  type DraftPhoto,
+  type LocalPhoto,
+} from '../../photos/domain/draft-photo';
+import {
+  convertRequestToDraft,
   listLocalPhotos,
   listUsablePhotos,
   type Draft,
   type DraftItem,
-  type DraftPhoto,
-  type LocalPhoto,
 } from '../domain/draft';
 
 interface DraftState {
@@ -123,17 +127,13 @@ export class DraftStore {
     this.updatePhotos((photos) => photos.filter((photo) => getPhotoId(photo) !== photoId));
   }
 
-  recordUpload(fileName: string, result: Pick<LocalPhoto, 'key' | 'rejection'>): void {
-    this.updatePhotos((photos) =>
-      photos.map((photo) => (getPhotoId(photo) === fileName ? { fileName, ...result } : photo)),
-    );
+  recordUpload(photo: LocalPhoto): void {
+    this.updatePhotos((photos) => replaceLocalPhoto(photos, photo));
   }
 
   /** Forgets the server's keys, so that the next analysis uploads the files again. */
   clearPhotoKeys(): void {
-    this.updatePhotos((photos) =>
-      photos.map((photo) => (isLocalPhoto(photo) ? { ...photo, key: undefined } : photo)),
-    );
+    this.updatePhotos((photos) => photos.map(clearPhotoKey));
   }
 
   private async importPhoto(

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../../core/services';
-import { getPhotoId } from '../../estimate/domain/draft';
+import { getPhotoId } from '../../photos/domain/draft-photo';
 import { removePhotoFiles } from '../../photos/data/photo-files';
 import type { PhotoList } from '../../photos/domain/photo-list';
 import { useMessageDraftStore, type MessageContent } from '../store/message-draft-store';

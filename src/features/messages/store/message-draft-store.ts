@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import type { StoreApi } from 'zustand';
 import { loadPersistedStore } from '../../../core/storage/persisted-store';
 import type { KeyValueStorage, PhotoFiles } from '../../../platform/platform';
-import type { DraftPhoto } from '../../estimate/domain/draft';
+import type { DraftPhoto } from '../../photos/domain/draft-photo';
 import { removePhotoFiles } from '../../photos/data/photo-files';
 
 export interface MessageContent {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
+import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { useServices } from '../../../core/services';
-import { PhotoGrid } from '../../estimate/components/photo-grid';
-import { usePhotoPicker } from '../../estimate/data/use-photo-picker';
-import { getPhotoId } from '../../estimate/domain/draft';
-import { FieldError } from '../../../components/field-error';
 import { removePhotoFiles } from '../data/photo-files';
+import { usePhotoPicker } from '../data/use-photo-picker';
+import { getPhotoId } from '../domain/draft-photo';
 import { MAX_ATTACHMENT_COUNT, type PhotoList } from '../domain/photo-list';
+import { PhotoGrid } from './photo-grid';
 
 interface PhotoFieldProps {
   readonly list: PhotoList;

@@ -1,5 +1,5 @@
 import type { PhotoFiles } from '../../../platform/platform';
-import { isLocalPhoto, type DraftPhoto } from '../../estimate/domain/draft';
+import { isLocalPhoto, type DraftPhoto } from '../domain/draft-photo';
 
 /** Deletes the files of those `photos` that are on the phone. */
 export function removePhotoFiles(photoFiles: PhotoFiles, photos: readonly DraftPhoto[]): void {

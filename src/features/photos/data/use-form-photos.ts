@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../../core/services';
-import type { DraftPhoto } from '../../estimate/domain/draft';
+import type { DraftPhoto } from '../domain/draft-photo';
 import type { PhotoList } from '../domain/photo-list';
 import { removePhotoFiles } from './photo-files';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DraftPhoto } from '../../estimate/domain/draft';
+import type { DraftPhoto } from './draft-photo';
 
 /** The limit of a message, a price change and a completion. */
 export const MAX_ATTACHMENT_COUNT = 3;

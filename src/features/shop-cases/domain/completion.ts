@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Schemas } from '../../../core/api/types';
 import { createEuroAmountSchema } from '../../../core/forms/euro-amount';
-import type { DraftPhoto } from '../../estimate/domain/draft';
+import type { DraftPhoto } from '../../photos/domain/draft-photo';
 import { createPhotosSchema } from '../../photos/domain/photo-list';
 
 interface CompletionValues<Price> {

@@ -9,7 +9,7 @@ import { Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
 import { colors, opacities, radii, sizes, spacing } from '../../../theme/tokens';
 import type { PhotoOrigin } from '../data/use-photo-picker';
-import { getPhotoId, type DraftPhoto } from '../domain/draft';
+import { getPhotoId, type DraftPhoto } from '../domain/draft-photo';
 
 const ORIGIN_ICONS = { camera: Camera, gallery: Images } as const;
 const ORIGINS = ['camera', 'gallery'] as const;
