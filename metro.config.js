@@ -16,16 +16,23 @@ function validateReleaseApiUrl(apiUrl = '') {
   }
 }
 
+function validateSupportEmail(email = '') {
+  if (!/^[^\s@:]+@[^\s@]+\.[^\s@]+$/.test(email)) {
+    throw new Error(`GALBE_SUPPORT_EMAIL "${email}" must have the form name@domain`);
+  }
+}
+
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines GALBE_API_URL, so a cached transform is valid for one value only.
-  cacheVersion: env.GALBE_API_URL ?? 'default',
+  // Babel inlines these variables, so a cached transform is valid for their current values only.
+  cacheVersion: JSON.stringify([env.GALBE_API_URL, env.GALBE_SUPPORT_EMAIL]),
   transformer: {
     // Gradle, Xcode and the command line all pass through here, before any file is transformed.
     getTransformOptions(entryFiles, options, getDependenciesOf) {
       if (!options.dev) {
         validateReleaseApiUrl(env.GALBE_API_URL);
+        validateSupportEmail(env.GALBE_SUPPORT_EMAIL);
       }
       return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependenciesOf);
     },

@@ -2,8 +2,11 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { checkAutolinking, checkBundleSources, checkCodegen } from './native-checks';
 import { runCommand } from './run-command';
 
-// The domain .invalid is reserved, so a bundle with this address reaches no server.
-const UNREACHABLE_API_URL = 'https://api.galbe.invalid';
+// The domain .invalid is reserved, so a bundle with these addresses reaches no server.
+const DEFAULT_SETTINGS = {
+  GALBE_API_URL: 'https://api.galbe.invalid',
+  GALBE_SUPPORT_EMAIL: 'support@galbe.invalid',
+};
 
 const HERMES_DIRECTORIES: Partial<Record<string, string>> = {
   'linux-x64': 'linux64-bin',
@@ -44,8 +47,10 @@ function bundlePlatform(platform: string): void {
   compileBytecode(`${outputDirectory}/index.js`, `${outputDirectory}/index.hbc`);
 }
 
-if (!process.env.GALBE_API_URL) {
-  console.warn(`GALBE_API_URL is not set: the bundles use ${UNREACHABLE_API_URL}.`);
-  process.env.GALBE_API_URL = UNREACHABLE_API_URL;
+for (const [name, value] of Object.entries(DEFAULT_SETTINGS)) {
+  if (!process.env[name]) {
+    console.warn(`${name} is not set: the bundles use ${value}.`);
+    process.env[name] = value;
+  }
 }
 ['ios', 'android'].forEach(bundlePlatform);

@@ -26,6 +26,7 @@ class FakeGeolocation implements Geolocation {
 
 export class FakePlatform implements Platform {
   readonly apiUrl = 'https://api.galbe.test';
+  readonly supportEmail = 'support@galbe.test';
   readonly storage = new MemoryStorage();
   readonly keystore = new MemoryStorage();
   readonly photoFiles = new FakePhotoFiles();

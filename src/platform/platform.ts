@@ -144,9 +144,14 @@ export interface PlatformViews {
   readonly WebPage: JSXElementConstructor<WebPageProps>;
 }
 
-/** Everything that the app takes from the device. The entry point passes it to `<App>`. */
-export interface Platform {
+export interface BuildConfiguration {
   readonly apiUrl: string;
+  /** Optional in a debug build only. */
+  readonly supportEmail?: string;
+}
+
+/** Everything that the app takes from the device. The entry point passes it to `<App>`. */
+export interface Platform extends BuildConfiguration {
   readonly storage: KeyValueStorage;
   readonly keystore: KeyValueStorage;
   readonly imagePicker: ImagePicker;

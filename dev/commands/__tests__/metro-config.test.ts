@@ -7,13 +7,15 @@ jest.mock('@react-native/metro-config', () => ({
   mergeConfig: (_defaults, overrides) => overrides,
 }));
 
-function startBundle(apiUrl, options) {
+function startBundle(apiUrl, options, supportEmail = 'support@galbe.test') {
   env.GALBE_API_URL = apiUrl;
+  env.GALBE_SUPPORT_EMAIL = supportEmail;
   return config.transformer.getTransformOptions(['index.js'], options);
 }
 
 afterEach(() => {
   delete env.GALBE_API_URL;
+  delete env.GALBE_SUPPORT_EMAIL;
 });
 
 test.each(['https://api.galbe.test', 'https://galbe.test:8443/api/'])(
@@ -35,6 +37,15 @@ test.each([
   expect(() => startBundle(apiUrl, { dev: false })).toThrow('must have the form https://');
 });
 
+test.each(['', 'support', 'support@galbe', 'mailto:support@galbe.test'])(
+  'a release bundle fails with the support email %j',
+  (supportEmail) => {
+    expect(() => startBundle('https://api.galbe.test', { dev: false }, supportEmail)).toThrow(
+      'must have the form name@domain',
+    );
+  },
+);
+
 test('a development bundle needs no address', () => {
-  expect(startBundle('', { dev: true })).toBe('options');
+  expect(startBundle('', { dev: true }, '')).toBe('options');
 });

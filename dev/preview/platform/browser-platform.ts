@@ -14,6 +14,7 @@ import { WebPage } from './web-page';
 export const browserPlatform: Platform = {
   // The preview's server forwards this path to the API.
   apiUrl: `${window.location.origin}/api`,
+  supportEmail: 'support@galbe.test',
   storage: createLocalStorage('storage'),
   keystore: createLocalStorage('keystore'),
   imagePicker,

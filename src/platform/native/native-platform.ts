@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
 import { v4 as createUuid } from 'uuid';
-import type { Platform } from '../platform';
+import type { BuildConfiguration, Platform } from '../platform';
 import { BarChart } from './bar-chart';
 import { DatePicker } from './date-picker';
 import { fileSharing } from './file-sharing';
@@ -17,9 +17,9 @@ import { createReminders } from './reminders';
 import { Shimmer } from './shimmer';
 import { WebPage } from './web-page';
 
-export function createNativePlatform(apiUrl: string): Platform {
+export function createNativePlatform(configuration: BuildConfiguration): Platform {
   return {
-    apiUrl,
+    ...configuration,
     storage: createAsyncStorage('galbe'),
     keystore,
     imagePicker,
