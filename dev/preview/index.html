@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* On a phone, a multiline field starts one line high and grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
