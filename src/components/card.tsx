@@ -9,6 +9,8 @@ interface CardProps {
   /** Names the card as a group of controls. */
   readonly label?: string;
   readonly highlighted?: boolean;
+  /** For the one card that leads a screen. Its content takes the colours named `OnDark`. */
+  readonly dark?: boolean;
   /** Removes the padding, for a photo or list rows that reach the edges. */
   readonly flush?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -19,10 +21,17 @@ export function Card({
   onPress,
   label,
   highlighted,
+  dark,
   flush,
   style,
 }: CardProps): ReactElement {
-  const cardStyle = [styles.card, highlighted && styles.highlighted, flush && styles.flush, style];
+  const cardStyle = [
+    styles.card,
+    highlighted && styles.highlighted,
+    dark && styles.dark,
+    flush && styles.flush,
+    style,
+  ];
   if (!onPress) {
     return (
       <View role={label ? 'group' : undefined} aria-label={label} style={cardStyle}>
@@ -51,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   highlighted: { borderColor: colors.primary, borderWidth: 2, padding: spacing.lg - 1 },
+  dark: { backgroundColor: colors.surfaceDark, borderColor: colors.surfaceDark },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
   pressed: { backgroundColor: colors.primaryTint },
 });

@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  StyleSheet,
+  type ListRenderItem,
+  type ListRenderItemInfo,
+} from 'react-native';
 import type { PagedQuery } from '../core/query/use-paged-query';
 import { colors } from '../theme/tokens';
 import { Button } from './button';
@@ -13,6 +19,7 @@ import {
   useRefreshControl,
   type FrameProps,
 } from './screen-frame';
+import { Section } from './section';
 import { SkeletonCard, type SkeletonCardProps } from './skeleton-card';
 
 const SKELETON_ROWS = [1, 2, 3];
@@ -45,6 +52,8 @@ interface ListScreenProps<Item> extends FrameProps {
   readonly query: PagedQuery<Item>;
   readonly renderItem: ListRenderItem<Item>;
   readonly keyExtractor: (item: Item) => string;
+  /** Consecutive items with the same title form a section. */
+  readonly getSectionTitle?: (item: Item) => string;
   /** Shown above the items in every state. */
   readonly listHeader?: ReactElement;
   /** The shape of an item while the list loads. */
@@ -57,6 +66,7 @@ interface ListScreenProps<Item> extends FrameProps {
 export function ListScreen<Item>({
   renderItem,
   keyExtractor,
+  getSectionTitle,
   listHeader,
   itemSkeleton = { hasAvatar: true, lineCount: 1 },
   empty,
@@ -65,11 +75,24 @@ export function ListScreen<Item>({
   const { query } = frameProps;
   const refreshControl = useRefreshControl(query);
   const skeleton = SKELETON_ROWS.map((row) => <SkeletonCard key={row} {...itemSkeleton} />);
+
+  function renderRow(itemInfo: ListRenderItemInfo<Item>): ReactElement {
+    const title = getSectionTitle?.(itemInfo.item);
+    const previousItem = query.data?.[itemInfo.index - 1];
+    const startsSection = title && (!previousItem || getSectionTitle?.(previousItem) !== title);
+    const content = renderItem(itemInfo);
+    return (
+      <FadeInView>
+        {startsSection ? <Section title={title}>{content}</Section> : content}
+      </FadeInView>
+    );
+  }
+
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
         data={query.data}
-        renderItem={(itemInfo) => <FadeInView>{renderItem(itemInfo)}</FadeInView>}
+        renderItem={renderRow}
         keyExtractor={keyExtractor}
         refreshControl={refreshControl}
         contentContainerStyle={SCREEN_CONTENT_STYLE}

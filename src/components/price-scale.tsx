@@ -13,6 +13,8 @@ interface PriceScaleProps {
   readonly minimumCents: number;
   readonly maximumCents: number;
   readonly valueCents: number;
+  /** Replaces the caption that is written for the driver. */
+  readonly caption?: string;
 }
 
 /** A graduated ruler of the range in which a repairer can confirm a price. */
@@ -20,6 +22,7 @@ export function PriceScale({
   minimumCents,
   maximumCents,
   valueCents,
+  caption,
 }: PriceScaleProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatter();
@@ -55,7 +58,7 @@ export function PriceScale({
       <Row justify="space-between" align="flex-start">
         <AppText variant="secondaryStrong">{minimum}</AppText>
         <AppText variant="secondary" align="center" style={styles.caption}>
-          {t('priceScale.caption')}
+          {caption ?? t('priceScale.caption')}
         </AppText>
         <AppText variant="secondaryStrong">{maximum}</AppText>
       </Row>

@@ -65,7 +65,8 @@ type ShopParams = {
   PriceChange: { submissionId: string };
   Completion: { submissionId: string };
   RepairerAccount: undefined;
-  ShopProfile: undefined;
+  /** With `section`, it edits that section only. */
+  ShopProfile: { section: 'rates' } | undefined;
   Calendar: undefined;
   WeeklyTemplate: undefined;
   Offers: undefined;
