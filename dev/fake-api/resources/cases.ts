@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../src/core/api/types';
 import type { Database, TableFactory } from '../database';
 import type { Handlers } from '../operation';
-import { requireRow } from '../problem';
+import { ProblemError, requireRow } from '../problem';
 import { createPhoto } from './media';
 import { LYON } from './postcodes';
 import { BEST_RATED_QUOTE, CHEAPEST_QUOTE, CLOSEST_QUOTE } from './quotes';
@@ -131,6 +131,9 @@ export const handlers: Handlers = {
     );
     const { submission } = repairCase;
     const change = requireRow(submission.priceChanges.find(isAnswered));
+    if (change.status === 'withdrawn') {
+      throw new ProblemError({ status: 409, code: 'invalid_transition' });
+    }
     change.status = body.approved ? 'approved' : 'refused';
     submission.maximumFinalTotalCents =
       (submission.maximumFinalTotalCents ?? 0) + (body.approved ? change.amountCents : 0);

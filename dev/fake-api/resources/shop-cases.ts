@@ -28,7 +28,7 @@ const VIEWS: Partial<Record<Submission['status'], Schemas['ShopCaseView']>> = {
 
 function listActions({ status, priceChanges }: Submission): ShopCase['actions'] {
   return priceChanges.some((change) => change.status === 'pending')
-    ? ['cancel']
+    ? ['withdraw_price_change', 'cancel']
     : (ACTIONS[status] ?? []);
 }
 
@@ -186,6 +186,16 @@ export const handlers: Handlers = {
         },
       ],
     }),
+  'POST /submissions/{submissionId}/withdraw-price-change': ({ params }, database) => {
+    const { submission } = requireRow(
+      database.getTable(createShopCaseTable).get(params.submissionId),
+    );
+    return applyAction(database, params, 'withdraw_price_change', {
+      priceChanges: submission.priceChanges.map((change) =>
+        change.status === 'pending' ? { ...change, status: 'withdrawn' } : change,
+      ),
+    });
+  },
   'POST /submissions/{submissionId}/finish': ({ params, body = {} }, database) =>
     applyAction(database, params, 'finish', {
       status: 'completed',
