@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"slices"
 	"strconv"
+	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
 )
@@ -71,6 +72,8 @@ type document struct {
 	// top is where the next block starts.
 	top        float64
 	photoCount int
+	// hasOmission reports that a text so far holds an omissionMark.
+	hasOmission bool
 }
 
 func newDocument(locale locale) *document {
@@ -98,7 +101,9 @@ func (d *document) reserveHeight(height float64) {
 // wrapText also selects the paragraph's font.
 func (d *document) wrapText(block paragraph, width float64) []string {
 	d.pdf.SetFont(block.style.font.family, "", block.style.sizePoints)
-	return d.pdf.SplitText(block.style.font.sanitiseText(block.text), width)
+	text := block.style.font.sanitiseText(block.text)
+	d.hasOmission = d.hasOmission || strings.Contains(text, omissionMark)
+	return d.pdf.SplitText(text, width)
 }
 
 func (d *document) measureText(width float64, blocks ...paragraph) (height float64) {

@@ -2,6 +2,7 @@ package summarypdf
 
 import (
 	_ "embed"
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -27,10 +28,14 @@ var (
 )
 
 const (
-	missingCharacter = '□'
+	// omissionMark stands for characters that the font cannot draw.
+	omissionMark = "[…]"
 	// maxCodePoint ends the basic multilingual plane, beyond which fpdf has no widths.
 	maxCodePoint = 0xFFFF
 )
+
+// omissionsPattern matches the marks of consecutive characters or words.
+var omissionsPattern = regexp.MustCompile(`\[…\]( *\[…\])+`)
 
 type font struct {
 	family string
@@ -42,22 +47,29 @@ func newFont(family string, file []byte) font {
 	return font{family: family, file: file, glyphs: lo.Must(sfnt.Parse(file))}
 }
 
-// sanitiseText returns text on one line, without invisible characters, and with missingCharacter
-// for each one that the font cannot draw.
+// sanitiseText returns text on one line, without invisible characters, and with one omissionMark for
+// each passage that the font cannot draw.
 func (f font) sanitiseText(text string) string {
-	drawable := strings.Map(func(character rune) rune {
-		switch {
-		case unicode.IsSpace(character) && character != '\u00a0':
-			return ' '
-		case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector):
-			return -1
-		case f.hasGlyph(character):
-			return character
-		default:
-			return missingCharacter
-		}
-	}, norm.NFC.String(text))
-	return strings.Join(lo.Compact(strings.Split(drawable, " ")), " ")
+	var drawable strings.Builder
+	for _, character := range norm.NFC.String(text) {
+		drawable.WriteString(f.convertCharacter(character))
+	}
+	words := lo.Compact(strings.Split(drawable.String(), " "))
+	return omissionsPattern.ReplaceAllLiteralString(strings.Join(words, " "), omissionMark)
+}
+
+func (f font) convertCharacter(character rune) string {
+	switch {
+	case unicode.IsSpace(character) && character != '\u00a0':
+		return " "
+	case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector):
+		return ""
+	case f.hasGlyph(character):
+		return string(character)
+	}
+	// A full-width or decorative letter has a plain equivalent.
+	plain := norm.NFKC.String(string(character))
+	return lo.Ternary(lo.EveryBy([]rune(plain), f.hasGlyph), plain, omissionMark)
 }
 
 func (f font) hasGlyph(character rune) bool {

@@ -21,6 +21,8 @@ type locale struct {
 	title      string
 	// subtitleFormat receives the reference and the date of completion.
 	subtitleFormat string
+	// omissionFormat receives omissionMark.
+	omissionFormat string
 	// itemFormat receives the panel, the damage type and the severity.
 	itemFormat     string
 	vehicle        string

@@ -13,6 +13,7 @@ var english = locale{
 	dateLocale:     monday.LocaleEnGB,
 	title:          "Repair summary",
 	subtitleFormat: "Case %s · Completed on %s",
+	omissionFormat: "%s stands for characters that this document cannot print, such as emoji or Arabic and Chinese script. The full text is in the Galbe app.",
 	itemFormat:     "%s · %s · Severity %d of 3",
 	vehicle:        "Vehicle",
 	repairer:       "Repairer",

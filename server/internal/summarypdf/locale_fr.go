@@ -13,6 +13,7 @@ var french = locale{
 	dateLocale:     monday.LocaleFrFR,
 	title:          "Récapitulatif de réparation",
 	subtitleFormat: "Dossier %s · Terminé le %s",
+	omissionFormat: "%s remplace des caractères que ce document ne peut pas imprimer, comme les émojis ou les écritures arabe et chinoise. Le texte complet figure dans l’application Galbe.",
 	itemFormat:     "%s · %s · Gravité %d sur 3",
 	vehicle:        "Véhicule",
 	repairer:       "Réparateur",

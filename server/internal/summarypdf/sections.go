@@ -119,3 +119,11 @@ func (d *document) drawPhotosAfter(photos [][]byte) {
 	d.appendText(gap+photoHeight, heading)
 	d.appendPhotos(photos)
 }
+
+// drawOmissionNote must follow every text that a user typed.
+func (d *document) drawOmissionNote() {
+	if d.hasOmission {
+		d.top += gap
+		d.appendText(0, paragraph{styleFooter, fmt.Sprintf(d.locale.omissionFormat, omissionMark)})
+	}
+}

@@ -76,6 +76,7 @@ func RenderPDF(summary Summary, languageCode string) ([]byte, error) {
 	document.drawPriceHistory(summary)
 	document.drawPhotosBefore(summary.Items)
 	document.drawPhotosAfter(summary.AfterPhotos)
+	document.drawOmissionNote()
 
 	var content bytes.Buffer
 	if err := document.pdf.Output(&content); err != nil {

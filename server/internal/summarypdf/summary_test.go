@@ -19,10 +19,34 @@ func TestUserTextBecomesDrawable(t *testing.T) {
 		"Lefe\u0300vre":      "Lefèvre",
 		" two\r\n\tlines ":   "two lines",
 		"a\u202eb\x07c":      "abc",
-		"merci 😀 汉":          "merci □ □",
+		"Ｃｌｉｏ 𝐕":             "Clio V",
 		`<b> (a) \ {nb}`:     `<b> (a) \ {nb}`,
 	} {
 		assert.Equal(t, expected, fontBody.sanitiseText(input))
+	}
+}
+
+func TestUndrawablePassageBecomesOneMark(t *testing.T) {
+	for input, expected := range map[string]string{
+		"Merci 👍🏽👨\u200d👩\u200d👧 !": "Merci […] !",
+		"Garage ورشة النور Lyon":    "Garage […] Lyon",
+		"王伟":                        "[…]",
+		"😀 rayure 😀":                "[…] rayure […]",
+	} {
+		assert.Equal(t, expected, fontBody.sanitiseText(input))
+	}
+}
+
+func TestOnlyAnOmissionIsExplained(t *testing.T) {
+	for text, expected := range map[string]bool{"Lefèvre": false, "王伟": true} {
+		document := newDocument(french)
+		document.pdf.AddPage()
+		document.appendText(0, paragraph{styleBody, text})
+		textBottom := document.top
+
+		document.drawOmissionNote()
+
+		assert.Equal(t, expected, document.top > textBottom, text)
 	}
 }
 
