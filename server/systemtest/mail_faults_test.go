@@ -66,6 +66,21 @@ func TestEmailsAreDeliveredAfterAnSMTPFault(t *testing.T) {
 	}
 }
 
+func TestPermanentlyRefusedEmailsAreDiscardedAndReported(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	c := d.createAcceptedCases(1, 1)[0]
+	d.inbox.IsRefusingPermanently.Store(true)
+	replica := d.startReplica("METRICS_ADDRESS=127.0.0.1:0")
+
+	bookSlot(c, replica).RequireStatus(http.StatusCreated)
+
+	d.WaitUntil("(SELECT count(*) FROM river_job WHERE kind = 'send_email' AND state = 'cancelled' AND attempt = 1) = 2")
+	assert.Zero(t, d.CountRows("pending_emails"))
+	assert.Contains(t, fetchMetrics(t, replica), "galbe_refused_emails_total 2")
+	replica.waitForLog(`"level":"WARN","msg":"email discarded","error":"[^"@]*SMTP code 550"`)
+}
+
 func TestSlowSMTPServerDelaysOnlyTheEmails(t *testing.T) {
 	t.Parallel()
 	delivery := startBlockedDelivery(t)

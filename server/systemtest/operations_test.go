@@ -67,6 +67,18 @@ func TestReplicasStartTogetherOnAnEmptyDatabase(t *testing.T) {
 	}
 }
 
+func fetchMetrics(t *testing.T, replica *process) string {
+	t.Helper()
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, replica.waitForListener("METRICS_ADDRESS")+"/metrics", nil)
+	require.NoError(t, err)
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	return string(body)
+}
+
 func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 	t.Parallel()
 	d := newDeployment(t)
@@ -76,13 +88,7 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 	client.Get("/cases").RequireStatus(http.StatusUnauthorized)
 	client.Get("/metrics").RequireStatus(http.StatusNotFound)
 
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, replica.waitForListener("METRICS_ADDRESS")+"/metrics", nil)
-	require.NoError(t, err)
-	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	body, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
+	metrics := fetchMetrics(t, replica)
 
 	for _, expected := range []string{
 		`galbe_http_request_duration_seconds_count{code="200",method="get",route="/postcodes/{postcode}"} 1`,
@@ -90,7 +96,7 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 		`galbe_http_request_duration_seconds_count{code="404",method="get",route=""} 1`,
 		"galbe_pending_emails 0", "galbe_database_max_connections", "go_goroutines",
 	} {
-		assert.Contains(t, string(body), expected)
+		assert.Contains(t, metrics, expected)
 	}
 }
 

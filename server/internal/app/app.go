@@ -48,7 +48,7 @@ type Dependencies struct {
 	MailSender *mail.Sender
 	Clock      clock.Clock
 	Logger     *slog.Logger
-	// Metrics receives the metrics of requests. It can be nil.
+	// Metrics receives the metrics of requests and jobs. It can be nil.
 	Metrics prometheus.Registerer
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix

@@ -25,7 +25,7 @@ const (
 // StartWorkers runs the background jobs until stop is called, which lets those in progress finish.
 func StartWorkers(ctx context.Context, dependencies Dependencies) (stop func() error, err error) {
 	workers := river.NewWorkers()
-	mail.AddWorker(workers, dependencies.DB, dependencies.MailSender, dependencies.Clock)
+	mail.AddWorker(workers, dependencies.DB, dependencies.MailSender, dependencies.Clock, dependencies.Logger, dependencies.Metrics)
 	media.AddWorker(workers, dependencies.MediaStore)
 	maintenance.AddWorker(workers, dependencies.DB, dependencies.Clock)
 	client, err := river.NewClient(riverpgxv5.New(dependencies.DB.Pool), &river.Config{

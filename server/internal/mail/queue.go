@@ -6,10 +6,13 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
 	"github.com/riverqueue/river"
 
 	"galbe.fr/server/internal/clock"
@@ -60,10 +63,22 @@ func QueueEmails(ctx context.Context, tx database.Tx, emails []Email, now time.T
 	return tx.InsertJobs(ctx, jobs...)
 }
 
-// AddWorker registers the worker that delivers queued emails. River retries a failed delivery.
-func AddWorker(workers *river.Workers, db *database.DB, sender *Sender, clock clock.Clock) {
+// AddWorker registers the worker that delivers queued emails. River retries a failed delivery, unless
+// the refusal is permanent. metrics can be nil.
+func AddWorker(
+	workers *river.Workers, db *database.DB, sender *Sender, clock clock.Clock, logger *slog.Logger, metrics prometheus.Registerer,
+) {
+	refusedCount := promauto.With(metrics).NewCounter(prometheus.CounterOpts{
+		Name: "galbe_refused_emails_total", Help: "Emails discarded after a permanent SMTP refusal.",
+	})
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[sendArguments]) error {
-		return deliverEmail(ctx, db, sender, job.Args.EmailID, clock.Now())
+		err := deliverEmail(ctx, db, sender, job.Args.EmailID, clock.Now())
+		if !errors.Is(err, ErrPermanentRefusal) {
+			return err
+		}
+		refusedCount.Inc()
+		logger.WarnContext(ctx, "email discarded", "error", err)
+		return river.JobCancel(errors.Join(err, deletePendingEmail(ctx, db, job.Args.EmailID)))
 	}))
 }
 
@@ -82,6 +97,10 @@ func deliverEmail(ctx context.Context, db *database.DB, sender *Sender, id uuid.
 	if err := sender.SendEmail(ctx, id, email, now); err != nil {
 		return err
 	}
-	// A shutdown after the delivery must not cause a second one.
+	return deletePendingEmail(ctx, db, id)
+}
+
+// deletePendingEmail ignores a shutdown, which must not cause a second delivery.
+func deletePendingEmail(ctx context.Context, db *database.DB, id uuid.UUID) error {
 	return database.WrapError(db.DeletePendingEmail(context.WithoutCancel(ctx), id), "delete pending email")
 }

@@ -2,8 +2,10 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
 	"errors"
 	"fmt"
+	"net"
 	netmail "net/mail"
 	"net/netip"
 	"net/url"
@@ -24,6 +26,12 @@ type Sender struct {
 	host    string
 	options []gomail.Option
 	from    *netmail.Address
+	dialer  dialer
+}
+
+// dialer is a *net.Dialer, or a *tls.Dialer for implicit TLS.
+type dialer interface {
+	DialContext(ctx context.Context, network, address string) (net.Conn, error)
 }
 
 // NewSender checks the settings SMTP_URL and MAIL_FROM. It does not connect.
@@ -49,7 +57,15 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	if _, err := gomail.NewClient(address.Hostname(), options...); err != nil {
 		return nil, fmt.Errorf("configure SMTP_URL: %w", err)
 	}
-	return &Sender{host: address.Hostname(), options: options, from: fromAddress}, nil
+	return &Sender{host: address.Hostname(), options: options, from: fromAddress, dialer: selectDialer(address)}, nil
+}
+
+// selectDialer provides implicit TLS, which go-mail leaves to a custom dial function.
+func selectDialer(address *url.URL) dialer {
+	if address.Scheme == "smtps" {
+		return &tls.Dialer{}
+	}
+	return &net.Dialer{}
 }
 
 // selectEncryption never lets a password leave the host in clear text.
@@ -66,10 +82,11 @@ func selectEncryption(address *url.URL) gomail.Option {
 	}
 }
 
+// selectAuthentication names the mechanisms where discovery would refuse PLAIN and LOGIN: a local relay
+// has no encryption, and go-mail does not see that of a custom dial function.
 func selectAuthentication(address *url.URL) gomail.Option {
-	// Discovery refuses PLAIN on an unencrypted connection, which is all that a local relay may offer.
-	if isLoopback(address.Hostname()) {
-		return gomail.WithSMTPAuth(gomail.SMTPAuthPlain)
+	if address.Scheme == "smtps" || isLoopback(address.Hostname()) {
+		return gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin)
 	}
 	return gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover)
 }
@@ -80,24 +97,39 @@ func isLoopback(host string) bool {
 }
 
 // SendEmail renders and delivers email. id becomes its Message-ID, by which a mail client recognises
-// a repeated delivery. The error holds no address, since it is logged and stored with the job.
+// a repeated delivery. The error holds no address, since it is logged and stored with the job. It
+// wraps ErrPermanentRefusal when another attempt is pointless.
 func (s *Sender) SendEmail(ctx context.Context, id uuid.UUID, email Email, now time.Time) error {
 	message, err := s.buildMessage(id, email, now)
 	if err != nil {
 		return fmt.Errorf("build email %s: %w", id, err)
 	}
-	client, err := gomail.NewClient(s.host, s.options...)
-	if err != nil {
-		return fmt.Errorf("create SMTP client: %w", err)
-	}
-	err = client.DialAndSendWithContext(ctx, message)
+	err = s.sendMessage(ctx, message)
 	if err == nil || message.IsDelivered() {
 		return nil
 	}
 	if refusal, found := errors.AsType[*gomail.SendError](err); found {
-		return fmt.Errorf("send email %s: %s failed with SMTP code %d", id, refusal.Reason, refusal.ErrorCode())
+		err = describeRefusal(refusal)
 	}
 	return fmt.Errorf("send email %s: %w", id, err)
+}
+
+// sendMessage closes the connection itself, since go-mail leaves it open when STARTTLS, the login or QUIT fails.
+func (s *Sender) sendMessage(ctx context.Context, message *gomail.Msg) error {
+	ctx, closeConnection := context.WithCancel(ctx)
+	defer closeConnection()
+	dial := gomail.WithDialContextFunc(func(dialCtx context.Context, network, address string) (net.Conn, error) {
+		connection, err := s.dialer.DialContext(dialCtx, network, address)
+		if err == nil {
+			context.AfterFunc(ctx, func() { _ = connection.Close() }) // A successful QUIT has already closed it.
+		}
+		return connection, err
+	})
+	client, err := gomail.NewClient(s.host, append([]gomail.Option{dial}, s.options...)...)
+	if err != nil {
+		return fmt.Errorf("create SMTP client: %w", err)
+	}
+	return client.DialAndSendWithContext(ctx, message)
 }
 
 func (s *Sender) buildMessage(id uuid.UUID, email Email, now time.Time) (*gomail.Msg, error) {

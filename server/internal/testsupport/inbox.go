@@ -30,8 +30,10 @@ type Email struct {
 
 // Inbox is an SMTP server on the loopback interface.
 type Inbox struct {
-	// IsRefusing makes the server refuse every recipient, with a reply that quotes its address.
+	// IsRefusing makes the server refuse every recipient for now, with a reply that quotes its address.
 	IsRefusing atomic.Bool
+	// IsRefusingPermanently is IsRefusing with the reply for a mailbox that does not exist.
+	IsRefusingPermanently atomic.Bool
 	// IsDown makes the server close each connection before its greeting.
 	IsDown atomic.Bool
 	// WaitingDeliveryCount is the number of deliveries that BlockDeliveries holds.
@@ -143,6 +145,9 @@ func (s *smtpSession) Rcpt(address string, _ *smtp.RcptOptions) error {
 	defer s.inbox.deliveryLock.RUnlock()
 	if s.inbox.IsRefusing.Load() {
 		return &smtp.SMTPError{Code: 451, Message: address + " is unavailable"}
+	}
+	if s.inbox.IsRefusingPermanently.Load() {
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: address + " is unknown"}
 	}
 	s.recipients = append(s.recipients, address)
 	return nil
