@@ -61,8 +61,7 @@ func TestInterruptedBookingsAreRetriedWithoutLossOrDuplicate(t *testing.T) {
 		},
 		"PostgreSQL connections dropped": {
 			func(d *deployment, replica *process) *process {
-				d.ExecuteSQL(`SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
-					WHERE datname = current_database() AND application_name = $1`, replicaApplicationName)
+				d.dropReplicaConnections()
 				return replica
 			},
 			// A booking that had no connection yet proceeds on a new one.

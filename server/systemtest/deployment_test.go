@@ -85,13 +85,24 @@ func (d *deployment) ageJobs(duration time.Duration) {
 // blockTransitions stops every transition in mid-transaction, at its event, until unblock is called.
 func (d *deployment) blockTransitions() (unblock func()) {
 	d.t.Helper()
+	return d.blockWrites("case_events")
+}
+
+func (d *deployment) blockWrites(table string) (unblock func()) {
+	d.t.Helper()
 	tx, err := d.DB.Pool.Begin(d.t.Context())
 	require.NoError(d.t, err)
 	unblock = func() { _ = tx.Rollback(d.t.Context()) } // A second call has nothing to roll back.
 	d.t.Cleanup(unblock)
-	_, err = tx.Exec(d.t.Context(), "LOCK TABLE case_events IN EXCLUSIVE MODE")
+	_, err = tx.Exec(d.t.Context(), "LOCK TABLE "+table+" IN EXCLUSIVE MODE")
 	require.NoError(d.t, err)
 	return unblock
+}
+
+func (d *deployment) dropReplicaConnections() {
+	d.t.Helper()
+	d.ExecuteSQL(`SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
+		WHERE datname = current_database() AND application_name = $1`, replicaApplicationName)
 }
 
 func (d *deployment) waitForBlockedTransition() {

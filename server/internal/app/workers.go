@@ -27,7 +27,7 @@ func StartWorkers(ctx context.Context, dependencies Dependencies) (stop func() e
 	workers := river.NewWorkers()
 	mail.AddWorker(workers, dependencies.DB, dependencies.MailSender, dependencies.Clock, dependencies.Logger, dependencies.Metrics)
 	media.AddWorker(workers, dependencies.MediaStore)
-	maintenance.AddWorker(workers, dependencies.DB, dependencies.Clock)
+	maintenance.AddWorker(workers, dependencies.DB, dependencies.MediaStore, dependencies.Clock)
 	client, err := river.NewClient(riverpgxv5.New(dependencies.DB.Pool), &river.Config{
 		Logger:       dependencies.Logger,
 		Workers:      workers,

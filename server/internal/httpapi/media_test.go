@@ -6,7 +6,6 @@ import (
 	"image"
 	"image/jpeg"
 	"net/http"
-	"path/filepath"
 	"runtime"
 	"testing"
 	"time"
@@ -112,9 +111,7 @@ func TestNonVehicleIsRefusedAndNotStored(t *testing.T) {
 
 	server.NewGuest().UploadFile(generateJPEG(t, 64, 48)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeNotAVehicle)
 
-	files, err := filepath.Glob(filepath.Join(server.MediaDirectory, "*", "*"))
-	require.NoError(t, err)
-	assert.Empty(t, files)
+	assert.Empty(t, server.ListMediaFiles())
 }
 
 func TestUploadBeyondCapacityIsToldToRetry(t *testing.T) {

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"path/filepath"
 	"testing"
 
 	"github.com/samber/lo"
@@ -83,7 +82,7 @@ func TestGuestExpiryDeletesThePhotos(t *testing.T) {
 	c.Shop.Get(photoURL).RequireStatus(http.StatusNotFound)
 	c.Server.StartWorkers()
 	c.Server.WaitUntil("EXISTS (SELECT FROM river_job WHERE kind = 'delete_photo_files' AND state = 'completed')")
-	assert.Empty(t, lo.Must(filepath.Glob(filepath.Join(c.Server.MediaDirectory, "*", "*.jpg"))))
+	assert.Empty(t, c.Server.ListMediaFiles())
 	assert.Equal(t, api.SubmissionStatusExpired, c.GetShopCase().Submission.Status)
 }
 

@@ -33,13 +33,13 @@ func NewPeriodicJob() *river.PeriodicJob {
 }
 
 // AddWorker registers the worker of the job.
-func AddWorker(workers *river.Workers, db *database.DB, clock clock.Clock) {
+func AddWorker(workers *river.Workers, db *database.DB, store *media.Store, clock clock.Clock) {
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[arguments]) error {
-		return RunTasks(ctx, db, clock.Now())
+		return errors.Join(RunTasks(ctx, db, clock.Now()), media.DeleteInterruptedUploads(ctx, db, store))
 	}))
 }
 
-// RunTasks does everything that is due at now. A task that fails does not stop the others.
+// RunTasks does everything that the database has due at now. A task that fails does not stop the others.
 func RunTasks(ctx context.Context, db *database.DB, now time.Time) error {
 	return errors.Join(
 		repaircase.ApplyAllDeadlines(ctx, db, now),

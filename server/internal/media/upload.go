@@ -2,8 +2,6 @@ package media
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"image"
 
 	"github.com/google/uuid"
@@ -46,12 +44,8 @@ func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose P
 		return Photo{}, problem.Errorf(problem.NotAVehicle, "the photo does not show a vehicle")
 	}
 
-	// The files are written first, so that every row has its files.
-	if err := s.store.Save(uploaded.Key, renditions); err != nil {
-		return Photo{}, err
-	}
 	owner, now := caller.ToOwner(), s.clock.Now()
-	err = s.db.InsertMedia(ctx, dbgen.InsertMediaParams{
+	err = s.storePhoto(ctx, dbgen.InsertMediaParams{
 		Key:              uploaded.Key,
 		Purpose:          string(purpose),
 		UserID:           owner.UserID,
@@ -62,11 +56,8 @@ func (s *Service) UploadPhoto(ctx context.Context, caller auth.Caller, purpose P
 		QualityIssues:    enum.Convert[string](uploaded.QualityIssues),
 		CreatedAt:        now,
 		RetentionCheckAt: new(now.Add(unattachedPhotoLifetime)),
-	})
-	if err != nil {
-		return Photo{}, errors.Join(fmt.Errorf("insert media: %w", err), s.store.Delete(uploaded.Key))
-	}
-	return uploaded, nil
+	}, renditions)
+	return uploaded, err
 }
 
 // processImage decodes file and calls process, both within the limiter's capacity.

@@ -8,6 +8,7 @@ import (
 	"mime/multipart"
 	"net/http"
 	"sync"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -83,7 +84,13 @@ type FormPart struct {
 
 // PostForm sends parts, in order, as a multipart form.
 func (c *Client) PostForm(path string, parts ...FormPart) *Response {
-	tb := c.server.tb
+	c.server.tb.Helper()
+	contentType, content := EncodeForm(c.server.tb, parts...)
+	return c.Send(http.MethodPost, path, contentType, content)
+}
+
+// EncodeForm returns parts, in order, as a multipart body.
+func EncodeForm(tb testing.TB, parts ...FormPart) (contentType string, content []byte) {
 	tb.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
@@ -98,7 +105,7 @@ func (c *Client) PostForm(path string, parts ...FormPart) *Response {
 		require.NoError(tb, err)
 	}
 	require.NoError(tb, form.Close())
-	return c.Send(http.MethodPost, path, form.FormDataContentType(), body.Bytes())
+	return form.FormDataContentType(), body.Bytes()
 }
 
 // Send sends content unchanged.

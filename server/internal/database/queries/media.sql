@@ -2,6 +2,9 @@
 INSERT INTO media (key, purpose, user_id, device_hash, width, height, prediction, quality_issues, created_at, retention_check_at)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 
+-- name: HasMedia :one
+SELECT EXISTS (SELECT FROM media WHERE key = $1);
+
 -- name: GetMediaAccess :one
 SELECT media.user_id, media.device_hash,
        EXISTS (
