@@ -34,7 +34,7 @@ paths:
       description: |
         Takes JPEG, HEIC or PNG, detected from the content, and stores an upright JPEG of at most 1600 px
         without metadata. A `damage` photo is classified here. Errors: 413 `media_too_large` (over 10 MB or
-        64 megapixels), 415 `media_unsupported`, 422 `not_a_vehicle`, 503 `server_busy`.
+        64 megapixels), 415 `media_unsupported`, 422 `not_a_vehicle`, 503 `server_busy` or `storage_full`.
       requestBody:
         required: true
         content:
@@ -1461,6 +1461,7 @@ components:
         - shop_required
         - slot_taken
         - slot_unavailable
+        - storage_full
         - thread_closed
         - unauthenticated
         - validation_failed

@@ -19,7 +19,14 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const canRetry = hasErrorCode(error, 'unreachable', 'timeout', 'internal', 'server_busy');
+  const canRetry = hasErrorCode(
+    error,
+    'unreachable',
+    'timeout',
+    'internal',
+    'server_busy',
+    'storage_full',
+  );
   return (
     <>
       <ErrorNotice error={error} />

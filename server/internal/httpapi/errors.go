@@ -55,6 +55,7 @@ var statusesByCode = map[problem.Code]int{
 	problem.ShopRequired:            http.StatusConflict,
 	problem.SlotTaken:               http.StatusConflict,
 	problem.SlotUnavailable:         http.StatusConflict,
+	problem.StorageFull:             http.StatusServiceUnavailable,
 	problem.ThreadClosed:            http.StatusConflict,
 	problem.Unauthenticated:         http.StatusUnauthorized,
 	problem.ValidationFailed:        http.StatusUnprocessableEntity,

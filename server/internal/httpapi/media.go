@@ -7,6 +7,8 @@ import (
 	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"syscall"
+	"time"
 
 	"github.com/samber/lo"
 
@@ -19,29 +21,44 @@ import (
 	"galbe.fr/server/internal/vision"
 )
 
-// maxFormMemoryBytes is the size above which an upload waits in a temporary file.
-const maxFormMemoryBytes = 1 << 20
+const (
+	// maxFormMemoryBytes is the size above which an upload waits in a temporary file.
+	maxFormMemoryBytes    = 1 << 20
+	storageFullRetryDelay = time.Minute
+)
 
 func (s *Server) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	form, err := readUploadForm(request.Body)
-	if err != nil {
-		return nil, err
+	uploaded, err := s.uploadPhoto(ctx, request.Body)
+	if isStorageFull(err) {
+		s.Logger.ErrorContext(ctx, "storage full", "error", err)
+		return nil, &problem.Error{Code: problem.StorageFull, Detail: "no space is left for photos", RetryAfter: storageFullRetryDelay}
 	}
-	defer form.RemoveAll()
-	if fields := validateUploadForm(form); len(fields) > 0 {
-		return nil, problem.NewValidationError(fields...)
-	}
-	file, err := form.File["file"][0].Open()
-	if err != nil {
-		return nil, fmt.Errorf("open uploaded file: %w", err)
-	}
-	defer file.Close()
-
-	uploaded, err := s.Media.UploadPhoto(ctx, auth.GetCaller(ctx), media.Purpose(form.Value["purpose"][0]), file)
 	if err != nil {
 		return nil, err
 	}
 	return api.UploadMedia201JSONResponse(encodePhoto(uploaded)), nil
+}
+
+func (s *Server) uploadPhoto(ctx context.Context, body *multipart.Reader) (media.Photo, error) {
+	form, err := readUploadForm(body)
+	if err != nil {
+		return media.Photo{}, err
+	}
+	defer form.RemoveAll()
+	if fields := validateUploadForm(form); len(fields) > 0 {
+		return media.Photo{}, problem.NewValidationError(fields...)
+	}
+	file, err := form.File["file"][0].Open()
+	if err != nil {
+		return media.Photo{}, fmt.Errorf("open uploaded file: %w", err)
+	}
+	defer file.Close()
+	return s.Media.UploadPhoto(ctx, auth.GetCaller(ctx), media.Purpose(form.Value["purpose"][0]), file)
+}
+
+// isStorageFull covers a full file system, an exhausted quota and a limit on file size.
+func isStorageFull(err error) bool {
+	return errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG)
 }
 
 func (s *Server) GetMedia(ctx context.Context, request api.GetMediaRequestObject) (api.GetMediaResponseObject, error) {

@@ -43,6 +43,7 @@ const (
 	ShopRequired            Code = "shop_required"
 	SlotTaken               Code = "slot_taken"
 	SlotUnavailable         Code = "slot_unavailable"
+	StorageFull             Code = "storage_full"
 	ThreadClosed            Code = "thread_closed"
 	Unauthenticated         Code = "unauthenticated"
 	ValidationFailed        Code = "validation_failed"

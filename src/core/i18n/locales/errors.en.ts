@@ -41,6 +41,7 @@ export const errorsEn: ErrorTexts = {
     shop_required: 'Register your shop first.',
     slot_taken: 'Slot just taken',
     slot_unavailable: 'This slot is no longer offered. Choose another.',
+    storage_full: 'We cannot store photos right now. The problem is on our side: try again later.',
     thread_closed: 'This conversation is closed.',
     timeout: 'The server took too long to answer. Nothing was lost.',
     unauthenticated: 'Your session has ended. Sign in again.',

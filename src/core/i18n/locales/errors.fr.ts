@@ -36,6 +36,8 @@ export const errorsFr: ErrorTexts = {
     shop_required: 'Enregistrez d’abord votre atelier.',
     slot_taken: 'Ce créneau vient d’être pris',
     slot_unavailable: 'Ce créneau n’est plus proposé. Choisissez-en un autre.',
+    storage_full:
+      'Nous ne pouvons pas enregistrer de photos pour le moment. Le problème vient de chez nous : réessayez plus tard.',
     thread_closed: 'Cette conversation est close.',
     timeout: 'Le serveur a mis trop de temps à répondre. Rien n’est perdu.',
     unauthenticated: 'Votre session a expiré. Reconnectez-vous.',
