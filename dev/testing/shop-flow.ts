@@ -1,5 +1,6 @@
 import type { Schemas } from '../../src/core/api/types';
 import { REPAIRER_USER } from '../fake-api/resources/accounts';
+import { createShopTable, SHOP } from '../fake-api/resources/shop';
 import { createShopCaseTable } from '../fake-api/resources/shop-cases';
 import { createSignedInEnvironment } from './account-flow';
 import { renderApp, type TestApp } from './render-app';
@@ -21,6 +22,17 @@ export async function createShopEnvironment(
 
 export async function renderShop(shopCases: readonly ShopCase[]): Promise<TestApp> {
   return renderApp(await createShopEnvironment(shopCases));
+}
+
+/** Replaces the repairer's shop on the server with `SHOP` and `changes`. */
+export function storeShop({ api }: TestEnvironment, changes: Partial<Schemas['Shop']>): void {
+  api.database.getTable(createShopTable).set(REPAIRER_USER.id, { ...SHOP, ...changes });
+}
+
+export async function renderWithShop(changes: Partial<Schemas['Shop']> = {}): Promise<TestApp> {
+  const environment = await createSignedInEnvironment(REPAIRER_USER);
+  storeShop(environment, changes);
+  return renderApp(environment);
 }
 
 export async function openRepairerAccount(): Promise<void> {

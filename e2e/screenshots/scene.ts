@@ -17,6 +17,8 @@ export interface Scene {
   readonly call?: string;
   /** The fields that replace those of the response to `call`. Adds "empty". */
   readonly empty?: object;
+  /** Replaces fields of one response in the content, for a state that the seed does not have. */
+  readonly override?: { readonly call: string; readonly fields: object };
   /** Launches the app without a network, and so without data. */
   readonly startsOffline?: boolean;
   /** Runs in English, once the content is on screen. */

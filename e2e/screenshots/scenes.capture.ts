@@ -59,7 +59,8 @@ async function captureState(gallery: Gallery, scene: Scene, state: string): Prom
 }
 
 async function captureScene(gallery: Gallery, scene: Scene): Promise<void> {
-  await gallery.restoreCalls();
+  const { override } = scene;
+  await (override ? gallery.replaceFields(override.call, override.fields) : gallery.restoreCalls());
   await gallery.openScene(scene);
   await captureState(gallery, scene, 'content');
 
