@@ -8,22 +8,18 @@ import {
   eraseQueryCache,
 } from '../core/query/query-client';
 import type { Services } from '../core/services';
-import { SessionManager } from '../core/session/session-manager';
+import { SessionManager, type ServerData } from '../core/session/session-manager';
 import { createSessionMiddleware } from '../core/session/session-middleware';
 import { getCredentialHeaders, loadSessionStore } from '../core/session/session-store';
 import { monitorWrites } from '../core/storage/monitored-storage';
 import { DraftStore } from '../features/estimate/store/draft-store';
 import {
-  discardMessageDrafts,
   loadMessageDraftStore,
   type MessageDraftStore,
 } from '../features/messages/store/message-draft-store';
-import {
-  discardOnboarding,
-  loadOnboardingStore,
-  type OnboardingStore,
-} from '../features/shop/store/onboarding-store';
+import { loadOnboardingStore, type OnboardingStore } from '../features/shop/store/onboarding-store';
 import type { Platform } from '../platform/platform';
+import { StoredUserInput } from './user-input';
 
 export interface AppState {
   readonly services: Services;
@@ -49,11 +45,11 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
   const queryClient = createQueryClient();
   const queryPersister = createQueryPersister(platform.storage);
 
-  const sessionManager = new SessionManager(platform, sessionStore, {
-    refreshServerData() {
+  const serverData: ServerData = {
+    refresh() {
       void queryClient.invalidateQueries();
     },
-    async eraseServerData() {
+    async erase() {
       await Promise.all([
         eraseQueryCache(queryClient, queryPersister),
         platform.reminders.cancelAll(),
@@ -62,13 +58,14 @@ export async function loadAppState(platform: Platform): Promise<AppState> {
       // This comes after `removeFiles`, whose directory is in the same cache.
       await platform.photoFiles.clearCache();
     },
-    eraseUserInput() {
-      draftStore.discardDraft();
-      discardOnboarding(onboardingStore, platform.photoFiles);
-      discardMessageDrafts(messageDraftStore, platform.photoFiles);
-      preferencesStore.setState({ postcode: undefined, policy: undefined });
-    },
-  });
+  };
+  const userInput = await StoredUserInput.load(
+    { draftStore, messageDraftStore, onboardingStore, preferencesStore },
+    storage,
+    platform.photoFiles,
+  );
+  const sessionManager = new SessionManager(platform, sessionStore, { serverData, userInput });
+  sessionManager.reconcileUserInput();
 
   const api = createApiClient(platform.apiUrl, () => getCredentialHeaders(sessionStore.getState()));
   api.use(createSessionMiddleware(sessionStore, sessionManager));

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../platform/platform';
 import type { Language } from '../i18n/language';
 import { loadPersistedStore } from '../storage/persisted-store';
 
-interface Preferences {
+export interface Preferences {
   /** The postcode of the latest search, which selects the offers on Home. */
   readonly postcode?: string;
   /** The driver's insurance figures as typed. They never leave the phone. */

@@ -10,44 +10,66 @@ import {
   type SessionStore,
 } from './session-store';
 
-/** What the phone holds for the current identity. Each function clears the memory synchronously. */
-export interface LocalData {
+/** The phone's copies of the server's data. */
+export interface ServerData {
   /** Loads the data on screen again, and keeps it meanwhile. */
-  refreshServerData(): void;
-  /** Erases the copies of the server's data: the query cache, the reminders and shared files. */
-  eraseServerData(): Promise<void>;
-  /** Erases the user's input: every draft with its photos, the postcode and the insurance policy. */
-  eraseUserInput(): void;
+  refresh(): void;
+  /** Erases the query cache, the reminders and shared files. It clears the memory synchronously. */
+  erase(): Promise<void>;
+}
+
+/** Every draft with its photos, the postcode and the insurance policy. */
+export interface UserInput {
+  isSuspended(): boolean;
+  /** Hides the input, and keeps it for `userId`. */
+  suspend(userId: string): void;
+  /** Restores the suspended input if it belongs to `userId`, and erases it otherwise. */
+  resume(userId: string): void;
+  erase(): void;
+}
+
+interface LocalData {
+  readonly serverData: ServerData;
+  readonly userInput: UserInput;
 }
 
 /** Changes the identity of the phone, and keeps each identity's data apart. */
 export class SessionManager {
   private readonly platform: Platform;
   private readonly store: SessionStore;
-  private readonly localData: LocalData;
+  private readonly serverData: ServerData;
+  private readonly userInput: UserInput;
   private attachCall?: { readonly session: Session; readonly result: Promise<void> };
 
-  constructor(platform: Platform, store: SessionStore, localData: LocalData) {
+  constructor(platform: Platform, store: SessionStore, { serverData, userInput }: LocalData) {
     this.platform = platform;
     this.store = store;
-    this.localData = localData;
+    this.serverData = serverData;
+    this.userInput = userInput;
+  }
+
+  /** Matches the stored input to the stored session, which is written separately. Call it at launch. */
+  reconcileUserInput(): void {
+    const { account, expiredUser } = this.store.getState();
+    if (account) {
+      this.userInput.resume(account.user.id);
+    } else if (expiredUser && !this.userInput.isSuspended()) {
+      this.userInput.suspend(expiredUser.id);
+    }
   }
 
   /** A driver inherits the guest's data. A failure to attach it does not fail the sign-in. */
   async startSession(account: Schemas['Session']): Promise<void> {
-    const { deviceId, expiredUser } = this.store.getState();
+    const { deviceId } = this.store.getState();
     const isDriver = account.user.role === 'driver';
-    const isDifferentUser = expiredUser !== undefined && expiredUser.id !== account.user.id;
     const saved = this.replaceSession({ deviceId, account, isAttachPending: isDriver });
+    this.userInput.resume(account.user.id);
 
-    if (isDifferentUser) {
-      this.localData.eraseUserInput();
-    }
     if (isDriver) {
       void Promise.allSettled([this.attachRequests()]);
       await saved;
     } else {
-      await Promise.all([saved, this.localData.eraseServerData()]);
+      await Promise.all([saved, this.serverData.erase()]);
     }
   }
 
@@ -87,16 +109,24 @@ export class SessionManager {
   /** Makes the phone a new guest, with none of the previous identity's data. */
   async resetIdentity(endReason: Exclude<EndReason, 'expired'>): Promise<void> {
     const saved = this.replaceSession({ deviceId: this.platform.createUuid(), endReason });
-    this.localData.eraseUserInput();
-    await Promise.all([saved, this.localData.eraseServerData()]);
+    this.userInput.erase();
+    await Promise.all([saved, this.serverData.erase()]);
   }
 
-  /** Ends a session that the server refused. The draft stays for the same user's next sign-in. */
+  /** Ends a session that the server refused. Its user's input is hidden until they sign in again. */
   async expireSession(): Promise<void> {
     const { deviceId, account } = this.store.getState();
-    const expiredUser = account && { id: account.user.id, email: account.user.email };
-    const saved = this.replaceSession({ deviceId, expiredUser, endReason: 'expired' });
-    await Promise.all([saved, this.localData.eraseServerData()]);
+    if (!account) {
+      return;
+    }
+    const { id, email } = account.user;
+    const saved = this.replaceSession({
+      deviceId,
+      expiredUser: { id, email },
+      endReason: 'expired',
+    });
+    this.userInput.suspend(id);
+    await Promise.all([saved, this.serverData.erase()]);
   }
 
   private async sendAttach(session: Session): Promise<void> {
@@ -109,7 +139,7 @@ export class SessionManager {
       throw error;
     }
     await this.updateSession(session, { isAttachPending: false });
-    this.localData.refreshServerData();
+    this.serverData.refresh();
   }
 
   /** Creates a client that keeps the credentials of `session` after the identity has changed. */

@@ -15,8 +15,8 @@ export interface Session {
   readonly account?: Schemas['Session'];
   /** The requests of `deviceId` have yet to be moved to the account. */
   readonly isAttachPending?: boolean;
-  /** The user whose token the server refused. The draft on the phone is still theirs. */
-  readonly expiredUser?: Pick<Schemas['User'], 'id' | 'email'>;
+  /** The user whose token the server refused. `email` is not stored, so a later launch hides it. */
+  readonly expiredUser?: { readonly id: string; readonly email?: string };
   /** Why the previous session ended. It is not stored, so it lasts until the app closes. */
   readonly endReason?: EndReason;
 }
@@ -24,7 +24,8 @@ export interface Session {
 export type SessionStore = StoreApi<Session>;
 
 export async function saveSession(platform: Platform, session: Session): Promise<void> {
-  const storedSession: Session = { ...session, endReason: undefined };
+  const expiredUser = session.expiredUser && { id: session.expiredUser.id };
+  const storedSession: Session = { ...session, expiredUser, endReason: undefined };
   await platform.keystore.setItem(SESSION_KEY, JSON.stringify(storedSession));
   await platform.storage.setItem(INSTALLATION_KEY, 'true');
 }

@@ -6,7 +6,7 @@ import { removePhotoFiles } from '../../photos/data/photo-files';
 import type { SectionName } from '../domain/sections';
 import { EMPTY_SHOP_FORM, type ShopFormValues } from '../domain/shop-form';
 
-interface OnboardingDraft {
+export interface OnboardingDraft {
   /** The current step. Without it, the introduction is shown. */
   readonly section?: SectionName;
   readonly values: ShopFormValues;
@@ -15,15 +15,15 @@ interface OnboardingDraft {
 /** The registration in progress, stored on the phone at each edit. */
 export type OnboardingStore = StoreApi<OnboardingDraft>;
 
-const EMPTY_DRAFT: OnboardingDraft = { values: EMPTY_SHOP_FORM };
+export const EMPTY_ONBOARDING: OnboardingDraft = { values: EMPTY_SHOP_FORM };
 
 export function loadOnboardingStore(storage: KeyValueStorage): Promise<OnboardingStore> {
-  return loadPersistedStore({ storage, key: 'onboarding', initialState: EMPTY_DRAFT });
+  return loadPersistedStore({ storage, key: 'onboarding', initialState: EMPTY_ONBOARDING });
 }
 
 export function discardOnboarding(store: OnboardingStore, photoFiles: PhotoFiles): void {
   removePhotoFiles(photoFiles, store.getState().values.photos);
-  store.setState(EMPTY_DRAFT, true);
+  store.setState(EMPTY_ONBOARDING, true);
 }
 
 export const OnboardingContext = createContext<OnboardingStore | null>(null);
