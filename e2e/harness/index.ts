@@ -8,6 +8,7 @@ export * from './clock';
 export * from './curator';
 export * from './estimate';
 export * from './fixtures';
+export * from './network';
 export * from './onboarding';
 export * from './page';
 export * from './photos';
