@@ -85,16 +85,16 @@ func (d *deployment) ageJobs(duration time.Duration) {
 // blockTransitions stops every transition in mid-transaction, at its event, until unblock is called.
 func (d *deployment) blockTransitions() (unblock func()) {
 	d.t.Helper()
-	return d.blockWrites("case_events")
+	return d.lockTable("case_events", "EXCLUSIVE")
 }
 
-func (d *deployment) blockWrites(table string) (unblock func()) {
+func (d *deployment) lockTable(table, mode string) (unblock func()) {
 	d.t.Helper()
 	tx, err := d.DB.Pool.Begin(d.t.Context())
 	require.NoError(d.t, err)
 	unblock = func() { _ = tx.Rollback(d.t.Context()) } // A second call has nothing to roll back.
 	d.t.Cleanup(unblock)
-	_, err = tx.Exec(d.t.Context(), "LOCK TABLE "+table+" IN EXCLUSIVE MODE")
+	_, err = tx.Exec(d.t.Context(), "LOCK TABLE "+table+" IN "+mode+" MODE")
 	require.NoError(d.t, err)
 	return unblock
 }
@@ -107,8 +107,13 @@ func (d *deployment) dropReplicaConnections() {
 
 func (d *deployment) waitForBlockedTransition() {
 	d.t.Helper()
+	d.waitForBlockedQuery("case_events")
+}
+
+func (d *deployment) waitForBlockedQuery(table string) {
+	d.t.Helper()
 	d.WaitUntil(`EXISTS (SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = database
-		WHERE datname = current_database() AND relation = 'case_events'::regclass AND NOT granted)`)
+		WHERE datname = current_database() AND relation = '` + table + `'::regclass AND NOT granted)`)
 }
 
 // countRowsByTable leaves out the tables that change without a use case succeeding. It counts emails by

@@ -72,7 +72,7 @@ func TestFilesOfAnUploadKilledBeforeItsRowAreDeleted(t *testing.T) {
 	d := newDeployment(t)
 	replica := d.startReplica()
 	guest := d.NewGuest().WithBaseURL(replica.waitForURL())
-	unblock := d.blockWrites("media")
+	unblock := d.lockTable("media", "EXCLUSIVE")
 	contentType, body := testsupport.EncodeForm(t, listMessagePhotoParts(smallPhoto)...)
 	go func() { _, _ = guest.TrySend(http.MethodPost, "/media", contentType, body) }() // The kill makes it fail.
 	d.WaitUntil(`EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE '-- name: InsertMedia %')`)

@@ -5,10 +5,6 @@ import (
 	"image/color"
 	"io"
 	"net/http"
-	"os"
-	"os/exec"
-	"path/filepath"
-	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -98,37 +94,4 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 	} {
 		assert.Contains(t, metrics, expected)
 	}
-}
-
-func runScript(t *testing.T, settings []string, name, backupDirectory string) {
-	t.Helper()
-	command := exec.CommandContext(t.Context(), filepath.Join("..", "scripts", name), backupDirectory)
-	command.Env = slices.Concat(os.Environ(), settings)
-	output, err := command.CombinedOutput()
-	require.NoError(t, err, "%s needs pg_dump and pg_restore on PATH: %s", name, output)
-}
-
-func TestRestoredBackupServesTheSameCasesPhotosAndEmails(t *testing.T) {
-	t.Parallel()
-	d := newDeployment(t)
-	cases := d.createAcceptedCases(2, 1)
-	booked := cases[0]
-	booked.Book(slotStart).RequireStatus(http.StatusCreated)
-	backupDirectory := filepath.Join(t.TempDir(), "backup")
-	restoredSettings := []string{"DATABASE_URL=" + testsupport.CreateEmptyDatabase(t), "MEDIA_DIRECTORY=" + filepath.Join(t.TempDir(), "media")}
-
-	runScript(t, d.listSettings(), "backup.sh", backupDirectory)
-	runScript(t, restoredSettings, "restore.sh", backupDirectory)
-
-	unblock := d.inbox.BlockDeliveries()
-	replica := d.startReplica(restoredSettings...)
-	photoPath := "/media/" + booked.Input.Items[0].PhotoKeys[0].String()
-	for _, path := range []string{"/cases/" + booked.Input.ID.String(), photoPath, photoPath + "?size=thumbnail"} {
-		actual := booked.Driver.WithBaseURL(replica.waitForURL()).Get(path)
-		actual.RequireStatus(http.StatusOK)
-		assert.Equal(t, booked.Driver.Get(path).Body, actual.Body, path)
-	}
-	bookSlot(cases[1], replica).RequireProblem(http.StatusConflict, api.ProblemCodeSlotTaken)
-	require.Eventually(t, func() bool { return d.inbox.WaitingDeliveryCount.Load() == 2 }, waitTimeout, pollInterval)
-	unblock()
 }

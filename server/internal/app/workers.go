@@ -26,7 +26,7 @@ const (
 func StartWorkers(ctx context.Context, dependencies Dependencies) (stop func() error, err error) {
 	workers := river.NewWorkers()
 	mail.AddWorker(workers, dependencies.DB, dependencies.MailSender, dependencies.Clock, dependencies.Logger, dependencies.Metrics)
-	media.AddWorker(workers, dependencies.MediaStore)
+	media.AddWorker(workers, dependencies.DB, dependencies.MediaStore)
 	maintenance.AddWorker(workers, dependencies.DB, dependencies.MediaStore, dependencies.Clock)
 	client, err := river.NewClient(riverpgxv5.New(dependencies.DB.Pool), &river.Config{
 		Logger:       dependencies.Logger,

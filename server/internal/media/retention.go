@@ -17,6 +17,7 @@ import (
 const (
 	unattachedPhotoLifetime = 24 * time.Hour
 	retentionBatchSize      = 500
+	backupRetryDelay        = time.Minute
 )
 
 // ScheduleRetentionCheck marks the photos of a request whose items are about to be replaced, so that
@@ -68,9 +69,19 @@ type deleteFilesArguments struct {
 
 func (deleteFilesArguments) Kind() string { return "delete_photo_files" }
 
-// AddWorker registers the worker that removes the files of deleted photos from store.
-func AddWorker(workers *river.Workers, store *Store) {
-	river.AddWorker(workers, river.WorkFunc(func(_ context.Context, job *river.Job[deleteFilesArguments]) error {
-		return errors.Join(lo.Map(job.Args.Keys, func(key uuid.UUID, _ int) error { return store.Delete(key) })...)
+// AddWorker registers the worker that removes the files of deleted photos from store. It waits for the
+// end of a backup, whose dump can still hold their rows.
+func AddWorker(workers *river.Workers, db *database.DB, store *Store) {
+	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[deleteFilesArguments]) error {
+		return db.RunTransaction(ctx, func(tx database.Tx) error {
+			isLocked, err := tx.TryLockPhotoFiles(ctx)
+			if err != nil {
+				return database.WrapError(err, "lock photo files")
+			}
+			if !isLocked {
+				return river.JobSnooze(backupRetryDelay)
+			}
+			return errors.Join(lo.Map(job.Args.Keys, func(key uuid.UUID, _ int) error { return store.Delete(key) })...)
+		})
 	}))
 }

@@ -76,6 +76,10 @@ WHERE key = ANY (@keys::uuid[])
   AND NOT EXISTS (SELECT FROM repairer_photos WHERE repairer_photos.media_key = media.key)
 RETURNING key;
 
+-- name: TryLockPhotoFiles :one
+-- scripts/backup.sh holds this lock exclusively.
+SELECT pg_try_advisory_xact_lock_shared(4652001)::boolean;
+
 -- name: ListOwnedMediaKeys :many
 SELECT key FROM media WHERE user_id = @user_id OR device_hash = @device_hash;
 
