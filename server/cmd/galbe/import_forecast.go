@@ -43,7 +43,7 @@ func newImportForecastCommand() *cobra.Command {
 	}
 }
 
-// summariseImport shows the dates as they were read, which exposes a file with month-first dates.
+// summariseImport shows the dates as they were read, which exposes a single month-first date.
 func summariseImport(forecasts []weather.Forecast) string {
 	dates := lo.Map(forecasts, func(forecast weather.Forecast, _ int) time.Time { return forecast.Date })
 	return fmt.Sprintf("Imported forecasts from %s to %s (rows: %d, departments: %d)",

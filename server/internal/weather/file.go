@@ -120,5 +120,16 @@ func parseRecords(records []record, header, departments []string) ([]Forecast, e
 		}
 		forecasts[index], linesByKey[key] = forecast, current.line
 	}
+	if hasMonthFirstDates(forecasts) {
+		return nil, fmt.Errorf("line %d: the dates are months apart, so they seem to be month first; write 2027-01-31 or 31/01/2027", records[0].line)
+	}
 	return forecasts, nil
+}
+
+// hasMonthFirstDates recognises consecutive days whose day and month were swapped: they all fall on
+// the same day of different months. With a day above 12, such a date is refused as invalid.
+func hasMonthFirstDates(forecasts []Forecast) bool {
+	days := lo.UniqMap(forecasts, func(forecast Forecast, _ int) int { return forecast.Date.Day() })
+	months := lo.UniqMap(forecasts, func(forecast Forecast, _ int) time.Month { return forecast.Date.Month() })
+	return len(days) == 1 && len(months) > 1
 }

@@ -72,3 +72,9 @@ func TestRefusalNamesTheLineAndTheCause(t *testing.T) {
 		assert.ErrorContains(t, err, expected)
 	}
 }
+
+func TestMonthFirstDatesAreRefused(t *testing.T) {
+	_, err := weather.ParseFile([]byte(header+"01,02/01/2027,rain,1,6,80\n01,02/02/2027,rain,1,6,80\n"), departments)
+
+	assert.ErrorContains(t, err, "month first")
+}
