@@ -32,11 +32,11 @@ func (p *Parser) Err() error {
 
 // ParseText trims a required text.
 func (p *Parser) ParseText(field, input string) string {
-	text := strings.TrimSpace(input)
-	if text == "" {
+	if isBlankText(input) {
 		p.AddError(field, problem.FieldRequired)
+		return ""
 	}
-	return text
+	return strings.TrimSpace(input)
 }
 
 // ParseLine is ParseText for a single line, which has no control character.
@@ -50,7 +50,7 @@ func (p *Parser) ParseLine(field, input string) string {
 
 // ParseOptionalLine is ParseLine for a field that can be blank.
 func (p *Parser) ParseOptionalLine(field, input string) string {
-	if strings.TrimSpace(input) == "" {
+	if isBlankText(input) {
 		return ""
 	}
 	return p.ParseLine(field, input)
@@ -84,6 +84,10 @@ func RemoveSeparators(input string) string {
 		}
 		return r
 	}, input)
+}
+
+func isBlankText(input string) bool {
+	return strings.TrimFunc(input, isBlank) == ""
 }
 
 // isBlank includes the invisible marks that come with text pasted from a contact card.

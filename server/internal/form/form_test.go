@@ -38,6 +38,16 @@ func TestParseMobile(t *testing.T) {
 	})
 }
 
+func TestOverseasMobileGetsItsOwnCountryCode(t *testing.T) {
+	assertParses(t, (*form.Parser).ParseMobile, map[string]string{
+		"06 92 12 34 56": "+262692123456", "0690 00 12 34": "+590690001234", "06 96 20 12 34": "+596696201234", "06 95 12 34 56": "+33695123456",
+	})
+}
+
+func TestInvisibleTextIsMissing(t *testing.T) {
+	assertParses(t, (*form.Parser).ParseLine, map[string]string{"\u200b": "", "\u202a \u202c": "", " Zoé ": "Zoé"})
+}
+
 func TestParsePhoneAcceptsALandline(t *testing.T) {
 	assertParses(t, (*form.Parser).ParsePhone, map[string]string{"01 99 00 12 34": "+33199001234"})
 }

@@ -11,6 +11,8 @@ import (
 
 const frenchPrefix = "+33"
 
+var overseasRegions = []string{"GP", "MQ", "GF", "RE", "YT"}
+
 // French numbers are matched more loosely than their allocated ranges, which change.
 var (
 	frenchMobilePattern = regexp.MustCompile(`^\+33[67]\d{8}$`)
@@ -33,7 +35,7 @@ func (p *Parser) parsePhone(field, input string, frenchPattern *regexp.Regexp) s
 	if compact == "" {
 		return ""
 	}
-	if number, err := phonenumbers.Parse(compact, "FR"); err == nil && typedPhonePattern.MatchString(compact) {
+	if number, err := parseNumber(compact); err == nil && typedPhonePattern.MatchString(compact) {
 		phone := phonenumbers.Format(number, phonenumbers.E164)
 		if frenchPattern.MatchString(phone) || !strings.HasPrefix(phone, frenchPrefix) && phonenumbers.IsValidNumber(number) {
 			return phone
@@ -41,6 +43,21 @@ func (p *Parser) parsePhone(field, input string, frenchPattern *regexp.Regexp) s
 	}
 	p.AddError(field, problem.FieldInvalid)
 	return ""
+}
+
+// parseNumber gives a mobile of the overseas departments its own country code. It is typed with a
+// leading 06 too, but cannot be reached under +33.
+func parseNumber(compact string) (*phonenumbers.PhoneNumber, error) {
+	number, err := phonenumbers.Parse(compact, "FR")
+	if err != nil || phonenumbers.IsValidNumber(number) || !strings.HasPrefix(compact, "06") {
+		return number, err
+	}
+	for _, region := range overseasRegions {
+		if overseas, err := phonenumbers.Parse(compact, region); err == nil && phonenumbers.IsValidNumber(overseas) {
+			return overseas, nil
+		}
+	}
+	return number, nil
 }
 
 // FormatPhone returns an E.164 number as people read it: "06 12 34 56 78", or with its country code.
