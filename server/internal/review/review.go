@@ -4,6 +4,7 @@ package review
 import (
 	"context"
 	"errors"
+	"regexp"
 	"strings"
 	"time"
 
@@ -41,8 +42,15 @@ func newReview(row dbgen.Review, authorName *string) Review {
 	return Review{ID: row.ID, Stars: row.Stars, Text: row.Text, AuthorName: abbreviateName(lo.FromPtr(authorName)), CreatedAt: row.CreatedAt}
 }
 
-// abbreviateName turns "Camille Martin" into "Camille M.".
+// familyNameFirstPattern matches the order of French forms, "MARTIN Camille". Fewer than four capitals
+// are taken for initials or a title.
+var familyNameFirstPattern = regexp.MustCompile(`^(\p{Lu})[\p{Lu}'’ -]{3,} (\p{Lu}\p{Ll}\S*)`)
+
+// abbreviateName turns "Camille Martin" and "MARTIN Camille" into "Camille M.".
 func abbreviateName(name string) string {
+	if groups := familyNameFirstPattern.FindStringSubmatch(name); groups != nil {
+		return groups[2] + " " + groups[1] + "."
+	}
 	words := strings.Fields(name)
 	if len(words) < 2 {
 		return name
