@@ -4,12 +4,12 @@ import (
 	"strings"
 	"time"
 
-	"github.com/goodsign/monday"
 	"github.com/samber/lo"
 	"golang.org/x/text/language"
 
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/form"
+	"galbe.fr/server/internal/longdate"
 	"galbe.fr/server/internal/money"
 )
 
@@ -26,8 +26,6 @@ type wording struct {
 // locale holds the texts and formats of one language.
 type locale struct {
 	tag        language.Tag
-	dateLocale monday.Locale
-	dateLayout string
 	timeLayout string
 	// dateTimeSeparator joins a date and a time.
 	dateTimeSeparator string
@@ -83,12 +81,12 @@ func (l locale) formatFacts(facts Facts) map[field]string {
 	if appointment := facts.Appointment; appointment != nil {
 		values[fieldSlot] = l.formatDateTime(appointment.Start)
 		values[fieldCancelledSlot] = values[fieldSlot]
-		values[fieldReadyDate] = monday.Format(appointment.ReadyOn, l.dateLayout, l.dateLocale)
+		values[fieldReadyDate] = longdate.FormatDateWithWeekday(l.tag, appointment.ReadyOn)
 	}
 	return values
 }
 
 func (l locale) formatDateTime(instant time.Time) string {
 	instant = instant.In(clock.Paris)
-	return monday.Format(instant, l.dateLayout, l.dateLocale) + l.dateTimeSeparator + instant.Format(l.timeLayout)
+	return longdate.FormatDateWithWeekday(l.tag, instant) + l.dateTimeSeparator + instant.Format(l.timeLayout)
 }

@@ -1,14 +1,11 @@
 package mail
 
 import (
-	"github.com/goodsign/monday"
 	"golang.org/x/text/language"
 )
 
 var english = locale{
 	tag:                language.BritishEnglish,
-	dateLocale:         monday.LocaleEnGB,
-	dateLayout:         "Monday 2 January 2006",
 	timeLayout:         "15:04",
 	dateTimeSeparator:  " at ",
 	labelSeparator:     ": ",

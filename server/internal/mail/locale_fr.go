@@ -1,14 +1,11 @@
 package mail
 
 import (
-	"github.com/goodsign/monday"
 	"golang.org/x/text/language"
 )
 
 var french = locale{
 	tag:                language.French,
-	dateLocale:         monday.LocaleFrFR,
-	dateLayout:         "Monday 2 January 2006",
 	timeLayout:         "15\u00a0h\u00a004",
 	dateTimeSeparator:  " à ",
 	labelSeparator:     "\u00a0: ",

@@ -5,20 +5,19 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/goodsign/monday"
 	"github.com/samber/lo"
 	"golang.org/x/text/language"
 
 	"galbe.fr/server/internal/clock"
+	"galbe.fr/server/internal/longdate"
 	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/vision"
 )
 
 // locale holds the texts of one language.
 type locale struct {
-	tag        language.Tag
-	dateLocale monday.Locale
-	title      string
+	tag   language.Tag
+	title string
 	// subtitleFormat receives the reference and the date of completion.
 	subtitleFormat string
 	// omissionFormat receives omissionMark.
@@ -48,7 +47,7 @@ func selectLocale(languageCode string) locale {
 }
 
 func (l locale) formatDate(instant time.Time) string {
-	return monday.Format(instant.In(clock.Paris), "2 January 2006", l.dateLocale)
+	return longdate.FormatDate(l.tag, instant.In(clock.Paris))
 }
 
 func (l locale) describeItem(item Item) string {

@@ -1,7 +1,6 @@
 package summarypdf
 
 import (
-	"github.com/goodsign/monday"
 	"golang.org/x/text/language"
 
 	"galbe.fr/server/internal/pricing"
@@ -10,7 +9,6 @@ import (
 
 var english = locale{
 	tag:            language.BritishEnglish,
-	dateLocale:     monday.LocaleEnGB,
 	title:          "Repair summary",
 	subtitleFormat: "Case %s · Completed on %s",
 	omissionFormat: "%s stands for characters that this document cannot print, such as emoji or Arabic and Chinese script. The full text is in the Galbe app.",

@@ -1,7 +1,6 @@
 package summarypdf
 
 import (
-	"github.com/goodsign/monday"
 	"golang.org/x/text/language"
 
 	"galbe.fr/server/internal/pricing"
@@ -10,7 +9,6 @@ import (
 
 var french = locale{
 	tag:            language.French,
-	dateLocale:     monday.LocaleFrFR,
 	title:          "Récapitulatif de réparation",
 	subtitleFormat: "Dossier %s · Terminé le %s",
 	omissionFormat: "%s remplace des caractères que ce document ne peut pas imprimer, comme les émojis ou les écritures arabe et chinoise. Le texte complet figure dans l’application Galbe.",
