@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"strings"
 
+	"galbe.fr/server/internal/form"
 	"galbe.fr/server/internal/problem"
 )
 
@@ -23,11 +24,7 @@ var (
 	ErrOutsideCoverage = errors.New("position is outside metropolitan France")
 )
 
-var (
-	// separatorPattern includes the invisible format characters that pasted text can contain.
-	separatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Cf}.-]`)
-	postcodePattern  = regexp.MustCompile(`^[0-9]{5}$`)
-)
+var postcodePattern = regexp.MustCompile(`^[0-9]{5}$`)
 
 // Postcode is a postal area of metropolitan France.
 type Postcode struct {
@@ -40,7 +37,7 @@ type Postcode struct {
 // FindPostcode returns the postcode that input names, ignoring spaces, dots and hyphens.
 // The error wraps ErrInvalidPostcode, ErrOverseasPostcode or ErrUnknownPostcode.
 func (t *Table) FindPostcode(input string) (Postcode, error) {
-	code := separatorPattern.ReplaceAllString(input, "")
+	code := form.RemoveSeparators(input)
 	if !postcodePattern.MatchString(code) {
 		return Postcode{}, fmt.Errorf("find postcode %q: %w", input, ErrInvalidPostcode)
 	}

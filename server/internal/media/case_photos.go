@@ -31,29 +31,20 @@ func AttachCasePhotos(ctx context.Context, tx database.Tx, caller auth.Caller, a
 	if len(attachment.Keys) == 0 {
 		return nil
 	}
-	photosByKey, err := LockAttachablePhotos(ctx, tx, caller, PurposeMessage, attachment.Keys)
-	if err != nil {
-		return err
-	}
 	var rows []dbgen.InsertCasePhotosParams
-	var missingFields []problem.FieldError
 	for position, key := range attachment.Keys {
-		field := fmt.Sprintf("%s.%d", attachment.Field, position)
 		if slices.Contains(attachment.Keys[:position], key) {
-			return problem.NewFieldError(field, problem.FieldDuplicate)
-		}
-		if !lo.HasKey(photosByKey, key) {
-			missingFields = append(missingFields, problem.FieldError{Field: field, Code: problem.FieldNotFound})
+			return problem.NewFieldError(fmt.Sprintf("%s.%d", attachment.Field, position), problem.FieldDuplicate)
 		}
 		rows = append(rows, dbgen.InsertCasePhotosParams{
 			SubmissionID: attachment.SubmissionID, MessageID: attachment.MessageID, PriceChangeID: attachment.PriceChangeID,
 			Position: position, MediaKey: key,
 		})
 	}
-	if len(missingFields) > 0 {
-		return &problem.Error{Code: problem.MediaNotFound, Detail: "a photo key does not exist", Fields: missingFields}
+	if err := RequireAttachablePhotos(ctx, tx, caller, PurposeMessage, attachment.Field, attachment.Keys); err != nil {
+		return err
 	}
-	_, err = tx.InsertCasePhotos(ctx, rows)
+	_, err := tx.InsertCasePhotos(ctx, rows)
 	return database.WrapError(err, "insert case photos")
 }
 

@@ -6,12 +6,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
 	"galbe.fr/server/internal/enum"
 	"galbe.fr/server/internal/photoquality"
+	"galbe.fr/server/internal/problem"
 	"galbe.fr/server/internal/vision"
 )
 
@@ -71,4 +73,20 @@ func LockAttachablePhotos(
 		}
 	}
 	return photosByKey, nil
+}
+
+// RequireAttachablePhotos is LockAttachablePhotos that needs every one of keys, the list named field.
+// Errors: MediaNotFound.
+func RequireAttachablePhotos(ctx context.Context, tx database.Tx, caller auth.Caller, purpose Purpose, field string, keys []uuid.UUID) error {
+	photosByKey, err := LockAttachablePhotos(ctx, tx, caller, purpose, keys)
+	if err != nil {
+		return err
+	}
+	missingFields := lo.FilterMap(keys, func(key uuid.UUID, index int) (problem.FieldError, bool) {
+		return problem.FieldError{Field: fmt.Sprintf("%s.%d", field, index), Code: problem.FieldNotFound}, !lo.HasKey(photosByKey, key)
+	})
+	if len(missingFields) > 0 {
+		return &problem.Error{Code: problem.MediaNotFound, Detail: "a photo key does not exist", Fields: missingFields}
+	}
+	return nil
 }

@@ -3,7 +3,6 @@ package shop
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -82,18 +81,8 @@ func checkIdentityChange(stored dbgen.Repairer, row dbgen.UpsertRepairerParams) 
 
 // replacePhotos deletes the photos that the shop no longer shows.
 func replacePhotos(ctx context.Context, tx database.Tx, caller auth.Caller, repairerID uuid.UUID, keys []uuid.UUID) error {
-	photosByKey, err := media.LockAttachablePhotos(ctx, tx, caller, media.PurposeRepairer, keys)
-	if err != nil {
+	if err := media.RequireAttachablePhotos(ctx, tx, caller, media.PurposeRepairer, "photoKeys", keys); err != nil {
 		return err
-	}
-	var missingFields []problem.FieldError
-	for index, key := range keys {
-		if _, found := photosByKey[key]; !found {
-			missingFields = append(missingFields, problem.FieldError{Field: fmt.Sprintf("photoKeys.%d", index), Code: problem.FieldNotFound})
-		}
-	}
-	if len(missingFields) > 0 {
-		return &problem.Error{Code: problem.MediaNotFound, Detail: "a photo key does not exist", Fields: missingFields}
 	}
 	formerKeys, err := tx.DetachRepairerPhotos(ctx, repairerID)
 	if err != nil {
