@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useServices } from '../../../core/services';
 import { useUser } from '../../../core/session/use-user';
 
@@ -32,7 +33,7 @@ export function useSaveVehicle(): (vehicle: Vehicle) => Promise<void> {
     await unwrapResponse(
       api.PUT('/me/vehicles/{vehicleId}', { params: { path: { vehicleId } }, body }),
     );
-    await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+    await reloadQueries(queryClient, { queryKey: VEHICLES_QUERY_KEY });
   };
 }
 
@@ -42,6 +43,6 @@ export function useRemoveVehicle(vehicleId: string): UseMutationResult<unknown, 
   return useMutation({
     mutationFn: () =>
       unwrapResponse(api.DELETE('/me/vehicles/{vehicleId}', { params: { path: { vehicleId } } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
+    onSuccess: () => reloadQueries(queryClient, { queryKey: VEHICLES_QUERY_KEY }),
   });
 }

@@ -11,6 +11,7 @@ import { unwrapResponse } from '../../../core/api/api-client';
 import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { useServices } from '../../../core/services';
 import { invalidateCases } from '../../cases/data/case-queries';
@@ -47,7 +48,7 @@ async function refreshAfterWrite(
     return booking;
   } catch (error) {
     if (isSlotError(error)) {
-      await queryClient.invalidateQueries({ queryKey: ['slots'] });
+      await reloadQueries(queryClient, { queryKey: ['slots'] });
     } else if (hasErrorCode(error, 'invalid_transition', 'cancellation_too_late')) {
       await invalidateCases(queryClient);
     }

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { useServices } from '../../../core/services';
 import { SHOP_PROFILE_QUERY_KEY } from '../../shop/data/shop-queries';
@@ -42,7 +43,7 @@ function useStoreCalendar(): (calendar: Calendar) => Promise<void> {
     await queryClient.cancelQueries({ queryKey: CALENDAR_QUERY_KEY });
     queryClient.setQueryData(CALENDAR_QUERY_KEY, calendar);
     void queryClient.invalidateQueries({ queryKey: SHOP_PROFILE_QUERY_KEY });
-    await queryClient.invalidateQueries({ queryKey: SLOTS_QUERY_KEY });
+    await reloadQueries(queryClient, { queryKey: SLOTS_QUERY_KEY });
   };
 }
 

@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { unwrapResponse, type ApiClient } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
 import { BADGES_QUERY_KEY } from '../../../core/api/use-badges';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { POLL_INTERVAL_MS, useLiveOptions } from '../../../core/query/use-live-options';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
@@ -61,8 +62,8 @@ export function useCases(): PagedQuery<Schemas['CaseSummary']> {
 /** Refreshes the list, the details and the badges. Resolves once those on screen have reloaded. */
 export async function invalidateCases(queryClient: QueryClient): Promise<void> {
   await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['cases'] }),
-    queryClient.invalidateQueries({ queryKey: BADGES_QUERY_KEY }),
+    reloadQueries(queryClient, { queryKey: ['cases'] }),
+    reloadQueries(queryClient, { queryKey: BADGES_QUERY_KEY }),
   ]);
 }
 

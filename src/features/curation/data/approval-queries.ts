@@ -3,6 +3,7 @@ import { unwrapResponse } from '../../../core/api/api-client';
 import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
@@ -65,7 +66,7 @@ export function useCuratedShopCommands(repairerId: string): CuratedShopCommands 
       void queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
     } catch (error) {
       if (hasErrorCode(error, 'invalid_transition')) {
-        await queryClient.invalidateQueries({ queryKey });
+        await reloadQueries(queryClient, { queryKey });
       }
       throw error;
     }

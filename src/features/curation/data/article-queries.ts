@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
 
@@ -17,7 +18,7 @@ export function useCuratedArticles(): PagedQuery<Schemas['Article']> {
 
 function useReloadArticles(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ARTICLES_QUERY_KEY });
+  return () => reloadQueries(queryClient, { queryKey: ARTICLES_QUERY_KEY });
 }
 
 export function useSaveArticle(

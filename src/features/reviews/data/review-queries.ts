@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
 
@@ -19,5 +20,5 @@ export function useReviews(repairerId: string): PagedQuery<Schemas['Review']> {
 
 /** Refreshes a repairer's reviews, and its profile, which holds the rating. */
 export function invalidateReviews(queryClient: QueryClient, repairerId: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['repairer', repairerId] });
+  return reloadQueries(queryClient, { queryKey: ['repairer', repairerId] });
 }

@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { BADGES_QUERY_KEY } from '../../../core/api/use-badges';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useServices } from '../../../core/services';
 import { getShopCaseQueryKey, SHOP_QUERY_KEY } from './shop-case-queries';
 
@@ -65,8 +66,8 @@ export function useShopCaseCommand(
 
   async function refreshShop(): Promise<void> {
     await Promise.all([
-      queryClient.invalidateQueries({ queryKey: SHOP_QUERY_KEY }),
-      queryClient.invalidateQueries({ queryKey: BADGES_QUERY_KEY }),
+      reloadQueries(queryClient, { queryKey: SHOP_QUERY_KEY }),
+      reloadQueries(queryClient, { queryKey: BADGES_QUERY_KEY }),
     ]);
   }
 
