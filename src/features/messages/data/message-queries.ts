@@ -9,7 +9,6 @@ import {
 import { useEffect } from 'react';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
-import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { POLL_INTERVAL_MS, useLiveOptions } from '../../../core/query/use-live-options';
 import { usePagedQuery, type Page, type PagedQuery } from '../../../core/query/use-paged-query';
@@ -64,13 +63,11 @@ export function useSendMessage(
 ): UseMutationResult<Message, Error, MessageContent> {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const callIdempotently = useIdempotentCall();
   const sendWithPhotos = usePhotoUpload(draft.photoList, 'message');
 
   function postMessage(body: Schemas['MessageInput']): Promise<Message> {
-    return callIdempotently((header) =>
-      unwrapResponse(api.POST('/messages', { params: { header }, body })),
-    );
+    const header = { 'Idempotency-Key': draft.getIdempotencyKey() };
+    return unwrapResponse(api.POST('/messages', { params: { header }, body }));
   }
 
   return useMutation({

@@ -11,13 +11,15 @@ export interface MessageDraft {
   readonly text: string;
   readonly setText: (text: string) => void;
   readonly photoList: PhotoList;
+  /** The key lasts as long as the content, so a resend after a restart adds no second message. */
+  readonly getIdempotencyKey: () => string;
   /** Removes what was sent, and keeps what was added during the send. */
   readonly removeSentContent: (sent: MessageContent) => void;
 }
 
 /** A thread's unsent text and photos, which survive a restart but not a sign-out. */
 export function useMessageDraft(submissionId: string): MessageDraft {
-  const { photoFiles } = useServices().platform;
+  const { platform } = useServices();
   const store = useMessageDraftStore();
   const { text, photos } = useStore(store, (drafts) => drafts[submissionId] ?? EMPTY_CONTENT);
 
@@ -26,6 +28,12 @@ export function useMessageDraft(submissionId: string): MessageDraft {
     const next = { ...current, ...getChanges(current) };
     const isEmpty = next.text === '' && next.photos.length === 0;
     store.setState({ [submissionId]: isEmpty ? undefined : next });
+  }
+
+  function getIdempotencyKey(): string {
+    const idempotencyKey = store.getState()[submissionId]?.idempotencyKey ?? platform.createUuid();
+    updateDraft(() => ({ idempotencyKey }));
+    return idempotencyKey;
   }
 
   function removeSentContent(sent: MessageContent): void {
@@ -37,9 +45,10 @@ export function useMessageDraft(submissionId: string): MessageDraft {
           ? currentText.slice(sent.text.length).trimStart()
           : current.text,
         photos: current.photos.filter((photo) => !sentIds.includes(getPhotoId(photo))),
+        idempotencyKey: undefined,
       };
     });
-    removePhotoFiles(photoFiles, sent.photos);
+    removePhotoFiles(platform.photoFiles, sent.photos);
   }
 
   return {
@@ -49,6 +58,7 @@ export function useMessageDraft(submissionId: string): MessageDraft {
       photos,
       update: (transform) => updateDraft((current) => ({ photos: transform(current.photos) })),
     },
+    getIdempotencyKey,
     removeSentContent,
   };
 }

@@ -7,6 +7,8 @@ import type { DraftPhoto } from '../../photos/domain/draft-photo';
 export interface MessageContent {
   readonly text: string;
   readonly photos: readonly DraftPhoto[];
+  /** Set at the first attempt to send. */
+  readonly idempotencyKey?: string;
 }
 
 /** The unsent message of each thread, by submission id. */
