@@ -7,10 +7,11 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
-// React Native has no AbortSignal.timeout.
-async function fetchWithTimeout(request: Request): Promise<Response> {
+/** Aborts after 15 s, plus `transferTimeMs` for a request whose body takes time to send. */
+export async function fetchWithTimeout(request: Request, transferTimeMs = 0): Promise<Response> {
+  // React Native has no AbortSignal.timeout.
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS + transferTimeMs);
   try {
     return await fetch(request, { signal: controller.signal });
   } catch (error) {
@@ -25,7 +26,7 @@ export function createApiClient(
   baseUrl: string,
   getCredentialHeaders: () => Record<string, string>,
 ): ApiClient {
-  const client = createClient<paths>({ baseUrl, fetch: fetchWithTimeout });
+  const client = createClient<paths>({ baseUrl, fetch: (request) => fetchWithTimeout(request) });
   client.use({
     onRequest({ request }) {
       for (const [name, value] of Object.entries(getCredentialHeaders())) {

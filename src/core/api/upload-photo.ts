@@ -1,10 +1,14 @@
 import pRetry from 'p-retry';
 import type { Services } from '../services';
-import { unwrapResponse } from './api-client';
+import { fetchWithTimeout, unwrapResponse } from './api-client';
 import { ApiError, isTransientError } from './api-error';
 import type { Schemas } from './types';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+// One of two simultaneous uploads on a weak 3G link of 160 kbit/s.
+const MIN_BYTES_PER_SECOND = 10_000;
+// With the 15 s of any call, this stays within the server's read timeout of 2 minutes.
+const MAX_TRANSFER_SECONDS = 100;
 const RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 400;
 
@@ -28,8 +32,17 @@ export async function uploadPhoto(
   form.append('purpose', purpose);
   await platform.photoFiles.appendToForm(form, 'file', fileName);
 
-  // `body` only satisfies the generated type. The serializer supplies what is sent.
-  const options = { body: { file: '', purpose }, bodySerializer: (): FormData => form };
+  const transferSeconds = Math.min(
+    Math.floor(byteSize / MIN_BYTES_PER_SECOND),
+    MAX_TRANSFER_SECONDS,
+  );
+  const options = {
+    // `body` only satisfies the generated type. The serializer supplies what is sent.
+    body: { file: '', purpose },
+    bodySerializer: (): FormData => form,
+    fetch: (request: Request): Promise<Response> =>
+      fetchWithTimeout(request, transferSeconds * 1000),
+  };
   return pRetry(() => unwrapResponse(api.POST('/media', options)), {
     retries: RETRY_COUNT,
     minTimeout: FIRST_RETRY_DELAY_MS,
