@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../api/api-error';
 import type { Schemas } from '../api/types';
@@ -37,6 +38,8 @@ export function useFormMutation<Values extends FieldValues, Output, Result>({
       .filter(({ name }) => form.getValues(name) !== undefined);
   }
 
+  // `isPending` changes only at a later render, and the keyboard's return key stays active anyway.
+  const isSending = useRef(false);
   const mutation = useMutation({
     mutationFn,
     // The variables can hold a password, so they are not kept after the screen closes.
@@ -46,17 +49,20 @@ export function useFormMutation<Values extends FieldValues, Output, Result>({
         form.setError(name, { message: code }, { shouldFocus: index === 0 });
       });
     },
+    onSettled: () => {
+      isSending.current = false;
+    },
   });
 
-  function submit(): void {
-    // The keyboard's return key stays active while the button shows its spinner.
-    if (!mutation.isPending) {
-      void form.handleSubmit((output) => mutation.mutate(output, { onSuccess }))();
+  function send(output: Output): void {
+    if (!isSending.current) {
+      isSending.current = true;
+      mutation.mutate(output, { onSuccess });
     }
   }
 
   return {
-    submit,
+    submit: () => void form.handleSubmit(send)(),
     isPending: mutation.isPending,
     error: listFormErrors(mutation.error).length > 0 ? null : mutation.error,
   };
