@@ -1,15 +1,19 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCompact } from '../../components/use-is-compact';
 import { colors, fonts, radii, spacing } from '../../theme/tokens';
 
-const TAB_BAR_HEIGHT = 62;
+const LABEL_LINE_HEIGHT = 16;
+const BAR_HEIGHT_WITHOUT_LABEL = 46;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps a tab's label at its size, and enlarges it on a long press.
+  const labelHeight = LABEL_LINE_HEIGHT * (Platform.OS === 'android' ? fontScale : 1);
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
@@ -17,7 +21,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: [styles.label, isCompact && styles.compactLabel],
     tabBarBadgeStyle: styles.badge,
-    tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+    tabBarStyle: [styles.bar, { height: BAR_HEIGHT_WITHOUT_LABEL + labelHeight + insets.bottom }],
   };
 }
 
@@ -43,7 +47,7 @@ const styles = StyleSheet.create({
     fontFamily: fonts.bodyStrong,
     fontWeight: 'normal',
     fontSize: 12,
-    lineHeight: 16,
+    lineHeight: LABEL_LINE_HEIGHT,
     marginTop: 2,
   },
   compactLabel: { fontSize: 11 },
