@@ -95,6 +95,7 @@ export function ListScreen<Item>({
         renderItem={renderRow}
         keyExtractor={keyExtractor}
         refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={listHeader}
