@@ -1,5 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { test as baseTest, type Page, type Route, type ViewportSize } from '@playwright/test';
+import {
+  test as baseTest,
+  type Page,
+  type Request,
+  type Route,
+  type ViewportSize,
+} from '@playwright/test';
 import type { LaunchOptions } from '../../dev/preview/gallery';
 import type { Language } from '../../src/core/i18n/language';
 import { POSTCODES } from '../harness';
@@ -25,11 +31,21 @@ export function findTabNavigator(routeName: string): string | undefined {
 export class Gallery {
   /** The calls that `holdCall` leaves unanswered. */
   private heldRoutes: Route[] = [];
+  /** A photo is fetched before its `<img>` exists. */
+  private readonly photoRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
     private readonly samples: Samples,
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (new URL(request.url()).searchParams.has('size')) {
+        this.photoRequests.add(request);
+      }
+    });
+    page.on('requestfinished', (request) => this.photoRequests.delete(request));
+    page.on('requestfailed', (request) => this.photoRequests.delete(request));
+  }
 
   async openScene(scene: Scene, viewport: ViewportSize = PHONE_VIEWPORTS[0]): Promise<void> {
     const tabNavigator = findTabNavigator(scene.route);
@@ -66,7 +82,8 @@ export class Gallery {
         const pendingImages = [...document.images].filter((image) => !image.complete);
         return window.runningApp.countPendingCalls() + pendingImages.length;
       });
-      idleCount = pendingCount <= this.heldRoutes.length ? idleCount + 1 : 0;
+      const isIdle = pendingCount <= this.heldRoutes.length && this.photoRequests.size === 0;
+      idleCount = isIdle ? idleCount + 1 : 0;
     }
   }
 
