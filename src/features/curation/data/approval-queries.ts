@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { reloadQueries } from '../../../core/query/reload-queries';
+import { updatePagedItems } from '../../../core/query/update-paged-items';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
@@ -63,6 +64,9 @@ export function useCuratedShopCommands(repairerId: string): CuratedShopCommands 
       // A refresh that started before the write would restore the previous status.
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, curatedShop);
+      updatePagedItems<Schemas['CuratedShopSummary']>(queryClient, QUEUE_QUERY_KEY, (rows) =>
+        rows.filter(({ id, status }) => id !== repairerId || status === curatedShop.shop.status),
+      );
       void queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
     } catch (error) {
       if (hasErrorCode(error, 'invalid_transition')) {

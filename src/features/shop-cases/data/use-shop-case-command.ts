@@ -5,7 +5,9 @@ import type { Schemas } from '../../../core/api/types';
 import { BADGES_QUERY_KEY } from '../../../core/api/use-badges';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { reloadQueries } from '../../../core/query/reload-queries';
+import { updatePagedItems } from '../../../core/query/update-paged-items';
 import { useServices } from '../../../core/services';
+import { updateSummaries } from '../domain/update-summaries';
 import { getShopCaseQueryKey, SHOP_QUERY_KEY } from './shop-case-queries';
 
 export type ShopCaseCommand =
@@ -77,6 +79,11 @@ export function useShopCaseCommand(
         postCommand(api, { path: { submissionId }, header }, command),
       );
       queryClient.setQueryData(getShopCaseQueryKey(submissionId), shopCase);
+      updatePagedItems<Schemas['ShopCaseSummary']>(
+        queryClient,
+        [...SHOP_QUERY_KEY, 'cases'],
+        (summaries) => updateSummaries(summaries, shopCase),
+      );
       void refreshShop();
     } catch (error) {
       if (isConflict(error)) {
