@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { AWAITING_CASE } from '../../../../dev/testing/case-fixtures';
 import { openCaseDetail } from '../../../../dev/testing/case-flow';
 import { fillField, pressButton } from '../../../../dev/testing/user-actions';
@@ -39,4 +40,15 @@ test('the same text sent again after a success has a new idempotency key', async
   await sendHello();
 
   expect(new Set(listKeys(api)).size).toBe(2);
+});
+
+test('a message cannot be sent again from a reopened thread while it is pending', async () => {
+  const api = await openThread();
+  api.pauseOperation(SEND);
+  await sendHello();
+
+  await pressButton('Back');
+  await pressButton('Write a message');
+
+  expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
 });

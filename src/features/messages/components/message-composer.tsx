@@ -30,7 +30,7 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const draft = useMessageDraft(submissionId);
-  const { mutate, isPending, error } = useSendMessage(submissionId, draft);
+  const { send, isPending, error } = useSendMessage(submissionId, draft);
   const [isAttaching, setIsAttaching] = useState(false);
   const { photos } = draft.photoList;
   const text = draft.text.trim();
@@ -46,7 +46,7 @@ export function MessageComposer({ submissionId, onSend }: MessageComposerProps):
     if (photos.length > 0) {
       Keyboard.dismiss();
     }
-    mutate({ text, photos }, { onSuccess: onSend });
+    send({ text, photos }, onSend);
   }
 
   return (

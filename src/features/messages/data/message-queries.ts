@@ -1,17 +1,17 @@
 import {
+  useIsMutating,
   useMutation,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
   type QueryKey,
-  type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { updatePagedItems } from '../../../core/query/update-paged-items';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { POLL_INTERVAL_MS, useLiveOptions } from '../../../core/query/use-live-options';
-import { usePagedQuery, type Page, type PagedQuery } from '../../../core/query/use-paged-query';
+import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
 import { invalidateCases } from '../../cases/data/case-queries';
 import { usePhotoUpload } from '../../photos/data/use-photo-upload';
@@ -51,16 +51,20 @@ export function useMessages(
 }
 
 /** A poll can have loaded `message` before the response to its write arrived. */
-function prependMessage(page: Page<Message>, message: Message): Page<Message> {
-  const isPresent = page.items.some(({ id }) => id === message.id);
-  return isPresent ? page : { ...page, items: [message, ...page.items] };
+function prependMessage(messages: Message[], message: Message): Message[] {
+  return messages.some(({ id }) => id === message.id) ? messages : [message, ...messages];
+}
+
+interface MessageSender {
+  /** Does nothing while a message of the thread is being sent. */
+  readonly send: (content: MessageContent, onSuccess: () => void) => void;
+  /** Also covers a send that started before the screen was opened. */
+  readonly isPending: boolean;
+  readonly error: Error | null;
 }
 
 /** The sent content leaves `draft` even when the screen was closed during the send. */
-export function useSendMessage(
-  submissionId: string,
-  draft: MessageDraft,
-): UseMutationResult<Message, Error, MessageContent> {
+export function useSendMessage(submissionId: string, draft: MessageDraft): MessageSender {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const sendWithPhotos = usePhotoUpload(draft.photoList, 'message');
@@ -70,24 +74,27 @@ export function useSendMessage(
     return unwrapResponse(api.POST('/messages', { params: { header }, body }));
   }
 
-  return useMutation({
-    mutationFn: ({ text, photos }) =>
+  const mutationKey = ['sendMessage', submissionId];
+  const { mutate, error } = useMutation({
+    mutationKey,
+    mutationFn: ({ text, photos }: MessageContent) =>
       sendWithPhotos(photos, (photoKeys) => postMessage({ submissionId, text, photoKeys })),
     onSuccess: (message, content) => {
       draft.removeSentContent(content);
-      queryClient.setQueryData<InfiniteData<Page<Message>>>(
-        getMessagesKey(submissionId),
-        (data) =>
-          data && {
-            ...data,
-            pages: data.pages.map((page, index) =>
-              index === 0 ? prependMessage(page, message) : page,
-            ),
-          },
+      updatePagedItems<Message>(queryClient, getMessagesKey(submissionId), (messages, pageIndex) =>
+        pageIndex === 0 ? prependMessage(messages, message) : messages,
       );
       invalidateThread(queryClient, submissionId);
     },
   });
+
+  function send(content: MessageContent, onSuccess: () => void): void {
+    if (queryClient.isMutating({ mutationKey }) === 0) {
+      mutate(content, { onSuccess });
+    }
+  }
+
+  return { send, isPending: useIsMutating({ mutationKey }) > 0, error };
 }
 
 /** Marks the other party's loaded messages as read. A failure is retried after the next poll. */
