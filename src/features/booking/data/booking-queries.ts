@@ -14,7 +14,7 @@ import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { reloadQueries } from '../../../core/query/reload-queries';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { useServices } from '../../../core/services';
-import { invalidateCases } from '../../cases/data/case-queries';
+import { invalidateCases, storeBooking } from '../../cases/data/case-queries';
 import { isSlotError } from '../domain/slots';
 
 type Booking = Schemas['Booking'];
@@ -37,14 +37,14 @@ export function useSlotDays(repairCase?: Schemas['Case']): UseQueryResult<Schema
   });
 }
 
-/** Settles like `write`, once the data that its result outdates has been reloaded. */
+/** Settles like `write`. A refusal first reloads the data that it shows to be out of date. */
 async function refreshAfterWrite(
   queryClient: QueryClient,
   write: Promise<Booking>,
 ): Promise<Booking> {
   try {
     const booking = await write;
-    await invalidateCases(queryClient);
+    storeBooking(queryClient, booking);
     return booking;
   } catch (error) {
     if (isSlotError(error)) {

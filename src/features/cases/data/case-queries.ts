@@ -72,3 +72,20 @@ export function storeCase(queryClient: QueryClient, repairCase: Case): void {
   queryClient.setQueryData(['cases', 'detail', repairCase.request.id], repairCase);
   void invalidateCases(queryClient);
 }
+
+/** Shows a booking that a write returned in its case, without waiting for the case to reload. */
+export function storeBooking(queryClient: QueryClient, booking: Schemas['Booking']): void {
+  queryClient.setQueryData<Case>(
+    ['cases', 'detail', booking.requestId],
+    (repairCase) =>
+      repairCase && {
+        ...repairCase,
+        booking,
+        request: { ...repairCase.request, status: 'booked' },
+        submission: { ...repairCase.submission, status: 'booked' },
+        // Only the server knows the new actions.
+        actions: [],
+      },
+  );
+  void invalidateCases(queryClient);
+}
