@@ -1,79 +1,117 @@
+import type { Page } from '@playwright/test';
 import {
-  addDamage,
+  APPLICANT_SHOP,
+  approveShop,
+  createApplicant,
+  createGuestCase,
+  createSubmittedCase,
+  CURATOR_LOGIN,
+  dropRequest,
+  dropResponse,
   expect,
-  getAnalysisCards,
+  fillAccountGate,
+  formatSlotTime,
   getButton,
+  getField,
+  getGroup,
+  getHeading,
   getText,
-  startEstimate,
+  holdRequests,
+  openCase,
+  openGuestGate,
+  openInboxCase,
+  openShopFile,
+  signIn,
   test,
 } from './harness';
 
-const UPLOAD_URL = '**/api/media';
-const SAVE_REQUEST_URL = '**/api/requests';
+const UNREACHABLE_MESSAGE = /^We could not reach the server/;
 
-let uploadCount = 0;
+async function openThread(page: Page): Promise<void> {
+  await openCase(page);
+  await getButton(page, 'Write a message').click();
+}
 
-test.beforeEach(async ({ page }) => {
-  uploadCount = 0;
-  page.on('request', (request) => {
-    if (request.url().endsWith('/api/media')) {
-      uploadCount += 1;
-    }
+test('a message whose response was lost is stored once, also when resent after a restart', async ({
+  page,
+  createApi,
+  server,
+}) => {
+  await createGuestCase(page, createApi);
+  await openThread(page);
+  await dropResponse(page, '/messages');
+  await getField(page, 'Write a message').fill('Do you lend a car?');
+  await getButton(page, 'Send').click();
+  await expect(getText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+
+  await openThread(page);
+  await getButton(page, 'Send').click();
+
+  await expect(getField(page, 'Write a message')).toBeEmpty();
+  expect(await server.query('SELECT id FROM messages')).toHaveLength(1);
+});
+
+test('a booking shows on its case before the case reloads', async ({
+  page,
+  createApi,
+  shopApi,
+}) => {
+  const slot = await openGuestGate(page, createApi, shopApi);
+  await fillAccountGate(page, 'ines@example.com');
+  await holdRequests(page, '/cases/*');
+
+  await getButton(page, 'Confirm booking').click();
+
+  // The reload would time out after 15 s.
+  await expect(getGroup(page, 'Status')).toContainText(formatSlotTime(slot.start), {
+    timeout: 10_000,
   });
-  await startEstimate(page);
-  await addDamage(page, 'left door', ['dent']);
 });
 
-test('an upload succeeds on its third retry', async ({ page }) => {
-  await page.route(UPLOAD_URL, (route) => route.abort(), { times: 3 });
+test('an acceptance succeeds after a dropped call and a lost response', async ({
+  page,
+  createApi,
+}) => {
+  await createSubmittedCase(createApi());
+  await openInboxCase(page);
+  await getButton(page, 'Accept').click();
+  const acceptButton = getButton(page, /^Accept at/);
 
-  await getButton(page, 'Analyse').click();
+  for (const injectFault of [dropRequest, dropResponse]) {
+    await injectFault(page, '/submissions/*/accept');
+    await Promise.all([page.waitForEvent('requestfailed'), acceptButton.click()]);
+    await expect(getText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+  }
+  await acceptButton.click();
 
-  await expect(getAnalysisCards(page)).toHaveCount(1);
-  expect(uploadCount).toBe(4);
+  await expect(getText(page, /You have accepted/)).toBeVisible();
 });
 
-test('an upload stops after three retries', async ({ page }) => {
-  await page.route(UPLOAD_URL, (route) => route.abort());
+test('an accepted request leaves the inbox before the list reloads', async ({
+  page,
+  createApi,
+}) => {
+  await createSubmittedCase(createApi());
+  await openInboxCase(page);
+  await holdRequests(page, '/shop/cases?*');
+  await getButton(page, 'Accept').click();
+  await getButton(page, /^Accept at/).click();
+  await expect(getText(page, /You have accepted/)).toBeVisible();
 
-  await getButton(page, 'Analyse').click();
+  await getButton(page, 'Back').click();
 
-  await expect(getText(page, /^We could not reach the server/)).toBeVisible();
-  expect(uploadCount).toBe(4);
+  await expect(getHeading(page, 'No requests waiting')).toBeVisible();
 });
 
-test('a call times out after 15 s, and a retry resumes from the draft', async ({ page }) => {
-  const timeoutMessage = getText(page, /^The server took too long/);
-  // A fixed clock keeps real time from adding to the simulated time.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.route(SAVE_REQUEST_URL, () => undefined, { times: 1 });
-  await Promise.all([page.waitForRequest(SAVE_REQUEST_URL), getButton(page, 'Analyse').click()]);
+test('an approved shop leaves the queue before the list reloads', async ({ page, createApi }) => {
+  await createApplicant(createApi);
+  await signIn(page, CURATOR_LOGIN);
+  await openShopFile(page, APPLICANT_SHOP.businessName);
+  await holdRequests(page, '/curation/repairers?*');
+  await approveShop(page);
 
-  await page.clock.runFor(14_900);
-  await expect(timeoutMessage).toBeHidden();
-  await page.clock.runFor(100);
-  await page.clock.resume();
-  await expect(timeoutMessage).toBeVisible({ timeout: 5_000 });
+  await getButton(page, 'Back').click();
 
-  await getButton(page, 'Try again').click();
-  await expect(getAnalysisCards(page)).toHaveCount(1);
-  expect(uploadCount).toBe(1);
-});
-
-test('a photo that the server no longer has is uploaded again', async ({ page, server }) => {
-  await page.route(
-    SAVE_REQUEST_URL,
-    async (route) => {
-      const [photoKey] = route.request().postDataJSON().items[0].photoKeys;
-      await server.query('DELETE FROM media WHERE key = $1', [photoKey]);
-      await route.continue();
-    },
-    { times: 1 },
-  );
-
-  await getButton(page, 'Analyse').click();
-
-  await expect(getAnalysisCards(page)).toHaveCount(1);
-  expect(uploadCount).toBe(2);
+  await expect(getButton(page, /Garage Part-Dieu/)).toBeVisible();
+  await expect(page.getByRole('button', { name: APPLICANT_SHOP.businessName })).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-// `apiPath` is a glob under /api, such as `/submissions/*/accept`. Each fault applies to one call.
+// `apiPath` is a glob under /api, such as `/submissions/*/accept`.
 
 /** Drops the next call before it reaches the server. */
 export async function dropRequest(page: Page, apiPath: string): Promise<void> {
@@ -14,10 +14,7 @@ export async function dropResponse(page: Page, apiPath: string): Promise<void> {
   });
 }
 
-/** Holds every call to `apiPath` until the returned function is called. */
-export async function holdRequests(page: Page, apiPath: string): Promise<() => void> {
-  let release = (): void => undefined;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(`**/api${apiPath}`, (route) => released.then(() => route.fallback()));
-  return release;
+/** Leaves every later call without a response. */
+export async function holdRequests(page: Page, apiPath: string): Promise<void> {
+  await page.route(`**/api${apiPath}`, () => undefined);
 }
