@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { DRIVER, PASSWORD, REPAIRER_USER } from '../../../../dev/fake-api/resources/accounts';
 import { createSignedInEnvironment, openAccount } from '../../../../dev/testing/account-flow';
 import { createDraft } from '../../../../dev/testing/estimate-flow';
@@ -113,4 +114,20 @@ test.each([
   await openRow(label);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('"Contact support" starts an email to the configured address', async () => {
+  await openRow('Contact support');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    'mailto:support@galbe.test?subject=Help%20with%20Galbe',
+  );
+});
+
+test('without a mail app, the support address is shown', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('no handler for scheme mailto'));
+
+  await openRow('Contact support');
+
+  expect(await screen.findByText(/Write to support@galbe\.test/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/app-text';
 import { Column, Row } from '../../../components/layout';
 
 interface FormIntroductionProps {
-  /** A `Logo` or an `IconTile`. */
+  /** An `IconTile`. */
   readonly leading: ReactElement;
   readonly title: string;
   readonly message: string;

@@ -7,28 +7,26 @@ import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
-import { Logo } from '../../../components/logo';
 import type { Schemas } from '../../../core/api/types';
 import { sizes } from '../../../theme/tokens';
-import { FormIntroduction } from './form-introduction';
+import { WelcomeCard } from './welcome-card';
 
 export function GuestCard(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   return (
-    <Card>
-      <FormIntroduction
-        leading={<Logo size={sizes.touchTarget} />}
-        title={t('guest.title')}
-        message={t('guest.message')}
-      />
-      <Button label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+    <WelcomeCard title={t('guest.title')} message={t('guest.message')}>
       <Button
-        variant="secondary"
+        variant="onDark"
+        label={t('signIn.title')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <Button
+        variant="onDarkSecondary"
         label={t('signUp.title')}
         onPress={() => navigation.navigate('SignUp', { role: 'driver' })}
       />
-    </Card>
+    </WelcomeCard>
   );
 }
 

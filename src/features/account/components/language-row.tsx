@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ChoiceRow } from '../../../components/choice-row';
 import { Column } from '../../../components/layout';
+import { MenuRow } from '../../../components/menu';
 import { Sheet } from '../../../components/sheet';
 import { LANGUAGES, type Language } from '../../../core/i18n/language';
 import { useServices } from '../../../core/services';
-import { MenuRow } from '../../../components/menu';
 
 // Each language is named in itself, so that its speakers find it from any other.
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };

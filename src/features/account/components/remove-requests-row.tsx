@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../../components/confirmation-sheet';
+import { MenuRow } from '../../../components/menu';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useServices } from '../../../core/services';
-import { MenuRow } from '../../../components/menu';
 
 /** Lets a guest erase the device's requests, on the server and on the phone. */
 export function RemoveRequestsRow(): ReactElement {

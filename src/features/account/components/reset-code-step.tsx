@@ -12,6 +12,7 @@ import { StackHeader } from '../../../components/header';
 import { IconTile } from '../../../components/icon-tile';
 import { ErrorNotice, Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useIdempotentCall } from '../../../core/api/use-idempotent-call';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
@@ -22,7 +23,6 @@ import { useRequestResetCode } from '../data/use-request-reset-code';
 import { newPasswordSchema, resetCodeSchema } from '../domain/credentials';
 import { FormIntroduction } from './form-introduction';
 import { PasswordField } from './password-field';
-import { SubmitButton } from '../../../components/submit-button';
 
 const formSchema = z.object({ code: resetCodeSchema, password: newPasswordSchema });
 

@@ -8,12 +8,12 @@ import { Card } from '../../../components/card';
 import { StackHeader } from '../../../components/header';
 import { IconTile } from '../../../components/icon-tile';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { emailSchema } from '../../../core/forms/email';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useRequestResetCode } from '../data/use-request-reset-code';
 import { EmailField } from './contact-fields';
 import { FormIntroduction } from './form-introduction';
-import { SubmitButton } from '../../../components/submit-button';
 
 const formSchema = z.object({ email: emailSchema });
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Car from 'lucide-react-native/icons/car';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -9,13 +8,13 @@ import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { ConfirmationSheet } from '../../../components/confirmation-sheet';
 import { IconButton } from '../../../components/icon-button';
-import { IconTile } from '../../../components/icon-tile';
 import { Column, Row } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { spacing } from '../../../theme/tokens';
 import { useRemoveVehicle } from '../data/vehicle-queries';
-import { formatVehicleDetails, formatVehicleName } from '../domain/vehicle';
+import { formatVehicleName } from '../domain/vehicle';
+import { NumberPlate } from './number-plate';
 
 export function VehicleCard({ vehicle }: { readonly vehicle: Schemas['Vehicle'] }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
@@ -28,10 +27,12 @@ export function VehicleCard({ vehicle }: { readonly vehicle: Schemas['Vehicle'] 
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <IconTile icon={Car} />
-        <Column gap="none" fill>
+        <Column gap="sm" fill>
           <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="secondary">{formatVehicleDetails(vehicle)}</AppText>
+          <Row wrap>
+            <NumberPlate plate={vehicle.plate} />
+            <AppText variant="secondary">{vehicle.year}</AppText>
+          </Row>
         </Column>
         <Row gap="none">
           <IconButton

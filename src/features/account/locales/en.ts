@@ -30,6 +30,16 @@ export const accountEn = {
     title: 'Keep your cases',
     message: 'Estimates need no account. With one, you can book and follow repairs on any phone.',
   },
+  contact: {
+    call: 'Call',
+    email: 'Email',
+    failed: 'This phone cannot open that. Press and hold the number or the address to copy it.',
+  },
+  support: {
+    contact: 'Contact support',
+    subject: 'Help with Galbe',
+    failed: 'No mail app opened. Write to {{email}}.',
+  },
   roles: { repairer: 'Repairer', curator: 'Curator' },
   menus: { settings: 'Settings', information: 'About Galbe', data: 'Your data' },
   language: { title: 'Language', automatic: 'Same as the phone' },
@@ -52,9 +62,9 @@ export const accountEn = {
   },
   signUp: {
     title: 'Create an account',
-    heading: 'Welcome to Galbe',
+    headings: { driver: 'Welcome to Galbe', repairer: 'Bring your shop to Galbe' },
     messages: {
-      driver: 'The requests on this phone move to your account.',
+      driver: 'Book repairs and follow them on any phone. Your requests come with you.',
       repairer: 'Create your account first, then register your shop.',
     },
     submit: 'Create my account',
@@ -95,6 +105,7 @@ export const accountEn = {
   },
   passwordChange: {
     title: 'Change password',
+    heading: 'Choose a new password',
     message: 'Your other phones will be signed out.',
     doneTitle: 'Password changed',
     doneMessage: 'You stay signed in here. Your other phones have been signed out.',

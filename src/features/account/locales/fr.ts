@@ -31,7 +31,18 @@ export const accountFr: typeof accountEn = {
     repairerMessage: 'Inscrivez votre atelier et recevez des demandes',
     title: 'Gardez vos dossiers',
     message:
-      'L’estimation se fait sans compte. Avec un compte, vous réservez et suivez vos réparations sur tout téléphone.',
+      'L’estimation se fait sans compte. Créez-en un pour réserver et suivre vos réparations.',
+  },
+  contact: {
+    call: 'Appeler',
+    email: 'E-mail',
+    failed:
+      'Ce téléphone ne peut pas l’ouvrir. Appuyez longuement sur le numéro ou l’adresse pour les copier.',
+  },
+  support: {
+    contact: 'Contacter l’assistance',
+    subject: 'Demande d’aide Galbe',
+    failed: 'Aucune messagerie ne s’est ouverte. Écrivez à {{email}}.',
   },
   roles: { repairer: 'Réparateur', curator: 'Modérateur' },
   menus: { settings: 'Réglages', information: 'À propos de Galbe', data: 'Vos données' },
@@ -48,21 +59,21 @@ export const accountFr: typeof accountEn = {
   },
   signIn: {
     title: 'Se connecter',
-    heading: 'Bon retour',
+    heading: 'Ravis de vous revoir',
     message: 'Retrouvez vos dossiers, vos rendez-vous et vos messages.',
     forgotPassword: 'Mot de passe oublié ?',
     noAccount: 'Vous découvrez Galbe ?',
   },
   signUp: {
     title: 'Créer un compte',
-    heading: 'Bienvenue sur Galbe',
+    headings: { driver: 'Bienvenue sur Galbe', repairer: 'Votre atelier sur Galbe' },
     messages: {
-      driver: 'Les demandes de ce téléphone rejoignent votre compte.',
-      repairer: 'Créez d’abord votre compte, puis enregistrez votre atelier.',
+      driver: 'Réservez et suivez vos réparations. Vos demandes en cours sont conservées.',
+      repairer: 'Créez d’abord votre compte, puis inscrivez votre atelier.',
     },
     submit: 'Créer mon compte',
     hasAccount: 'J’ai déjà un compte',
-    privacy: 'L’usage de vos données',
+    privacy: 'Comment vos données sont utilisées',
   },
   signOut: {
     label: 'Se déconnecter',
@@ -100,6 +111,7 @@ export const accountFr: typeof accountEn = {
   },
   passwordChange: {
     title: 'Changer de mot de passe',
+    heading: 'Sécurisez l’accès',
     message: 'Vos autres téléphones seront déconnectés.',
     doneTitle: 'Mot de passe changé',
     doneMessage: 'Votre session reste ouverte ici. Vos autres téléphones ont été déconnectés.',

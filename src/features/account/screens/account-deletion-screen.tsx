@@ -14,6 +14,7 @@ import { StackHeader } from '../../../components/header';
 import { IconTile } from '../../../components/icon-tile';
 import { Column, Row } from '../../../components/layout';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useServices } from '../../../core/services';
@@ -21,7 +22,6 @@ import { useUser } from '../../../core/session/use-user';
 import { colors, sizes } from '../../../theme/tokens';
 import { FormIntroduction } from '../components/form-introduction';
 import { PasswordField } from '../components/password-field';
-import { SubmitButton } from '../../../components/submit-button';
 import { currentPasswordSchema } from '../domain/credentials';
 
 const formSchema = z.object({ password: currentPasswordSchema });

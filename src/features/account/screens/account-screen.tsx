@@ -12,14 +12,15 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader, TabHeader } from '../../../components/header';
 import { IconTile } from '../../../components/icon-tile';
 import { LinkCard } from '../../../components/link-card';
+import { Menu, MenuRow } from '../../../components/menu';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { useSession } from '../../../core/session/use-session';
 import { GuestCard, UserCard } from '../components/identity-card';
 import { LanguageRow } from '../components/language-row';
-import { Menu, MenuRow } from '../../../components/menu';
 import { RemoveRequestsRow } from '../components/remove-requests-row';
 import { SignOutButton } from '../components/sign-out-button';
+import { SupportButton } from '../components/support-button';
 import { TrainingRow } from '../components/training-row';
 import { useUserRefresh } from '../data/use-user-refresh';
 
@@ -100,6 +101,7 @@ export function AccountScreen(): ReactElement {
         )}
       </Menu>
       {user && <SignOutButton />}
+      <SupportButton variant="ghost" subject={t('support.subject')} />
     </Screen>
   );
 }

@@ -4,19 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
+import { IconTile } from '../../../components/icon-tile';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useServices } from '../../../core/services';
 import { createNextKeyProps } from '../components/field-props';
+import { FormIntroduction } from '../components/form-introduction';
 import { PasswordField } from '../components/password-field';
-import { SubmitButton } from '../../../components/submit-button';
 import { currentPasswordSchema, newPasswordSchema } from '../domain/credentials';
 
 const formSchema = z.object({
@@ -59,6 +60,11 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
       header={header}
       footer={<SubmitButton label={t('common:actions.save')} mutation={mutation} />}
     >
+      <FormIntroduction
+        leading={<IconTile icon={KeyRound} />}
+        title={t('passwordChange.heading')}
+        message={t('passwordChange.message')}
+      />
       <Card>
         <PasswordField
           control={form.control}
@@ -76,7 +82,6 @@ export function PasswordChangeScreen({ navigation }: ScreenProps<'PasswordChange
           onSubmitEditing={mutation.submit}
         />
       </Card>
-      <AppText variant="secondary">{t('passwordChange.message')}</AppText>
     </Screen>
   );
 }

@@ -3,20 +3,22 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
+import { Avatar } from '../../../components/avatar';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { StackHeader } from '../../../components/header';
-import { Column } from '../../../components/layout';
+import { Column, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { formatPhone } from '../../../core/forms/phone';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useServices } from '../../../core/services';
 import { useUser } from '../../../core/session/use-user';
+import { sizes } from '../../../theme/tokens';
 import { NameField, PhoneField } from '../components/contact-fields';
-import { DiscardGuard } from '../../../components/discard-guard';
 import { createNextKeyProps } from '../components/field-props';
-import { SubmitButton } from '../../../components/submit-button';
 import { profileSchema } from '../domain/credentials';
 
 export function ProfileScreen(): ReactElement {
@@ -48,10 +50,13 @@ export function ProfileScreen(): ReactElement {
     >
       {isSaved && !isDirty && <Notice tone="success" message={t('profile.saved')} />}
       <Card>
-        <Column gap="none">
-          <AppText variant="secondary">{t('profile.emailLabel')}</AppText>
-          <AppText variant="bodyStrong">{user?.email}</AppText>
-        </Column>
+        <Row gap="md">
+          <Avatar name={user?.name ?? ''} size={sizes.button} />
+          <Column gap="none" fill>
+            <AppText variant="secondary">{t('profile.emailLabel')}</AppText>
+            <AppText variant="bodyStrong">{user?.email}</AppText>
+          </Column>
+        </Row>
       </Card>
       <Card>
         <NameField

@@ -4,13 +4,11 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { StackHeader } from '../../../components/header';
-import { Logo } from '../../../components/logo';
 import { Screen } from '../../../components/screen';
-import type { ScreenProps } from '../../../core/navigation/routes';
-import { sizes } from '../../../theme/tokens';
-import { FormIntroduction } from '../components/form-introduction';
-import { SignInFields } from '../components/sign-in-fields';
 import { SubmitButton } from '../../../components/submit-button';
+import type { ScreenProps } from '../../../core/navigation/routes';
+import { SignInFields } from '../components/sign-in-fields';
+import { WelcomeCard } from '../components/welcome-card';
 import { useCloseOnSignIn } from '../data/use-close-on-sign-in';
 import { useSignInForm } from '../data/use-sign-in-form';
 
@@ -24,11 +22,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       header={<StackHeader title={t('signIn.title')} />}
       footer={<SubmitButton label={t('signIn.title')} mutation={signIn} />}
     >
-      <FormIntroduction
-        leading={<Logo size={sizes.touchTarget} />}
-        title={t('signIn.heading')}
-        message={t('signIn.message')}
-      />
+      <WelcomeCard title={t('signIn.heading')} message={t('signIn.message')} />
       <Card>
         <SignInFields {...signIn} />
       </Card>

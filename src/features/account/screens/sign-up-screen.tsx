@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { StackHeader } from '../../../components/header';
-import { Logo } from '../../../components/logo';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useUser } from '../../../core/session/use-user';
-import { sizes } from '../../../theme/tokens';
-import { DiscardGuard } from '../../../components/discard-guard';
-import { FormIntroduction } from '../components/form-introduction';
 import { SignUpFields } from '../components/sign-up-fields';
-import { SubmitButton } from '../../../components/submit-button';
+import { WelcomeCard } from '../components/welcome-card';
 import { useCloseOnSignIn } from '../data/use-close-on-sign-in';
 import { SIGN_UP_FIELD_NAMES, useSignUp } from '../data/use-sign-up';
 import { EMPTY_SIGN_UP, signUpSchema } from '../domain/credentials';
@@ -43,11 +41,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
       header={<StackHeader title={t('signUp.title')} />}
       footer={<SubmitButton label={t('signUp.submit')} mutation={mutation} />}
     >
-      <FormIntroduction
-        leading={<Logo size={sizes.touchTarget} />}
-        title={t('signUp.heading')}
-        message={t(`signUp.messages.${role}`)}
-      />
+      <WelcomeCard title={t(`signUp.headings.${role}`)} message={t(`signUp.messages.${role}`)} />
       <Card>
         <FormProvider {...form}>
           <SignUpFields />

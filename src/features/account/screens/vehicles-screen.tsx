@@ -23,15 +23,17 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactEl
       query={vehiclesQuery}
       header={<StackHeader title={t('vehicles.title')} />}
       footer={
-        <Button
-          icon={Plus}
-          label={t('vehicles.add')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('VehicleForm', {})}
-        />
+        !vehiclesQuery.isLoadingError && (
+          <Button
+            icon={Plus}
+            label={t('vehicles.add')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('VehicleForm', {})}
+          />
+        )
       }
     >
-      <QueryState query={vehiclesQuery} skeleton={<SkeletonCard hasAvatar />}>
+      <QueryState query={vehiclesQuery} skeleton={<SkeletonCard hasFigure />}>
         {(vehicles) =>
           vehicles.length > 0 ? (
             vehicles.map((vehicle) => <VehicleCard key={vehicle.id} vehicle={vehicle} />)
