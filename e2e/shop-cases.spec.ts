@@ -168,11 +168,13 @@ test('reading a thread clears its unread badge', async ({ page, driverApi }) => 
   await signIn(page, SHOP_LOGIN);
   await page.getByRole('tab', { name: /Messages/ }).click();
   const thread = getButton(page, /Is Friday possible\?/);
-  await expect(thread).toContainText('1 unread');
+  const unreadCount = thread.getByRole('img', { name: '1 unread' });
+  await expect(unreadCount).toBeVisible();
 
   await thread.click();
   await expect(getText(page, body.text)).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(thread).not.toContainText('unread');
+  await expect(thread).toBeVisible();
+  await expect(unreadCount).toBeHidden();
 });

@@ -54,6 +54,7 @@ export function MessageList({ query, ref }: MessageListProps): ReactElement {
     <FlatList
       ref={ref}
       inverted
+      keyboardDismissMode="on-drag"
       data={messages}
       keyExtractor={({ id }) => id}
       renderItem={renderMessage}

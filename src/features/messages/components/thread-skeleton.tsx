@@ -24,5 +24,5 @@ export function ThreadSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  bubble: { backgroundColor: colors.divider, borderRadius: radii.card },
+  bubble: { backgroundColor: colors.surfaceMuted, borderRadius: radii.card },
 });

@@ -4,6 +4,7 @@ export const messagesEn = {
   unread_other: '{{count}} unread',
   write: 'Write a message',
   open: 'Read the conversation',
+  openCase: 'Open the case',
   addPhotos: 'Add photos',
   cancelPhotos: 'Do not add photos',
   photos_one: 'Photo',

@@ -6,6 +6,7 @@ export const messagesFr: typeof messagesEn = {
   unread_other: '{{count}} non lus',
   write: 'Écrire un message',
   open: 'Lire la conversation',
+  openCase: 'Ouvrir le dossier',
   addPhotos: 'Ajouter des photos',
   cancelPhotos: 'Ne pas ajouter de photos',
   photos_one: 'Photo',

@@ -184,3 +184,24 @@ test('accepting at a new price returns to the case, which shows that price', asy
   expect(await screen.findByRole('heading', { name: 'Awaiting a slot' })).toBeOnTheScreen();
   expect(screen.getByText('€520')).toBeOnTheScreen();
 });
+
+test.each(['One day more', 'Raise the price by €10'])(
+  'going back after "%s" asks first',
+  async (label) => {
+    await openAcceptance();
+    await pressButton(label);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Leave this form?' })).toBeOnTheScreen();
+  },
+);
+
+test('going back from an unchanged form does not ask', async () => {
+  await openAcceptance();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Awaiting your reply' })).toBeOnTheScreen();
+  expect(screen.queryByText('Leave this form?')).not.toBeOnTheScreen();
+});

@@ -113,3 +113,12 @@ test('going back from a typed message asks first', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Leave this form?' })).toBeOnTheScreen();
 });
+
+test('going back from a chosen reason asks first', async () => {
+  await openDecline();
+  await pressControl('radio', 'The workshop is full');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Leave this form?' })).toBeOnTheScreen();
+});

@@ -26,6 +26,21 @@ test('bookings have one heading per day at the shop', async () => {
   ]);
 });
 
+test('vehicles in repair come first, under their own heading', async () => {
+  await renderShop([
+    createBookedShopCase(TODAY_SLOT),
+    createBookedShopCase('2027-06-15T12:00:00Z', 'in_repair'),
+  ]);
+  await openJobs();
+
+  const headings = await screen.findAllByRole('heading', { name: /Jun|workshop/ });
+
+  expect(headings.map(({ children }) => children[0])).toEqual([
+    'In the workshop',
+    'Today · 15 Jun',
+  ]);
+});
+
 test('a job shows the customer, price, vehicle and drop-off time', async () => {
   await renderShop([createBookedShopCase(TOMORROW_SLOT)]);
   await openJobs();

@@ -130,6 +130,14 @@ test('a phone that cannot call says so', async () => {
   expect(await screen.findByText(/^This phone cannot open that/)).toBeOnTheScreen();
 });
 
+test('the header opens the thread', async () => {
+  await openShopCase(createShopCase());
+
+  await pressButton('Open the conversation');
+
+  expect(await screen.findByRole('heading', { name: 'Driver in Lyon' })).toBeOnTheScreen();
+});
+
 test('only the server’s actions are offered', async () => {
   await openShopCase({ ...createBookedShopCase(SLOT_START), actions: ['release'] });
 

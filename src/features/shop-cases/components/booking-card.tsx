@@ -1,19 +1,16 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Avatar } from '../../../components/avatar';
-import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Column, Divider, Row } from '../../../components/layout';
-import { Notice } from '../../../components/notice';
 import { ValueRow } from '../../../components/value-row';
 import type { Schemas } from '../../../core/api/types';
-import { useOpenUrl } from '../../../core/device/use-open-url';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { formatPhone } from '../../../core/forms/phone';
+import { ContactButtons } from '../../account/components/contact-buttons';
+import { NumberPlate } from '../../account/components/number-plate';
+import { formatVehicleName } from '../../account/domain/vehicle';
 
 interface CustomerContactProps {
   readonly customer: Schemas['Customer'];
@@ -22,10 +19,6 @@ interface CustomerContactProps {
 
 function CustomerContact({ customer, reference }: CustomerContactProps): ReactElement {
   const { t } = useTranslation('shopCases');
-  const { openUrl, hasFailed } = useOpenUrl();
-  // An address can hold "?" or "&", which would start the URL's own fields.
-  const recipient = customer.email.split('@').map(encodeURIComponent).join('@');
-  const subject = encodeURIComponent(t('detail.emailSubject', { reference }));
   return (
     <>
       <Row gap="md">
@@ -40,25 +33,11 @@ function CustomerContact({ customer, reference }: CustomerContactProps): ReactEl
           </AppText>
         </Column>
       </Row>
-      <Row>
-        <Button
-          compact
-          variant="secondary"
-          icon={Phone}
-          label={t('detail.call')}
-          style={styles.button}
-          onPress={() => openUrl(`tel:${customer.phone}`)}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon={Mail}
-          label={t('detail.email')}
-          style={styles.button}
-          onPress={() => openUrl(`mailto:${recipient}?subject=${subject}`)}
-        />
-      </Row>
-      {hasFailed && <Notice tone="warning" message={t('detail.linkFailed')} />}
+      <ContactButtons
+        phone={customer.phone}
+        email={customer.email}
+        emailSubject={t('detail.emailSubject', { reference })}
+      />
     </>
   );
 }
@@ -82,13 +61,10 @@ export function BookingCard({
       {booking && (
         <Column gap="sm">
           {vehicle && (
-            <>
-              <ValueRow
-                label={t('detail.vehicle')}
-                value={`${vehicle.make} ${vehicle.model} (${vehicle.year})`}
-              />
-              <ValueRow label={t('detail.plate')} value={vehicle.plate} />
-            </>
+            <Row accessible justify="space-between">
+              <AppText variant="bodyStrong">{`${formatVehicleName(vehicle)} (${vehicle.year})`}</AppText>
+              <NumberPlate plate={vehicle.plate} />
+            </Row>
           )}
           <ValueRow label={t('detail.dropOff')} value={formatDateTime(booking.slotStart)} />
           {booking.status === 'booked' && (
@@ -102,7 +78,3 @@ export function BookingCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

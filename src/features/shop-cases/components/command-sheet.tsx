@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,28 +9,14 @@ import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useCaseTexts } from '../data/use-case-texts';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
+import type { ConfirmedAction } from '../domain/actions';
 import { reasonTextSchema } from '../domain/reason';
 import { CommandButton } from './command-button';
 import { ReasonField } from './reason-field';
 
-/** The actions that have a screen of their own. */
-const ACTION_SCREENS = {
-  accept: 'Acceptance',
-  decline: 'Decline',
-  request_price_change: 'PriceChange',
-  finish: 'Completion',
-} as const;
-
-type Action = Schemas['ShopCaseAction'];
-type ScreenAction = keyof typeof ACTION_SCREENS;
-
-function hasScreen(action: Action): action is ScreenAction {
-  return action in ACTION_SCREENS;
-}
-
-interface CommandTarget<Name extends Action = Exclude<Action, ScreenAction>> {
+export interface CommandTarget<Action = ConfirmedAction> {
   readonly submissionId: string;
-  readonly action: Name;
+  readonly action: Action;
   readonly vehicle: Schemas['VehicleInput'] | undefined;
 }
 
@@ -40,7 +25,7 @@ interface CommandSheetProps extends CommandTarget {
   readonly onClose: () => void;
 }
 
-function CommandSheet({
+export function CommandSheet({
   submissionId,
   action,
   vehicle,
@@ -81,35 +66,4 @@ function CommandSheet({
       />
     </Sheet>
   );
-}
-
-interface CommandSheetControls {
-  readonly startAction: (target: CommandTarget<Action>) => void;
-  /** Render it outside the content that a change of status removes. */
-  readonly sheet: ReactElement | undefined;
-}
-
-/** Opens an action's screen or confirmation. A typed reason is kept until another action is opened. */
-export function useCommandSheet(): CommandSheetControls {
-  const navigation = useNavigation();
-  const [target, setTarget] = useState<CommandTarget>();
-  const [isVisible, setIsVisible] = useState(false);
-  return {
-    startAction({ submissionId, action, vehicle }) {
-      if (hasScreen(action)) {
-        navigation.navigate(ACTION_SCREENS[action], { submissionId });
-      } else {
-        setTarget({ submissionId, action, vehicle });
-        setIsVisible(true);
-      }
-    },
-    sheet: target && (
-      <CommandSheet
-        key={`${target.submissionId} ${target.action}`}
-        {...target}
-        visible={isVisible}
-        onClose={() => setIsVisible(false)}
-      />
-    ),
-  };
 }

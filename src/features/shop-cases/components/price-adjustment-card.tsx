@@ -37,7 +37,7 @@ export function PriceAdjustmentCard({ form, quote }: PriceAdjustmentCardProps): 
 
   function setPrice(cents: number): void {
     const text = formatPriceInput(clampPrice(cents, quote), language);
-    form.setValue('price', text, { shouldValidate: true });
+    form.setValue('price', text, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -62,6 +62,7 @@ export function PriceAdjustmentCard({ form, quote }: PriceAdjustmentCardProps): 
         minimumCents={quote.minimumTotalCents}
         maximumCents={quote.maximumTotalCents}
         valueCents={priceCents}
+        caption={t('acceptance.range')}
       />
       <FormTextField
         control={control}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form-text-field';
 import { MAX_REASON_LENGTH } from '../domain/reason';
 
+const REASON_HEIGHT = 92;
+
 interface ReasonFieldProps<Values extends FieldValues, Output> {
   readonly control: Control<Values, unknown, Output>;
   readonly name: FieldPathByValue<Values, string>;
@@ -19,6 +21,7 @@ export function ReasonField<Values extends FieldValues, Output>(
     <FormTextField
       {...fieldProps}
       multiline
+      inputHeight={REASON_HEIGHT}
       hint={t('reason.hint')}
       errorMessages={{
         required: t('reason.required'),

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StackHeader } from '../../../components/header';
-import { QueryState } from '../../../components/query-state';
-import { Screen } from '../../../components/screen';
+import { PlaceholderScreen } from '../../../components/placeholder-screen';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import { useShopCase } from '../data/shop-case-queries';
 
-const SKELETON = [1, 3].map((lineCount) => (
-  <SkeletonCard key={lineCount} hasFigure lineCount={lineCount} />
-));
+const SKELETON = (
+  <>
+    <SkeletonCard hasAvatar />
+    <SkeletonCard lineCount={4} />
+  </>
+);
 
 interface ShopCaseLoaderProps {
   readonly submissionId: string;
@@ -27,10 +29,10 @@ export function ShopCaseLoader({
     return children(caseQuery.data);
   }
   return (
-    <Screen header={<StackHeader title={title} />}>
-      <QueryState query={caseQuery} skeleton={SKELETON}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <PlaceholderScreen
+      header={<StackHeader title={title} />}
+      query={caseQuery}
+      skeleton={SKELETON}
+    />
   );
 }

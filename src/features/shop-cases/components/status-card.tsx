@@ -6,47 +6,63 @@ import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { colors } from '../../../theme/tokens';
 import { getCurrentTotalCents } from '../../cases/domain/prices';
+import { UnreadBadge } from '../../messages/components/unread-badge';
 import { useCaseTexts } from '../data/use-case-texts';
 import { CountdownBadge } from './countdown-badge';
 
 export function StatusCard({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
   const { t } = useTranslation(['shopCases', 'damage', 'common']);
-  const { formatDistance, formatPrice } = useFormatter();
+  const { formatDateTime, formatDistance, formatPrice } = useFormatter();
   const { explainStatus } = useCaseTexts();
-  const { status, quote, responseDeadline } = shopCase.submission;
+  const { submission, booking, city } = shopCase;
+  const { status, quote, responseDeadline, unreadMessageCount } = submission;
+  const price = formatPrice(getCurrentTotalCents(submission));
+  const reason = t(`damage:reasons.${shopCase.reason}`);
+  const isAwaiting = status === 'awaiting';
+  const dropOff = status === 'booked' && booking && formatDateTime(booking.slotStart);
+
   return (
-    <Card style={styles.card}>
+    <Card dark>
       <Column gap="xs">
         <AppText variant="overline" color="accent" role="heading">
           {t(`statuses.${status}`)}
         </AppText>
-        <Row wrap style={styles.price}>
-          <AppText variant="figure" color="textOnDark">
-            {formatPrice(getCurrentTotalCents(shopCase.submission))}
+        {dropOff ? (
+          <AppText variant="display" color="textOnDark">
+            {dropOff}
           </AppText>
-          <AppText variant="secondary" color="textOnDarkSecondary">
-            {t('common:inclTax')}
-          </AppText>
-        </Row>
+        ) : (
+          <Row wrap style={styles.price}>
+            <AppText variant="figure" color="textOnDark">
+              {price}
+            </AppText>
+            <AppText variant="secondary" color="textOnDarkSecondary">
+              {t('common:inclTax')}
+            </AppText>
+          </Row>
+        )}
         <AppText color="textOnDarkSecondary">
-          {t(`damage:reasons.${shopCase.reason}`)} · {shopCase.city} ·{' '}
-          {formatDistance(quote.distanceKm)}
+          {dropOff
+            ? `${reason} · ${price} ${t('common:inclTax')}`
+            : `${reason} · ${city} · ${formatDistance(quote.distanceKm)}`}
         </AppText>
       </Column>
-      {status === 'awaiting' ? (
-        <CountdownBadge deadline={responseDeadline} />
-      ) : (
+      {!isAwaiting && !dropOff && (
         <AppText variant="bodyStrong" color="textOnDark" aria-live="polite">
           {explainStatus(shopCase)}
         </AppText>
+      )}
+      {(isAwaiting || unreadMessageCount > 0) && (
+        <Row wrap>
+          {isAwaiting && <CountdownBadge deadline={responseDeadline} />}
+          <UnreadBadge count={unreadMessageCount} />
+        </Row>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.surfaceDark, borderColor: colors.surfaceDark },
   price: { alignItems: 'baseline' },
 });

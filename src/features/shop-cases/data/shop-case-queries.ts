@@ -23,13 +23,19 @@ export function useShopCase(submissionId: string): UseQueryResult<Schemas['ShopC
   });
 }
 
-export function useShopCases(
-  view: Schemas['ShopCaseView'],
-): PagedQuery<Schemas['ShopCaseSummary']> {
+type Summary = Schemas['ShopCaseSummary'];
+
+/** Puts the vehicles in the workshop before the drop-offs to come. */
+function compareJobs(first: Summary, second: Summary): number {
+  return Number(second.status === 'in_repair') - Number(first.status === 'in_repair');
+}
+
+export function useShopCases(view: Schemas['ShopCaseView']): PagedQuery<Summary> {
   const { api } = useServices();
   return usePagedQuery({
     ...useLiveOptions(),
     queryKey: [...SHOP_QUERY_KEY, 'cases', view],
+    compareItems: compareJobs,
     fetchPage: (cursor) =>
       unwrapResponse(api.GET('/shop/cases', { params: { query: { view, cursor } } })),
   });

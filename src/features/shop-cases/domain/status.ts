@@ -1,6 +1,5 @@
 import type { Schemas } from '../../../core/api/types';
 import type { Tone } from '../../../theme/tokens';
-import { findPendingChange } from '../../cases/domain/prices';
 
 export const STATUS_TONES: Record<Schemas['SubmissionStatus'], Tone> = {
   awaiting: 'warning',
@@ -8,7 +7,7 @@ export const STATUS_TONES: Record<Schemas['SubmissionStatus'], Tone> = {
   declined: 'danger',
   withdrawn: 'neutral',
   booked: 'info',
-  in_repair: 'warning',
+  in_repair: 'info',
   completed: 'success',
   cancelled: 'danger',
   expired: 'neutral',
@@ -20,7 +19,7 @@ type ExplanationKey =
   | 'suspended'
   | 'cancelledByDriver'
   | 'noShow'
-  | 'priceChangePending';
+  | `priceChanges.${Exclude<Schemas['PriceChangeStatus'], 'lapsed'>}`;
 
 /** Returns the translation key that says why a case has its status. */
 export function getExplanationKey({ submission, events }: Schemas['ShopCase']): ExplanationKey {
@@ -28,8 +27,9 @@ export function getExplanationKey({ submission, events }: Schemas['ShopCase']): 
   if (declineReason === 'timeout' || declineReason === 'suspended') {
     return declineReason;
   }
-  if (findPendingChange(submission)) {
-    return 'priceChangePending';
+  const changeStatus = submission.priceChanges.at(-1)?.status;
+  if (submission.status === 'in_repair' && changeStatus && changeStatus !== 'lapsed') {
+    return `priceChanges.${changeStatus}`;
   }
   const lastEvent = events.at(-1);
   if (lastEvent?.kind === 'no_show') {

@@ -8,6 +8,8 @@ export const shopCasesEn = {
   },
   inbox: {
     subtitle: 'Reply within 48 hours',
+    reply: 'Reply',
+    needsCheck: 'To check',
     empty: {
       title: 'No requests waiting',
       message: 'When a driver chooses your shop, the photos and the price arrive here.',
@@ -18,7 +20,10 @@ export const shopCasesEn = {
     viewLabel: 'Cases to show',
     views: { jobs: 'Booked', accepted: 'Accepted', past: 'Past' },
     today: 'Today · {{date}}',
+    inWorkshop: 'In the workshop',
     dropOff: 'Drop-off at {{time}}',
+    inRepairSince: 'In repair since {{date}}',
+    priceChangePending: 'Extra work awaiting approval',
     empty: {
       jobs: {
         title: 'Nothing booked yet',
@@ -29,7 +34,7 @@ export const shopCasesEn = {
         message: 'The requests that you accept wait here until the driver books.',
       },
       past: {
-        title: 'No past case',
+        title: 'No past cases',
         message: 'Finished, declined and cancelled cases are kept here.',
       },
     },
@@ -63,8 +68,13 @@ export const shopCasesEn = {
     withdrawn: 'The driver withdrew the request.',
     booked: 'Drop-off on {{slot}}.',
     in_repair: 'The vehicle is in your workshop.',
-    priceChangePending:
-      'Waiting for the driver’s answer on the extra work. You can finish after that.',
+    priceChanges: {
+      pending:
+        'Waiting for the driver’s answer on the extra work. To finish without it, withdraw it.',
+      approved: 'The driver approved the extra work. It is included in this price.',
+      refused: 'The driver refused the extra work. Do the agreed repair only.',
+      withdrawn: 'You withdrew the extra work. You can finish at this price.',
+    },
     completed: 'The repair is finished.',
     cancelled: 'The case was cancelled.',
     cancelledByDriver: 'The driver cancelled.',
@@ -87,12 +97,9 @@ export const shopCasesEn = {
     workingDays_one: '{{count}} working day',
     workingDays_other: '{{count}} working days',
     customer: 'Customer',
-    call: 'Call',
-    email: 'Email',
+    openThread: 'Open the conversation',
     emailSubject: 'Your repair {{reference}}',
-    linkFailed: 'This phone cannot open that. Press and hold the number or the address to copy it.',
     vehicle: 'Vehicle',
-    plate: 'Number plate',
     dropOff: 'Drop-off',
     requestDetails: 'Vehicle and deadline',
     vehicleClass: 'Class',
@@ -150,6 +157,7 @@ export const shopCasesEn = {
     title: 'Accept the request',
     yourPrice: 'Your price',
     unchanged: 'As estimated',
+    range: 'Your range',
     change: '{{change}} on the estimate of {{estimate}}',
     price: 'Price incl. tax (€)',
     lowerPrice: 'Lower the price by {{step}}',
@@ -163,7 +171,7 @@ export const shopCasesEn = {
     fewerDays: 'One day less',
     moreDays: 'One day more',
     repairDaysInvalid: 'Enter a whole number of days, from 1 to {{limit}}.',
-    nextStep: 'The driver sees your price, then books a drop-off in your calendar.',
+    nextStep: 'The driver sees your price, then books a slot.',
     submit: 'Accept at {{price}}',
   },
   priceChange: {
@@ -178,6 +186,7 @@ export const shopCasesEn = {
   },
   completion: {
     title: 'Finish the repair',
+    amountDue: 'To pay at collection',
     price: 'Final price incl. tax (€)',
     priceHint: 'At most {{maximum}}, the price that the driver agreed to.',
     priceTooHigh:

@@ -9,18 +9,23 @@ export const shopCasesFr: typeof shopCasesEn = {
     elapsed: 'Délai écoulé',
   },
   inbox: {
-    subtitle: 'Répondez sous 48 heures',
+    subtitle: 'Répondez sous 48 heures',
+    reply: 'Répondre',
+    needsCheck: 'À vérifier',
     empty: {
       title: 'Aucune demande en attente',
       message: 'Dès qu’un client choisit votre atelier, ses photos et le prix arrivent ici.',
-      action: 'Voir vos travaux',
+      action: 'Voir mes travaux',
     },
   },
   jobs: {
     viewLabel: 'Dossiers à afficher',
     views: { jobs: 'Réservés', accepted: 'Acceptés', past: 'Passés' },
     today: 'Aujourd’hui · {{date}}',
+    inWorkshop: 'À l’atelier',
     dropOff: 'Dépôt à {{time}}',
+    inRepairSince: 'En réparation depuis le {{date}}',
+    priceChangePending: 'Supplément en attente d’accord',
     empty: {
       jobs: {
         title: 'Aucun rendez-vous',
@@ -47,7 +52,7 @@ export const shopCasesFr: typeof shopCasesEn = {
   openInbox: 'Voir les demandes',
   statuses: {
     awaiting: 'Réponse attendue',
-    accepted: 'Créneau à choisir',
+    accepted: 'En attente de créneau',
     declined: 'Refusé',
     withdrawn: 'Retiré',
     booked: 'Réservé',
@@ -65,7 +70,12 @@ export const shopCasesFr: typeof shopCasesEn = {
     withdrawn: 'Le client a retiré sa demande.',
     booked: 'Dépôt le {{slot}}.',
     in_repair: 'Le véhicule est dans votre atelier.',
-    priceChangePending: 'Le client doit répondre sur le supplément. Vous pourrez ensuite terminer.',
+    priceChanges: {
+      pending: 'Le client n’a pas encore répondu. Pour terminer sans le supplément, retirez-le.',
+      approved: 'Le client a accepté le supplément. Il est compris dans ce prix.',
+      refused: 'Le client a refusé le supplément. Tenez-vous-en à la réparation convenue.',
+      withdrawn: 'Vous avez retiré le supplément. Vous pouvez terminer à ce prix.',
+    },
     completed: 'La réparation est terminée.',
     cancelled: 'Le dossier a été annulé.',
     cancelledByDriver: 'Le client a annulé.',
@@ -88,13 +98,9 @@ export const shopCasesFr: typeof shopCasesEn = {
     workingDays_one: '{{count}} jour ouvré',
     workingDays_other: '{{count}} jours ouvrés',
     customer: 'Client',
-    call: 'Appeler',
-    email: 'E-mail',
+    openThread: 'Ouvrir la conversation',
     emailSubject: 'Votre réparation {{reference}}',
-    linkFailed:
-      'Ce téléphone ne peut pas l’ouvrir. Appuyez longuement sur le numéro ou l’adresse pour les copier.',
     vehicle: 'Véhicule',
-    plate: 'Immatriculation',
     dropOff: 'Dépôt',
     requestDetails: 'Véhicule et échéance',
     vehicleClass: 'Catégorie',
@@ -105,7 +111,7 @@ export const shopCasesFr: typeof shopCasesEn = {
   actions: {
     accept: 'Accepter',
     decline: 'Refuser',
-    withdraw: 'Retirer votre accord',
+    withdraw: 'Retirer mon accord',
     receive: 'Véhicule reçu',
     request_price_change: 'Travaux supplémentaires',
     withdraw_price_change: 'Retirer le supplément',
@@ -152,6 +158,7 @@ export const shopCasesFr: typeof shopCasesEn = {
     title: 'Accepter la demande',
     yourPrice: 'Votre prix',
     unchanged: 'Conforme à l’estimation',
+    range: 'Votre fourchette',
     change: '{{change}} sur l’estimation de {{estimate}}',
     price: 'Prix TTC (€)',
     lowerPrice: 'Baisser le prix de {{step}}',
@@ -165,7 +172,7 @@ export const shopCasesFr: typeof shopCasesEn = {
     fewerDays: 'Un jour de moins',
     moreDays: 'Un jour de plus',
     repairDaysInvalid: 'Saisissez un nombre entier de jours, de 1 à {{limit}}.',
-    nextStep: 'Le client voit votre prix, puis réserve un dépôt dans votre agenda.',
+    nextStep: 'Le client voit votre prix, puis choisit un créneau.',
     submit: 'Accepter à {{price}}',
   },
   priceChange: {
@@ -180,6 +187,7 @@ export const shopCasesFr: typeof shopCasesEn = {
   },
   completion: {
     title: 'Terminer la réparation',
+    amountDue: 'À régler à la restitution',
     price: 'Prix final TTC (€)',
     priceHint: 'Au plus {{maximum}}, le prix accepté par le client.',
     priceTooHigh:
@@ -208,7 +216,7 @@ export const shopCasesFr: typeof shopCasesEn = {
     proposals: 'Votre constat',
     proposalsHint: 'Le client pourra appliquer votre correction et obtenir de nouveaux prix.',
     proposalsRequired: 'Modifiez le type ou la gravité d’au moins un dégât.',
-    pricedAs: 'Chiffré comme : {{damage}}',
+    pricedAs: 'Chiffré : {{damage}}',
     damageType: 'Type de dégât',
     submit: 'Refuser la demande',
   },

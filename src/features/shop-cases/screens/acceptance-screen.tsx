@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
 import { Screen } from '../../../components/screen';
@@ -13,7 +14,7 @@ import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amou
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../../components/discard-guard';
+import { CaseSummary } from '../components/case-summary';
 import { CommandButton } from '../components/command-button';
 import { PriceAdjustmentCard } from '../components/price-adjustment-card';
 import { RequestDetailsCard } from '../components/request-details-card';
@@ -55,6 +56,7 @@ function AcceptanceForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
   function stepRepairDays(direction: -1 | 1): void {
     const repairDays = Number.parseInt(form.getValues('repairDays'), 10) || 0;
     form.setValue('repairDays', String(clampRepairDays(repairDays + direction)), {
+      shouldDirty: true,
       shouldValidate: true,
     });
   }
@@ -76,6 +78,7 @@ function AcceptanceForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
         />
       }
     >
+      <CaseSummary shopCase={shopCase} />
       <RequestDetailsCard shopCase={shopCase} />
       <PriceAdjustmentCard form={form} quote={quote} />
       <Card>
@@ -103,7 +106,7 @@ function AcceptanceForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
       <AppText variant="secondary" align="center">
         {t('acceptance.nextStep')}
       </AppText>
-      <DiscardGuard isDirty={Boolean(form.formState.dirtyFields.adjustmentReason)} />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
 import { Column } from '../../../components/layout';
@@ -15,14 +16,13 @@ import { formatPriceInput, parseEuroAmount } from '../../../core/forms/euro-amou
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../../components/discard-guard';
 import { PhotoField } from '../../photos/components/photo-field';
 import { useFormPhotos, usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { usePhotoUpload } from '../../photos/data/use-photo-upload';
+import { CaseSummary } from '../components/case-summary';
 import { CommandButton } from '../components/command-button';
 import { LabelList } from '../components/label-list';
 import { ShopCaseLoader } from '../components/shop-case-loader';
-import { useCaseTexts } from '../data/use-case-texts';
 import { useReturnToCase } from '../data/use-return-to-case';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
 import { createCompletionSchema } from '../domain/completion';
@@ -33,11 +33,9 @@ function CompletionForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
     quote,
     maximumFinalTotalCents: maximumCents = quote.totalCents,
   } = shopCase.submission;
-  const vehicle = shopCase.booking?.vehicle;
   const { t } = useTranslation('shopCases');
   const language = useLanguage();
   const { formatPrice } = useFormatter();
-  const { formatVehicle } = useCaseTexts();
   const returnToCase = useReturnToCase(id);
   const sendCommand = useShopCaseCommand(id);
   const form = useForm({
@@ -83,12 +81,13 @@ function CompletionForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }
         </>
       }
     >
+      <CaseSummary shopCase={shopCase} />
       <Card>
         <Column gap="none" align="center">
           <AppText variant="figure" color={priceCents > maximumCents ? 'danger' : 'text'}>
             {formatPrice(priceCents)}
           </AppText>
-          {vehicle && <AppText variant="secondary">{formatVehicle(vehicle)}</AppText>}
+          <AppText variant="secondary">{t('completion.amountDue')}</AppText>
         </Column>
         <FormTextField
           control={control}

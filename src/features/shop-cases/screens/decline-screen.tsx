@@ -1,10 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { ChoiceRow } from '../../../components/choice-row';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { StackHeader } from '../../../components/header';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
@@ -12,7 +18,7 @@ import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../../components/discard-guard';
+import { CaseSummary } from '../components/case-summary';
 import { CommandButton } from '../components/command-button';
 import { ProposalList } from '../components/proposal-list';
 import { ReasonField } from '../components/reason-field';
@@ -20,6 +26,14 @@ import { ShopCaseLoader } from '../components/shop-case-loader';
 import { useReturnToCase } from '../data/use-return-to-case';
 import { useShopCaseCommand } from '../data/use-shop-case-command';
 import { createDeclineSchema, createProposals, DECLINE_REASONS } from '../domain/decline';
+
+const REASON_ICONS = {
+  no_capacity: CalendarX,
+  out_of_scope: Ban,
+  photos_unusable: ImageOff,
+  damage_underestimated: TrendingUp,
+  other: Ellipsis,
+};
 
 function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
   const { submission, items } = shopCase;
@@ -64,15 +78,17 @@ function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
         </>
       }
     >
+      <CaseSummary shopCase={shopCase} />
       <Card>
         <AppText variant="heading" role="heading">
           {t('decline.question')}
         </AppText>
-        <Column gap="none" role="radiogroup">
+        <Column gap="none" role="radiogroup" aria-label={t('decline.question')}>
           {DECLINE_REASONS.map((value) => (
             <ChoiceRow
               key={value}
               role="radio"
+              icon={REASON_ICONS[value]}
               label={t(`decline.reasons.${value}`)}
               checked={value === reason.field.value}
               onPress={() => reason.field.onChange(value)}
@@ -87,12 +103,14 @@ function DeclineForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
           onChange={proposals.field.onChange}
         />
       )}
-      <ReasonField
-        control={form.control}
-        name="text"
-        label={reason.field.value === 'other' ? t('reason.label') : t('decline.optionalText')}
-      />
-      <DiscardGuard isDirty={Boolean(form.formState.dirtyFields.text)} />
+      <Card>
+        <ReasonField
+          control={form.control}
+          name="text"
+          label={reason.field.value === 'other' ? t('reason.label') : t('decline.optionalText')}
+        />
+      </Card>
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

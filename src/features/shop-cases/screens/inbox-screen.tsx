@@ -22,7 +22,7 @@ export function InboxScreen(): ReactElement {
       query={inboxQuery}
       header={<TabHeader title={t('common:tabs.inbox')} subtitle={t('inbox.subtitle')} />}
       listHeader={shop && getShopIssue(shop) ? <ShopIssueCard /> : undefined}
-      itemSkeleton={{ hasPhoto: true, hasFigure: true }}
+      itemSkeleton={{ hasPhoto: true, hasFigure: true, lineCount: 1 }}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <RequestCard

@@ -7,16 +7,15 @@ import { Button } from '../../../components/button';
 import { EmptyState } from '../../../components/empty-state';
 import { TabHeader } from '../../../components/header';
 import { ListScreen } from '../../../components/list-screen';
-import { Section } from '../../../components/section';
 import { SegmentedControl } from '../../../components/segmented-control';
 import type { Schemas } from '../../../core/api/types';
 import { isSameDay } from '../../../core/format/calendar-date';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { CalendarButton } from '../../calendar/components/calendar-button';
-import { useCommandSheet } from '../components/command-sheet';
 import { InboxButton } from '../components/inbox-button';
 import { JobCard } from '../components/job-card';
+import { useCommandSheet } from '../components/use-command-sheet';
 import { useShopCases } from '../data/shop-case-queries';
 import { useCurrentTime } from '../data/use-current-time';
 import { getPrimaryAction } from '../domain/actions';
@@ -33,25 +32,18 @@ export function JobsScreen(): ReactElement {
   const casesQuery = useShopCases(view);
   const { startAction, sheet } = useCommandSheet();
 
-  /** Returns the heading of a day's first job, and undefined for the others. */
-  function getDayHeading(index: number): string | undefined {
-    const slotStart = casesQuery.data?.[index]?.slotStart;
-    const previousSlotStart = casesQuery.data?.[index - 1]?.slotStart;
-    if (!slotStart || (previousSlotStart && isSameDay(slotStart, previousSlotStart))) {
-      return undefined;
+  function getJobSection({ status, slotStart }: Schemas['ShopCaseSummary']): string {
+    if (status === 'in_repair' || !slotStart) {
+      return t('jobs.inWorkshop');
     }
     return isSameDay(slotStart, nowMs)
       ? t('jobs.today', { date: formatter.formatDayMonth(slotStart) })
       : formatter.formatLongDate(slotStart);
   }
 
-  function renderJob({
-    item,
-    index,
-  }: ListRenderItemInfo<Schemas['ShopCaseSummary']>): ReactElement {
+  function renderJob({ item }: ListRenderItemInfo<Schemas['ShopCaseSummary']>): ReactElement {
     const action = getPrimaryAction(item.actions);
-    const dayHeading = view === 'jobs' && getDayHeading(index);
-    const card = (
+    return (
       <JobCard
         summary={item}
         onPress={() => navigation.navigate('ShopCase', { submissionId: item.id })}
@@ -68,7 +60,6 @@ export function JobsScreen(): ReactElement {
         }
       />
     );
-    return dayHeading ? <Section title={dayHeading}>{card}</Section> : card;
   }
 
   return (
@@ -86,6 +77,8 @@ export function JobsScreen(): ReactElement {
         }
         keyExtractor={({ id }) => id}
         renderItem={renderJob}
+        getSectionTitle={view === 'jobs' ? getJobSection : undefined}
+        itemSkeleton={{ hasAvatar: true, hasFigure: true, lineCount: 1 }}
         empty={
           <EmptyState
             icon={Wrench}

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
 import { Divider } from '../../../components/layout';
@@ -12,12 +13,12 @@ import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import type { ScreenProps } from '../../../core/navigation/routes';
-import { DiscardGuard } from '../../../components/discard-guard';
 import { NewTotal } from '../../cases/components/new-total';
 import { getCurrentTotalCents } from '../../cases/domain/prices';
 import { PhotoField } from '../../photos/components/photo-field';
 import { useFormPhotos, usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { usePhotoUpload } from '../../photos/data/use-photo-upload';
+import { CaseSummary } from '../components/case-summary';
 import { CommandButton } from '../components/command-button';
 import { ReasonField } from '../components/reason-field';
 import { ShopCaseLoader } from '../components/shop-case-loader';
@@ -62,6 +63,7 @@ function PriceChangeForm({ shopCase }: { readonly shopCase: Schemas['ShopCase'] 
         />
       }
     >
+      <CaseSummary shopCase={shopCase} />
       <Card>
         <FormTextField
           control={form.control}

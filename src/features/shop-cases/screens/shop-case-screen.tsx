@@ -1,8 +1,10 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/button';
 import { StackHeader } from '../../../components/header';
+import { IconButton } from '../../../components/icon-button';
 import { Row } from '../../../components/layout';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
@@ -16,18 +18,22 @@ import { PriceHistoryCard } from '../../cases/components/price-history-card';
 import { ThreadPreview } from '../../messages/components/thread-preview';
 import { ReviewCard } from '../../reviews/components/review-card';
 import { BookingCard } from '../components/booking-card';
-import { useCommandSheet } from '../components/command-sheet';
 import { PriceCard } from '../components/price-card';
 import { RequestDetailsCard } from '../components/request-details-card';
 import { StatusCard } from '../components/status-card';
 import { SubmittedItemCard } from '../components/submitted-item-card';
+import { useCommandSheet } from '../components/use-command-sheet';
 import { useShopCase } from '../data/shop-case-queries';
 import { useCaseTexts } from '../data/use-case-texts';
 import { groupActions } from '../domain/actions';
 
-const SKELETON = [1, 4, 3].map((lineCount) => (
-  <SkeletonCard key={lineCount} lineCount={lineCount} />
-));
+const SKELETON = (
+  <>
+    <SkeletonCard lineCount={2} />
+    <SkeletonCard hasPhoto lineCount={2} />
+    <SkeletonCard lineCount={3} />
+  </>
+);
 
 function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
   const { formatDriver } = useCaseTexts();
@@ -55,9 +61,10 @@ function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): 
   );
 }
 
-export function ShopCaseScreen({ route }: ScreenProps<'ShopCase'>): ReactElement {
+export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): ReactElement {
   const { submissionId } = route.params;
   const { t } = useTranslation('shopCases');
+  const { formatDriver } = useCaseTexts();
   const isOnline = useIsOnline();
   const caseQuery = useShopCase(submissionId);
   const shopCase = caseQuery.data;
@@ -80,6 +87,14 @@ export function ShopCaseScreen({ route }: ScreenProps<'ShopCase'>): ReactElement
     );
   }
 
+  function openThread({ customer, city }: Schemas['ShopCase']): void {
+    navigation.navigate(
+      'Thread',
+      { submissionId, title: formatDriver(customer?.name, city), isOpen: true },
+      { pop: true },
+    );
+  }
+
   const title = shopCase
     ? t('detail.title', { reference: shopCase.reference })
     : t('detail.pendingTitle');
@@ -87,13 +102,27 @@ export function ShopCaseScreen({ route }: ScreenProps<'ShopCase'>): ReactElement
   return (
     <Screen
       query={caseQuery}
-      header={<StackHeader title={title} />}
+      header={
+        <StackHeader
+          title={title}
+          action={
+            shopCase?.submission.isThreadOpen && (
+              <IconButton
+                icon={MessageCircle}
+                color="primary"
+                label={t('detail.openThread')}
+                onPress={() => openThread(shopCase)}
+              />
+            )
+          }
+        />
+      }
       footer={
-        primaryAction && (
+        (primaryAction ?? alternativeAction) && (
           <Row wrap>
             {alternativeAction &&
               renderButton(alternativeAction, { variant: 'secondary', style: styles.alternative })}
-            {renderButton(primaryAction, { style: styles.primary })}
+            {primaryAction && renderButton(primaryAction, { style: styles.primary })}
           </Row>
         )
       }
