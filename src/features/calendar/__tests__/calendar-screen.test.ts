@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { MONDAY_MORNING } from '../../../../dev/fake-api/resources/calendar';
 import {
   createBookedShopCase,
@@ -6,12 +6,14 @@ import {
 } from '../../../../dev/fake-api/resources/shop-cases';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { createShopEnvironment } from '../../../../dev/testing/shop-flow';
+import { advanceTime } from '../../../../dev/testing/timers';
 import {
   fillField,
   pressButton,
   pressControl,
   pressTab,
 } from '../../../../dev/testing/user-actions';
+import { POLL_INTERVAL_MS } from '../../../core/query/use-live-options';
 
 const SAVE_TEMPLATE = 'PUT /shop/calendar/template';
 const BOOKED_CASE = createBookedShopCase('2027-01-14T08:00:00Z');
@@ -69,6 +71,17 @@ describe('slots', () => {
     await pressButton('Block 09:00');
 
     expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
+  });
+
+  test('a booking is named in its slot, and opens its case', async () => {
+    await openCalendar();
+    await pressControl('radio', /14 January/);
+
+    await userEvent.press(
+      await within(screen.getByLabelText('09:00')).findByRole('button', { name: /Camille/ }),
+    );
+
+    expect(await screen.findByRole('heading', { name: 'Case G-4F7K2M' })).toBeOnTheScreen();
   });
 
   test('blocking is disabled offline', async () => {
@@ -167,6 +180,30 @@ describe('weekly template', () => {
     await pressButton('Save');
 
     expect(await screen.findByHintText(/overlaps/)).toHaveDisplayValue('09:00');
+  });
+
+  test('an untouched day follows an edit on another phone, and an edited day stays', async () => {
+    const { api } = await openMonday();
+    await fillField('Cars per slot', '3');
+    const friday = { ...MONDAY_MORNING, weekday: 5 };
+    const ranges = [friday, { ...MONDAY_MORNING, start: '07:00' }];
+    api.setResponse('GET /shop/calendar', { ranges, daysOff: [], conflicts: [] });
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(await saveRanges(api)).toEqual([{ ...MONDAY_MORNING, capacity: 3 }, friday]);
+  });
+
+  test('an edit still guards the form after a refresh', async () => {
+    const { api } = await openMonday();
+    await pressButton('Remove this time range');
+    const ranges = [MONDAY_MORNING, { ...MONDAY_MORNING, weekday: 5 }];
+    api.setResponse('GET /shop/calendar', { ranges, daysOff: [], conflicts: [] });
+    await advanceTime(POLL_INTERVAL_MS);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
   test('going back with unsaved edits asks first', async () => {

@@ -1,3 +1,5 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,14 +13,20 @@ import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { spacing } from '../../../theme/tokens';
 import { useSetDayOff } from '../data/calendar-queries';
-import { getDayState } from '../domain/slot-usage';
+import { getDayState, listSlotJobs } from '../domain/slot-usage';
 import { SlotRow } from './slot-row';
 
-export function DaySchedule({ day }: { readonly day: Schemas['ShopSlotDay'] }): ReactElement {
+interface DayScheduleProps {
+  readonly day: Schemas['ShopSlotDay'];
+  readonly jobs: readonly Schemas['ShopCaseSummary'][];
+}
+
+export function DaySchedule({ day, jobs }: DayScheduleProps): ReactElement {
   const { t } = useTranslation('calendar');
   const { formatLongDate } = useFormatter();
   const isOnline = useIsOnline();
   const setDayOff = useSetDayOff();
+  const longDate = formatLongDate(day.date);
   const state = getDayState(day);
   const slots = day.isDayOff ? [] : day.slots;
 
@@ -27,14 +35,14 @@ export function DaySchedule({ day }: { readonly day: Schemas['ShopSlotDay'] }): 
       <Card flush>
         <Column gap="xs" style={styles.header}>
           <AppText variant="heading" role="heading">
-            {formatLongDate(day.date)}
+            {longDate.charAt(0).toUpperCase() + longDate.slice(1)}
           </AppText>
           <AppText variant="secondary">{t(`day.messages.${state}`)}</AppText>
         </Column>
         {slots.map((slot) => (
           <Fragment key={slot.start}>
             <Divider />
-            <SlotRow slot={slot} />
+            <SlotRow slot={slot} jobs={listSlotJobs(slot, jobs)} />
           </Fragment>
         ))}
       </Card>
@@ -42,7 +50,8 @@ export function DaySchedule({ day }: { readonly day: Schemas['ShopSlotDay'] }): 
       {state !== 'closed' && (
         <Button
           compact
-          variant="ghost"
+          variant="secondary"
+          icon={day.isDayOff ? CalendarCheck : CalendarOff}
           label={t(day.isDayOff ? 'day.reopen' : 'day.close')}
           disabled={!isOnline}
           loading={setDayOff.isPending}

@@ -11,11 +11,18 @@ import { ErrorNotice } from '../../../components/notice';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import { useSetSlotBlock } from '../data/calendar-queries';
 import { getRemainingCapacity } from '../domain/slot-usage';
+import { SlotJob } from './slot-job';
 
-export function SlotRow({ slot }: { readonly slot: Schemas['ShopSlot'] }): ReactElement {
+interface SlotRowProps {
+  readonly slot: Schemas['ShopSlot'];
+  /** The slot's bookings that are loaded. The others are only counted. */
+  readonly jobs: readonly Schemas['ShopCaseSummary'][];
+}
+
+export function SlotRow({ slot, jobs }: SlotRowProps): ReactElement {
   const { bookedCount, blockedCount } = slot;
   const { t } = useTranslation('calendar');
   const { formatTime } = useFormatter();
@@ -24,43 +31,58 @@ export function SlotRow({ slot }: { readonly slot: Schemas['ShopSlot'] }): React
   const remainingCapacity = getRemainingCapacity(slot);
   const time = formatTime(slot.start);
 
-  function renderButton(action: 'block' | 'unblock', newBlockedCount: number): ReactElement {
+  function renderLine(action: 'block' | 'unblock', badge: ReactElement): ReactElement {
     return (
-      <Button
-        compact
-        variant={action === 'block' ? 'secondary' : 'ghost'}
-        label={t(`slot.${action}`)}
-        accessibilityLabel={t(`slot.${action}Label`, { time })}
-        disabled={!isOnline || setBlock.isPending}
-        onPress={() => setBlock.mutate(newBlockedCount)}
-      />
+      <Row gap="none" wrap justify="space-between">
+        <Column>{badge}</Column>
+        <Button
+          compact
+          variant="ghost"
+          label={t(`slot.${action}`)}
+          accessibilityLabel={t(`slot.${action}Label`, { time })}
+          disabled={!isOnline || setBlock.isPending}
+          onPress={() => setBlock.mutate(blockedCount + (action === 'block' ? 1 : -1))}
+        />
+      </Row>
     );
   }
 
   return (
     <Column role="group" aria-label={time} style={styles.slot}>
-      <Row>
+      <Row gap="md" align="flex-start">
+        <Column gap="none" style={styles.times}>
+          <AppText variant="heading">{time}</AppText>
+          <AppText variant="secondary">{formatTime(slot.end)}</AppText>
+        </Column>
         <Column gap="xs" fill>
-          <AppText variant="heading">{`${time} – ${formatTime(slot.end)}`}</AppText>
-          <Row gap="xs" wrap>
-            {bookedCount > 0 && (
-              <Badge tone="info" icon={CarFront} label={t('slot.booked', { count: bookedCount })} />
-            )}
-            {blockedCount > 0 && (
+          {jobs.map((job) => (
+            <SlotJob key={job.id} job={job} />
+          ))}
+          {bookedCount > jobs.length && (
+            <Row style={styles.line}>
+              <Column>
+                <Badge
+                  tone="info"
+                  icon={CarFront}
+                  label={t('slot.booked', { count: bookedCount - jobs.length })}
+                />
+              </Column>
+            </Row>
+          )}
+          {blockedCount > 0 &&
+            renderLine(
+              'unblock',
               <Badge
                 tone="warning"
                 icon={Phone}
                 label={t('slot.blocked', { count: blockedCount })}
-              />
+              />,
             )}
-            {remainingCapacity > 0 && (
-              <Badge tone="success" label={t('slot.free', { count: remainingCapacity })} />
+          {remainingCapacity > 0 &&
+            renderLine(
+              'block',
+              <Badge tone="success" label={t('slot.free', { count: remainingCapacity })} />,
             )}
-          </Row>
-        </Column>
-        <Column gap="xs">
-          {remainingCapacity > 0 && renderButton('block', blockedCount + 1)}
-          {blockedCount > 0 && renderButton('unblock', blockedCount - 1)}
         </Column>
       </Row>
       <ErrorNotice error={setBlock.error} />
@@ -69,5 +91,7 @@ export function SlotRow({ slot }: { readonly slot: Schemas['ShopSlot'] }): React
 }
 
 const styles = StyleSheet.create({
-  slot: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  slot: { paddingLeft: spacing.lg, padding: spacing.sm },
+  times: { minWidth: 48 },
+  line: { minHeight: sizes.touchTarget },
 });

@@ -4,6 +4,7 @@ import { DateStrip, type StripDay } from '../../../components/date-strip';
 import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
+import { useShopCases } from '../../shop-cases/data/shop-case-queries';
 import { countFreeSlots, getDayState } from '../domain/slot-usage';
 import { DaySchedule } from './day-schedule';
 
@@ -12,6 +13,7 @@ type SlotDay = Schemas['ShopSlotDay'];
 export function SlotSection({ days }: { readonly days: readonly SlotDay[] }): ReactElement | null {
   const { t } = useTranslation('calendar');
   const { formatMonthYear } = useFormatter();
+  const { data: jobs = [] } = useShopCases('jobs');
   const [selectedDate, setSelectedDate] = useState(days.find((day) => day.slots.length > 0)?.date);
   const selectedDay = days.find((day) => day.date === selectedDate) ?? days[0];
   if (!selectedDay) {
@@ -35,7 +37,7 @@ export function SlotSection({ days }: { readonly days: readonly SlotDay[] }): Re
         selectedDate={selectedDay.date}
         onSelect={setSelectedDate}
       />
-      <DaySchedule key={selectedDay.date} day={selectedDay} />
+      <DaySchedule key={selectedDay.date} day={selectedDay} jobs={jobs} />
     </Section>
   );
 }

@@ -1,24 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { FormProvider, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { StackHeader } from '../../../components/header';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { DiscardGuard } from '../../../components/discard-guard';
-import { SubmitButton } from '../../../components/submit-button';
 import { useSaveTemplate } from '../data/calendar-queries';
+import { useTemplateForm } from '../data/use-template-form';
 import {
   copyRanges,
   createNextRange,
-  createRangeValues,
   MAX_RANGES_PER_DAY,
-  templateSchema,
   TYPICAL_RANGES,
   WEEKDAYS,
   type Weekday,
@@ -34,10 +32,7 @@ interface TemplateFormProps {
 
 export function TemplateForm({ savedRanges, onSaved }: TemplateFormProps): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
-  const form = useForm({
-    resolver: zodResolver(templateSchema),
-    defaultValues: { ranges: savedRanges.map(createRangeValues) },
-  });
+  const form = useTemplateForm(savedRanges);
   const { control, formState } = form;
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'ranges' });
   const ranges = useWatch({ control, name: 'ranges' });

@@ -9,6 +9,7 @@ import { Column } from '../../../components/layout';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { rangeSchema, type RangeValues, type Weekday } from '../domain/template';
 import { formatMinutes } from '../domain/time-of-day';
+import { HoursBar } from './hours-bar';
 
 function formatRange(values: RangeValues): string {
   const range = rangeSchema.safeParse(values).data;
@@ -55,6 +56,7 @@ export function WeekdayCard({
           <AppText variant="secondary">
             {isClosed ? t('day.closed') : ranges.map(formatRange).join(', ')}
           </AppText>
+          {!isClosed && <HoursBar ranges={ranges} />}
         </Column>
         <Chevron size={sizes.icon} color={colors.textSecondary} />
       </Pressable>
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -5,6 +5,15 @@ export function getRemainingCapacity(slot: Schemas['ShopSlot']): number {
   return Math.max(0, slot.capacity - slot.bookedCount - slot.blockedCount);
 }
 
+export function listSlotJobs(
+  slot: Schemas['ShopSlot'],
+  jobs: readonly Schemas['ShopCaseSummary'][],
+): Schemas['ShopCaseSummary'][] {
+  return jobs.filter(
+    ({ slotStart }) => slotStart && Date.parse(slotStart) === Date.parse(slot.start),
+  );
+}
+
 export function countFreeSlots(day: Schemas['ShopSlotDay']): number {
   return day.slots.filter((slot) => getRemainingCapacity(slot) > 0).length;
 }

@@ -118,6 +118,26 @@ export function copyRanges(
   ];
 }
 
+function serialiseDay(ranges: readonly RangeValues[], weekday: Weekday): string {
+  return JSON.stringify(
+    ranges
+      .filter((range) => range.weekday === weekday)
+      .map(({ start, end, lengthMin, capacity }) => [start, end, lengthMin, capacity]),
+  );
+}
+
+/** Returns `latest`, except for the weekdays on which `edited` differs from `original`. */
+export function mergeRanges({
+  original,
+  edited,
+  latest,
+}: Record<'original' | 'edited' | 'latest', readonly RangeValues[]>): RangeValues[] {
+  return WEEKDAYS.flatMap((weekday) => {
+    const isEdited = serialiseDay(edited, weekday) !== serialiseDay(original, weekday);
+    return (isEdited ? edited : latest).filter((range) => range.weekday === weekday);
+  });
+}
+
 /** A partial slot at the end of the range is dropped. */
 export function countSlots({ start, end, lengthMin }: Range): number {
   return Math.floor((end - start) / lengthMin);

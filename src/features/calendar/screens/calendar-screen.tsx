@@ -8,14 +8,12 @@ import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
-import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { ConflictList } from '../components/conflict-list';
 import { DaysOffSection } from '../components/days-off-section';
+import { ScheduleSkeleton } from '../components/schedule-skeleton';
 import { SlotSection } from '../components/slot-section';
 import { useCalendar, useShopSlots } from '../data/calendar-queries';
-
-const SKELETON = [1, 6].map((lineCount) => <SkeletonCard key={lineCount} lineCount={lineCount} />);
 
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation('calendar');
@@ -52,12 +50,12 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         )
       }
     >
-      <QueryState query={calendarQuery} skeleton={SKELETON}>
+      <QueryState query={calendarQuery} skeleton={<ScheduleSkeleton />}>
         {({ conflicts, daysOff }) => (
           <>
             <ConflictList conflicts={conflicts} />
             {hasTemplate ? (
-              <QueryState inline query={slotsQuery} skeleton={SKELETON}>
+              <QueryState inline query={slotsQuery} skeleton={<ScheduleSkeleton />}>
                 {({ days }) => <SlotSection days={days} />}
               </QueryState>
             ) : (
@@ -67,7 +65,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
                 message={t('empty.message')}
               />
             )}
-            <DaysOffSection daysOff={daysOff} />
+            {(hasTemplate || daysOff.length > 0) && <DaysOffSection daysOff={daysOff} />}
           </>
         )}
       </QueryState>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../../components/header';
-import { QueryState } from '../../../components/query-state';
-import { Screen } from '../../../components/screen';
+import { PlaceholderScreen } from '../../../components/placeholder-screen';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { TemplateForm } from '../components/template-form';
@@ -21,10 +20,10 @@ export function WeeklyTemplateScreen({ navigation }: ScreenProps<'WeeklyTemplate
     );
   }
   return (
-    <Screen query={query} header={<StackHeader title={t('template.title')} />}>
-      <QueryState query={query} skeleton={SKELETON}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <PlaceholderScreen
+      header={<StackHeader title={t('template.title')} />}
+      query={query}
+      skeleton={SKELETON}
+    />
   );
 }
