@@ -1,30 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { REPAIRER_USER } from '../../../../dev/fake-api/resources/accounts';
-import { createShopTable, SHOP } from '../../../../dev/fake-api/resources/shop';
 import { createSignedInEnvironment } from '../../../../dev/testing/account-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
+import { renderWithShop, storeShop } from '../../../../dev/testing/shop-flow';
 import { advanceTime } from '../../../../dev/testing/timers';
-import { fillField, pressButton, pressTab } from '../../../../dev/testing/user-actions';
+import { pressButton, pressTab } from '../../../../dev/testing/user-actions';
 import { POLL_INTERVAL_MS } from '../../../core/query/use-live-options';
 
 const NOTE = 'Your insurance certificate has expired.';
-
-function storeShop({ api }, changes) {
-  api.database.getTable(createShopTable).set(REPAIRER_USER.id, { ...SHOP, ...changes });
-}
-
-async function renderWithShop(changes = {}) {
-  const environment = await createSignedInEnvironment(REPAIRER_USER);
-  storeShop(environment, changes);
-  return renderApp(environment);
-}
-
-async function openProfile(changes) {
-  const app = await renderWithShop(changes);
-  await pressTab('Shop');
-  await pressButton(/^Profile and rates/);
-  return app;
-}
 
 test('an approved shop with a template opens on the Inbox', async () => {
   await renderWithShop();
@@ -91,58 +75,21 @@ test('a pending shop has no public page', async () => {
   expect(screen.queryByRole('button', { name: /^Public page/ })).not.toBeOnTheScreen();
 });
 
-test('a saved rate appears on the Shop tab', async () => {
-  await openProfile();
-  await fillField(/^Bodywork/, '72,50');
+test.each(['rejected', 'suspended'])('a %s shop can write to support', async (status) => {
+  await renderWithShop({ status, businessName: 'Dupont & Fils' });
 
-  await pressButton('Save');
+  await pressButton('Contact support');
 
-  expect(await screen.findByText('€72.50 / h')).toBeOnTheScreen();
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    'mailto:support@galbe.test?subject=Dupont%20%26%20Fils%2C%20SIRET%20123%20456%20782%2000010',
+  );
 });
 
-test('an edit keeps the stored photos and the other rates', async () => {
-  const { api } = await openProfile();
-  await fillField('Number and street', '20 rue des Tuiliers');
+test('the Shop tab has one entry to the account', async () => {
+  await renderWithShop();
+  await pressTab('Shop');
 
-  await pressButton('Save');
+  await screen.findByRole('button', { name: /^Offers/ });
 
-  expect(api.listCalls('PUT /shop')[0].body).toMatchObject({
-    photoKeys: [SHOP.photos[0].key],
-    rates: SHOP.rates,
-  });
-});
-
-test.each(['approved', 'suspended'])('the SIRET of a shop that is %s is locked', async (status) => {
-  await openProfile({ status });
-
-  expect(await screen.findByText('SIRET 123 456 782 00010')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('SIRET')).not.toBeOnTheScreen();
-});
-
-test('the footer names a section with an error', async () => {
-  await openProfile();
-  await pressButton('Remove photo 1');
-
-  await pressButton('Save');
-
-  expect(await screen.findByText('To correct: Photos.')).toBeOnTheScreen();
-});
-
-test('a corrected application becomes pending again', async () => {
-  await renderWithShop({ status: 'rejected', statusNote: NOTE });
-  await pressButton('Fix and resubmit');
-  await fillField('SIRET', '356 000 000 09075');
-
-  await pressButton('Save and resubmit');
-
-  expect(await screen.findByText('We are reviewing your shop')).toBeOnTheScreen();
-});
-
-test('leaving an edited profile asks first', async () => {
-  await openProfile();
-  await fillField('Town', 'Bron');
-
-  await pressButton('Back');
-
-  expect(await screen.findByText('Leave this form?')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /account/i })).toHaveLength(1);
 });

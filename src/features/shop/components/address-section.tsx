@@ -11,7 +11,7 @@ import { useShopFormContext, type ShopForm } from '../data/use-shop-form';
 import { PositionCard } from './position-card';
 
 /** Fills in the town of a new postcode. One postcode can cover several, so it stays editable. */
-function useCityAutofill({ control, getValues, setValue }: ShopForm): void {
+function useCityAutofill({ control, getFieldState, getValues, setValue }: ShopForm): void {
   const location = usePostcode(useWatch({ control, name: 'postcode' })).data;
   const appliedPostcode = useRef(
     getValues('city') === '' ? undefined : postcodeSchema.safeParse(getValues('postcode')).data,
@@ -21,13 +21,19 @@ function useCityAutofill({ control, getValues, setValue }: ShopForm): void {
     if (!location || location.postcode === appliedPostcode.current) {
       return;
     }
+    const previousPostcode = appliedPostcode.current;
+    appliedPostcode.current = location.postcode;
+    // A postcode that a refresh brought in came with its own town and position.
+    const isEdited = getFieldState('postcode').isDirty || getFieldState('city').isDirty;
+    if (!isEdited && getValues('city') !== '') {
+      return;
+    }
     setValue('city', location.city, { shouldDirty: true, shouldValidate: true });
     // The position belongs to the previous address.
-    if (appliedPostcode.current !== undefined) {
+    if (previousPostcode !== undefined) {
       setValue('coordinates', null, { shouldDirty: true, shouldValidate: true });
     }
-    appliedPostcode.current = location.postcode;
-  }, [location, setValue]);
+  }, [getFieldState, getValues, location, setValue]);
 }
 
 export function AddressSection(): ReactElement {

@@ -10,8 +10,10 @@ import type { Schemas } from '../../../core/api/types';
 import { useShopFormContext } from '../data/use-shop-form';
 import { formatSiret } from '../domain/siret';
 import { IdentityFields } from './identity-fields';
+import { ShopSupportButton } from './shop-support-button';
 
-function LockedIdentity({ businessName, regNumber }: Schemas['ShopIdentity']): ReactElement {
+function LockedIdentity(identity: Schemas['ShopIdentity']): ReactElement {
+  const { businessName, regNumber } = identity;
   const { t } = useTranslation('shop');
   return (
     <>
@@ -25,6 +27,7 @@ function LockedIdentity({ businessName, regNumber }: Schemas['ShopIdentity']): R
         </Column>
       </Row>
       <AppText variant="secondary">{t('business.locked')}</AppText>
+      <ShopSupportButton variant="secondary" identity={identity} />
       <Divider />
     </>
   );

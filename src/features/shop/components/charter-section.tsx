@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
 import { ChoiceRow } from '../../../components/choice-row';
+import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
 import { PointRow } from '../../../components/point-row';
 import { useShopFormContext } from '../data/use-shop-form';
 import { CHARTER_ITEMS } from '../domain/charter';
 import { CHARTER_ICONS } from './charter-icons';
-import { FieldError } from '../../../components/field-error';
 
 export function CharterSection(): ReactElement {
   const { t } = useTranslation('shop');

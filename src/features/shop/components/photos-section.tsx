@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
 import { PhotoField } from '../../photos/components/photo-field';
@@ -11,14 +11,15 @@ export function PhotosSection(): ReactElement {
   const { t } = useTranslation('shop');
   const form = useShopFormContext();
   const list = useFormPhotos(form);
-  const { errors } = useFormState({ control: form.control, name: 'photos' });
+  // A refresh keeps a registered field whole, and would merge an unregistered array by index.
+  const { fieldState } = useController({ control: form.control, name: 'photos' });
   return (
     <Card>
       <PhotoField
         list={list}
         limit={MAX_SHOP_PHOTOS}
         hint={t('photos.count', { current: list.photos.length, limit: MAX_SHOP_PHOTOS })}
-        error={errors.photos && t('photos.required')}
+        error={fieldState.error && t('photos.required')}
       />
     </Card>
   );

@@ -8,7 +8,6 @@ import { Column, Row } from '../../../components/layout';
 import { ValueRow } from '../../../components/value-row';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { colors } from '../../../theme/tokens';
 import { usePricePreview } from '../data/shop-queries';
 
 const OTHER_REPAIRS = ['doorDentCents', 'windscreenCents'] as const;
@@ -38,7 +37,7 @@ export function PricePreviewCard({ rates }: PricePreviewCardProps): ReactElement
   }
 
   return (
-    <Card label={t('preview.label')} style={styles.card}>
+    <Card dark label={t('preview.label')}>
       <Column gap="xs">
         <AppText variant="overline" color="accent">
           {t('preview.bumperRepaintCents')}
@@ -77,6 +76,5 @@ export function PricePreviewCard({ rates }: PricePreviewCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.surfaceDark, borderColor: colors.surfaceDark },
   price: { alignItems: 'baseline' },
 });

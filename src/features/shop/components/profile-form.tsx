@@ -2,28 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StackHeader } from '../../../components/header';
+import { DiscardGuard } from '../../../components/discard-guard';
+import { FieldError } from '../../../components/field-error';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
+import { SubmitButton } from '../../../components/submit-button';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
-import { DiscardGuard } from '../../../components/discard-guard';
-import { SubmitButton } from '../../../components/submit-button';
 import { usePhotoCleanup } from '../../photos/data/use-form-photos';
 import { useSaveShop } from '../data/use-save-shop';
 import { useShopForm } from '../data/use-shop-form';
-import { listSections, SECTIONS } from '../domain/sections';
+import { listSections, type SectionName } from '../domain/sections';
 import { convertShopToForm } from '../domain/shop-form';
 import { getLockedIdentity } from '../domain/shop-status';
-import { FieldError } from '../../../components/field-error';
 import { FormSection } from './form-section';
 
-export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
+interface ProfileFormProps {
+  readonly header: ReactElement;
+  readonly shop: Schemas['Shop'];
+  /** The sections on screen. The others are saved unchanged. */
+  readonly sections: readonly SectionName[];
+}
+
+export function ProfileForm({ header, shop, sections }: ProfileFormProps): ReactElement {
   const { t } = useTranslation(['shop', 'common']);
   const navigation = useNavigation();
-  const form = useShopForm(convertShopToForm(shop, useLanguage()));
+  const form = useShopForm({
+    values: convertShopToForm(shop, useLanguage()),
+    // A field that the repairer has not edited follows an edit made on another phone.
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const saveShop = useSaveShop(form);
   const lockedIdentity = getLockedIdentity(shop);
   const isRejected = shop.status === 'rejected';
@@ -42,7 +52,7 @@ export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): React
 
   return (
     <Screen
-      header={<StackHeader title={t('profile.title')} />}
+      header={header}
       footer={
         <>
           {invalidTitles.length > 0 && (
@@ -60,7 +70,7 @@ export function ProfileForm({ shop }: { readonly shop: Schemas['Shop'] }): React
         <Notice tone="warning" title={t('issues.noteTitle')} message={shop.statusNote} />
       )}
       <FormProvider {...form}>
-        {SECTIONS.map((section) => (
+        {sections.map((section) => (
           <Section key={section} title={t(`sections.${section}.title`)}>
             <FormSection section={section} lockedIdentity={lockedIdentity} />
           </Section>

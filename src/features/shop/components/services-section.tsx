@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { ChoiceRow } from '../../../components/choice-row';
+import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { toggleItem } from '../../../core/forms/toggle-item';
 import { SERVICE_ICONS } from '../../repairers/components/service-badge';
 import { useShopFormContext } from '../data/use-shop-form';
 import { EXTRA_SERVICES, MAIN_SERVICES } from '../domain/shop-form';
-import { FieldError } from '../../../components/field-error';
 
 export function ServicesSection(): ReactElement {
   const { t } = useTranslation(['shop', 'repairers']);

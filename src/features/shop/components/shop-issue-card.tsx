@@ -9,6 +9,7 @@ import { Column } from '../../../components/layout';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { useShop } from '../data/shop-queries';
 import { getShopIssue, type ShopIssue } from '../domain/shop-status';
+import { ShopSupportButton } from './shop-support-button';
 
 /** Says why drivers cannot book the shop and what to do next. Renders nothing when they can. */
 export function ShopIssueCard(): ReactElement | null {
@@ -29,7 +30,7 @@ export function ShopIssueCard(): ReactElement | null {
   const isWaitingOnly = issue === 'pending' && shop.hasTemplate;
 
   return (
-    <Card style={styles.card}>
+    <Card dark>
       <Column gap="xs" aria-live="polite">
         <AppText variant="overline" color="accent">
           {t(`issues.${issue}.overline`)}
@@ -52,12 +53,14 @@ export function ShopIssueCard(): ReactElement | null {
       {!isWaitingOnly && (
         <Button variant="onDark" label={t(`issues.${issue}.action`)} onPress={actions[issue]} />
       )}
+      {(issue === 'rejected' || issue === 'suspended') && (
+        <ShopSupportButton variant="onDarkSecondary" identity={shop} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.surfaceDark, borderColor: colors.surfaceDark },
   note: {
     padding: spacing.md,
     backgroundColor: colors.surfaceDarkRaised,

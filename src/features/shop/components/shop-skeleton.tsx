@@ -4,7 +4,7 @@ import { SkeletonCard } from '../../../components/skeleton-card';
 export function ShopSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonCard hasAvatar lineCount={1} />
+      <SkeletonCard hasPhoto hasFigure />
       <SkeletonCard lineCount={4} />
     </>
   );

@@ -26,7 +26,7 @@ export function useOnboarding(): Onboarding {
   const store = useOnboardingStore();
   const section = useStore(store, (draft) => draft.section);
   const stepIndex = section ? SECTIONS.indexOf(section) : -1;
-  const form = useShopForm(store.getState().values);
+  const form = useShopForm({ defaultValues: store.getState().values });
   const postcodeQuery = usePostcode(useWatch({ control: form.control, name: 'postcode' }));
   const saveShop = useSaveShop(form);
 

@@ -1,12 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm, useFormContext, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useFormContext,
+  type FieldPath,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { shopFormSchema, type ShopFormOutput, type ShopFormValues } from '../domain/shop-form';
 
 export type ShopForm = UseFormReturn<ShopFormValues, unknown, ShopFormOutput>;
 
-export function useShopForm(defaultValues: ShopFormValues): ShopForm {
-  const form = useForm({ resolver: zodResolver(shopFormSchema), defaultValues });
+export function useShopForm(
+  options: Pick<UseFormProps<ShopFormValues>, 'defaultValues' | 'values' | 'resetOptions'>,
+): ShopForm {
+  const form = useForm<ShopFormValues, unknown, ShopFormOutput>({
+    resolver: zodResolver(shopFormSchema),
+    ...options,
+  });
 
   // The library validates on change only after a submission, and a step is checked without one.
   useEffect(

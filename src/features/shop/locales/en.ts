@@ -24,7 +24,8 @@ export const shopEn = {
     address: { title: 'Address', message: 'Drivers see the shops that are closest to them.' },
     photos: {
       title: 'Photos',
-      message: 'Show the shop front, the workshop and the paint booth. The first photo leads.',
+      message:
+        'Show the shop front, the workshop and the paint booth. The first photo is your cover.',
     },
     rates: { title: 'Rates', message: 'Every estimate is worked out from these rates.' },
     services: { title: 'Services', message: 'You only get requests for the work that you do.' },
@@ -66,7 +67,8 @@ export const shopEn = {
     paintHint: 'This rate includes paint materials.',
     withTax: '{{amount}} incl. tax',
     perHour: '{{amount}} / h',
-    summaryTitle: 'Rates before tax, and services',
+    summaryTitle: 'Rates before tax',
+    edit: 'Change my rates',
     invalid: 'Enter an amount such as 70 or 62.50.',
     outOfRange: 'Enter a rate from {{minimum}} to {{maximum}}.',
     markupInvalid: 'Enter a whole number from 0 to {{maximum}}.',
@@ -137,7 +139,7 @@ export const shopEn = {
       overline: 'Hidden from drivers',
       title: 'Your shop is suspended',
       message:
-        'You get no new requests until our team reinstates it: resolve what the note describes. Your bookings stand, and Jobs and Messages stay open for them.',
+        'Your bookings stand, but you get no new requests. Once the point below is resolved, contact us.',
       action: 'See my jobs',
     },
     no_template: {
@@ -149,14 +151,12 @@ export const shopEn = {
   },
   menu: {
     title: 'Manage',
-    profileHint: 'Details, photos, prices and services',
+    profileHint: 'Details, photos and services',
     calendar: 'Calendar',
-    calendarHint: 'Opening hours, days off and slots',
+    calendarHint: 'Hours, days off and slots',
     calendarEmptyHint: 'No opening hours yet',
     offers: 'Offers',
-    offersHint: 'Discounts shown to drivers nearby',
-    account: 'My account',
-    accountHint: 'Password, language and sign-out',
+    offersHint: 'Discounts for drivers nearby',
     publicPage: 'Public page',
     publicPageHint: 'Your shop as drivers see it',
   },

@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../../components/header';
-import { QueryState } from '../../../components/query-state';
-import { Screen } from '../../../components/screen';
+import { PlaceholderScreen } from '../../../components/placeholder-screen';
+import { SkeletonCard } from '../../../components/skeleton-card';
+import type { ScreenProps } from '../../../core/navigation/routes';
 import { ProfileForm } from '../components/profile-form';
-import { ShopSkeleton } from '../components/shop-skeleton';
 import { useShop } from '../data/shop-queries';
+import { SECTIONS } from '../domain/sections';
 
-export function ShopProfileScreen(): ReactElement {
+const SKELETON = (
+  <>
+    <SkeletonCard hasAvatar lineCount={3} />
+    <SkeletonCard lineCount={5} />
+  </>
+);
+
+export function ShopProfileScreen({ route }: ScreenProps<'ShopProfile'>): ReactElement {
+  const section = route.params?.section;
   const { t } = useTranslation('shop');
   const shopQuery = useShop();
-  if (shopQuery.data) {
-    return <ProfileForm shop={shopQuery.data} />;
-  }
-  return (
-    <Screen header={<StackHeader title={t('profile.title')} />}>
-      <QueryState query={shopQuery} skeleton={<ShopSkeleton />}>
-        {() => null}
-      </QueryState>
-    </Screen>
+  const header = <StackHeader title={t(section ? 'rates.edit' : 'profile.title')} />;
+  return shopQuery.data ? (
+    <ProfileForm header={header} shop={shopQuery.data} sections={section ? [section] : SECTIONS} />
+  ) : (
+    <PlaceholderScreen header={header} query={shopQuery} skeleton={SKELETON} />
   );
 }

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
 import { TabHeader } from '../../../components/header';
+import { Menu, MenuRow } from '../../../components/menu';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
 import type { Schemas } from '../../../core/api/types';
-import { Menu, MenuRow } from '../../../components/menu';
 import { AccountButton } from '../components/account-button';
 import { RatesSummary } from '../components/rates-summary';
 import { ShopIssueCard } from '../components/shop-issue-card';
@@ -49,23 +50,18 @@ function ShopMenu({ shop }: { readonly shop: Schemas['Shop'] }): ReactElement {
           onPress={() => navigation.navigate('RepairerDetail', { repairerId: shop.id })}
         />
       )}
-      <MenuRow
-        icon={UserRound}
-        label={t('menu.account')}
-        value={t('menu.accountHint')}
-        onPress={() => navigation.navigate('RepairerAccount')}
-      />
     </Menu>
   );
 }
 
 export function ShopScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['shop', 'common']);
+  const navigation = useNavigation();
   const shopQuery = useShop();
   return (
     <Screen
       query={shopQuery}
-      header={<TabHeader title={t('tabs.shop')} action={<AccountButton />} />}
+      header={<TabHeader title={t('common:tabs.shop')} action={<AccountButton />} />}
     >
       <QueryState query={shopQuery} skeleton={<ShopSkeleton />}>
         {(shop) =>
@@ -74,7 +70,18 @@ export function ShopScreen(): ReactElement {
               <ShopIssueCard />
               <ShopSummaryCard shop={shop} />
               <ShopMenu shop={shop} />
-              <RatesSummary shop={shop} />
+              <RatesSummary
+                shop={shop}
+                action={
+                  <Button
+                    compact
+                    variant="secondary"
+                    icon={Pencil}
+                    label={t('rates.edit')}
+                    onPress={() => navigation.navigate('ShopProfile', { section: 'rates' })}
+                  />
+                }
+              />
             </>
           )
         }
