@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { WINTER_OFFER } from '../../../../dev/fake-api/resources/repairers';
 import { renderShop } from '../../../../dev/testing/shop-flow';
 import {
@@ -108,4 +108,24 @@ test('an ended offer can no longer be edited', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Ended' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+});
+
+test('a status that spans two pages has one heading', async () => {
+  const { api } = await renderShop([]);
+  const createPage = (page) =>
+    ['running', 'scheduled'].map((status) => ({
+      status,
+      offer: { ...WINTER_OFFER, id: `${status} ${page}`, title: `${status} ${page}` },
+    }));
+  api.setHandler('GET /shop/offers', ({ query }) =>
+    query.has('cursor') ? { items: createPage(2) } : { items: createPage(1), nextCursor: 'next' },
+  );
+  await pressTab('Shop');
+  await pressButton(/^Offers/);
+
+  fireEvent(await screen.findByText('scheduled 1'), 'endReached');
+
+  await screen.findByText('running 2');
+  const headings = screen.getAllByRole('heading', { name: /Running|Scheduled/ });
+  expect(headings.map(({ children }) => children[0])).toEqual(['Running', 'Scheduled']);
 });

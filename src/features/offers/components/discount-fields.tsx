@@ -33,7 +33,11 @@ export function DiscountFields(): ReactElement {
           label={t('form.percent')}
           hint={t('form.percentHint')}
           inputMode="numeric"
-          errorMessages={{ invalid: percentError, out_of_range: percentError }}
+          errorMessages={{
+            required: percentError,
+            invalid: percentError,
+            out_of_range: percentError,
+          }}
           trailing={<AppText color="textSecondary">%</AppText>}
         />
       )}
@@ -44,7 +48,11 @@ export function DiscountFields(): ReactElement {
           label={t('form.amount')}
           hint={t('form.amountHint')}
           inputMode="decimal"
-          errorMessages={{ invalid: t('form.amountInvalid'), out_of_range: t('form.amountError') }}
+          errorMessages={{
+            required: t('form.amountInvalid'),
+            invalid: t('form.amountInvalid'),
+            out_of_range: t('form.amountError'),
+          }}
           trailing={
             <AppText variant="secondaryStrong" color="textSecondary" aria-live="polite">
               {amountCents ? `${formatPrice(addTax(amountCents))} ${t('common:inclTax')}` : '€'}

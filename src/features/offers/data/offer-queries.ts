@@ -11,16 +11,18 @@ const OFFERS_QUERY_KEY = ['shop', 'offers'];
 
 const STATUS_ORDER: Record<Schemas['OfferStatus'], number> = { running: 0, scheduled: 1, ended: 2 };
 
+function compareOffers(first: ShopOffer, second: ShopOffer): number {
+  return STATUS_ORDER[first.status] - STATUS_ORDER[second.status];
+}
+
 export function useShopOffers(): PagedQuery<ShopOffer> {
   const { api } = useServices();
   return usePagedQuery({
     ...useLiveOptions(),
     queryKey: OFFERS_QUERY_KEY,
-    fetchPage: async (cursor) => {
-      const page = await unwrapResponse(api.GET('/shop/offers', { params: { query: { cursor } } }));
-      page.items.sort((first, second) => STATUS_ORDER[first.status] - STATUS_ORDER[second.status]);
-      return page;
-    },
+    compareItems: compareOffers,
+    fetchPage: (cursor) =>
+      unwrapResponse(api.GET('/shop/offers', { params: { query: { cursor } } })),
   });
 }
 

@@ -4,21 +4,21 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
 import { FormTextField } from '../../../components/form-text-field';
 import { StackHeader } from '../../../components/header';
 import { Screen } from '../../../components/screen';
+import { SubmitButton } from '../../../components/submit-button';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useLanguage } from '../../../core/i18n/use-language';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useServices } from '../../../core/services';
-import { DiscardGuard } from '../../../components/discard-guard';
-import { SubmitButton } from '../../../components/submit-button';
 import { DiscountFields } from '../components/discount-fields';
 import { PeriodFields } from '../components/period-fields';
 import { useSaveOffer } from '../data/offer-queries';
 import { createOfferValues, offerSchema } from '../domain/offer-form';
 
-const DESCRIPTION_HEIGHT = 112;
+const DESCRIPTION_HEIGHT = 92;
 
 export function OfferEditorScreen({ navigation, route }: ScreenProps<'OfferEditor'>): ReactElement {
   const { offer } = route.params;
@@ -53,7 +53,7 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'OfferEdito
           name="title"
           label={t('form.title')}
           placeholder={t('form.titleExample')}
-          errorMessages={{ too_long: t('form.titleTooLong') }}
+          errorMessages={{ required: t('form.titleRequired'), too_long: t('form.titleTooLong') }}
         />
         <FormTextField
           control={form.control}

@@ -8,7 +8,6 @@ import { ConfirmationSheet } from '../../../components/confirmation-sheet';
 import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
 import { ListScreen } from '../../../components/list-screen';
-import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { OfferCard } from '../components/offer-card';
@@ -22,8 +21,8 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
   const [offerToEnd, setOfferToEnd] = useState<Schemas['Offer']>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function renderOffer({ item, index }: ListRenderItemInfo<Schemas['ShopOffer']>): ReactElement {
-    const card = (
+  function renderOffer({ item }: ListRenderItemInfo<Schemas['ShopOffer']>): ReactElement {
+    return (
       <OfferCard
         shopOffer={item}
         onEdit={() => navigation.navigate('OfferEditor', { offer: item.offer })}
@@ -34,8 +33,6 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
         }}
       />
     );
-    const isFirstOfStatus = query.data?.[index - 1]?.status !== item.status;
-    return isFirstOfStatus ? <Section title={t(`statuses.${item.status}`)}>{card}</Section> : card;
   }
 
   return (
@@ -44,14 +41,18 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
         query={query}
         header={<StackHeader title={t('title')} />}
         footer={
-          <Button
-            icon={Plus}
-            label={t('create')}
-            onPress={() => navigation.navigate('OfferEditor', {})}
-          />
+          !query.isLoadingError && (
+            <Button
+              icon={Plus}
+              label={t('create')}
+              onPress={() => navigation.navigate('OfferEditor', {})}
+            />
+          )
         }
         keyExtractor={({ offer }) => offer.id}
         renderItem={renderOffer}
+        getSectionTitle={({ status }) => t(`statuses.${status}`)}
+        itemSkeleton={{ lineCount: 3 }}
         empty={<EmptyState icon={Tag} title={t('empty.title')} message={t('empty.message')} />}
       />
       {offerToEnd && (
