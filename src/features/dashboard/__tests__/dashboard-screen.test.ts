@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DASHBOARD } from '../../../../dev/fake-api/resources/dashboard';
 import { renderShop } from '../../../../dev/testing/shop-flow';
-import { pressControl, pressTab } from '../../../../dev/testing/user-actions';
+import { pressButton, pressControl, pressTab } from '../../../../dev/testing/user-actions';
 
 const EMPTY_DASHBOARD = {
   months: DASHBOARD.months.map(({ month }) => ({ month, caseCount: 0 })),
@@ -59,6 +59,14 @@ test('each star value has its own count', async () => {
   await openDashboard();
 
   expect(await screen.findByRole('img', { name: '5 out of 5: 66 reviews' })).toBeOnTheScreen();
+});
+
+test('the ratings lead to the reviews', async () => {
+  await openDashboard();
+
+  await pressButton('Read the reviews');
+
+  expect(await screen.findByRole('heading', { name: 'Reviews' })).toBeOnTheScreen();
 });
 
 test('a shop without activity sees the empty state', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { Row } from '../../../components/layout';
+import { useIsCompact } from '../../../components/use-is-compact';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 
@@ -18,8 +19,9 @@ interface FigureCardProps {
 
 function FigureCard({ label, value, detail }: FigureCardProps): ReactElement {
   const { t } = useTranslation('dashboard');
+  const isCompact = useIsCompact();
   return (
-    <Card label={label} style={styles.card}>
+    <Card label={label} style={[styles.card, isCompact && styles.compact]}>
       <AppText variant="secondary">{label}</AppText>
       <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
         {value ?? NO_VALUE}
@@ -81,4 +83,5 @@ export function FigureGrid({
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0 },
+  compact: { paddingHorizontal: 10 },
 });

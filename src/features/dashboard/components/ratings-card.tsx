@@ -1,19 +1,22 @@
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 
 const STAR_VALUES = [5, 4, 3, 2, 1];
 
-/** `starCounts` holds the number of ratings of 1 to 5 stars. */
-export function RatingsCard({
-  starCounts,
-}: {
+interface RatingsCardProps {
+  /** The number of ratings of 1 to 5 stars. */
   readonly starCounts: readonly number[];
-}): ReactElement {
+  readonly onOpenReviews: () => void;
+}
+
+export function RatingsCard({ starCounts, onOpenReviews }: RatingsCardProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const totalCount = starCounts.reduce((sum, count) => sum + count, 0);
 
@@ -21,7 +24,10 @@ export function RatingsCard({
     const count = starCounts[stars - 1] ?? 0;
     return (
       <Row key={stars} accessible role="img" aria-label={t('ratings.row', { stars, count })}>
-        <AppText variant="secondary">{stars}</AppText>
+        <Row gap="xs">
+          <AppText variant="secondaryStrong">{stars}</AppText>
+          <Star size={sizes.iconSmall} color={colors.star} fill={colors.star} />
+        </Row>
         <View style={styles.track}>
           <View style={[styles.fill, { width: `${(100 * count) / totalCount}%` }]} />
         </View>
@@ -40,7 +46,10 @@ export function RatingsCard({
       {totalCount === 0 ? (
         <AppText variant="secondary">{t('ratings.empty')}</AppText>
       ) : (
-        <Column gap="xs">{STAR_VALUES.map(renderBar)}</Column>
+        <>
+          <Column gap="xs">{STAR_VALUES.map(renderBar)}</Column>
+          <Button compact variant="secondary" label={t('ratings.open')} onPress={onOpenReviews} />
+        </>
       )}
     </Card>
   );

@@ -23,6 +23,7 @@ export const dashboardEn = {
   },
   ratings: {
     title: 'Ratings',
+    open: 'Read the reviews',
     row_one: '{{stars}} out of 5: {{count}} review',
     row_other: '{{stars}} out of 5: {{count}} reviews',
     empty: 'Drivers can rate you once you mark their repair as finished.',

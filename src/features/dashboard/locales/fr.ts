@@ -1,18 +1,18 @@
 import type { dashboardEn } from './en';
 
 export const dashboardFr: typeof dashboardEn = {
-  title: 'Tableau de bord',
+  title: 'Activité',
   noData: 'Aucune donnée',
   acceptance: {
     label: 'Acceptation',
-    detail_one: '{{acceptedCount}} sur {{count}} demande',
-    detail_other: '{{acceptedCount}} sur {{count}} demandes',
+    detail_one: '{{acceptedCount}}/{{count}} demande',
+    detail_other: '{{acceptedCount}}/{{count}} demandes',
   },
   averageTicket: 'Panier moyen',
   conversion: {
     label: 'Conversion',
-    detail_one: '{{bookedRequestCount}} sur {{count}} estimation',
-    detail_other: '{{bookedRequestCount}} sur {{count}} estimations',
+    detail_one: '{{bookedRequestCount}}/{{count}} estimation',
+    detail_other: '{{bookedRequestCount}}/{{count}} estimations',
   },
   rating: { label: 'Note', reviews_one: '{{count}} avis', reviews_other: '{{count}} avis' },
   chart: {
@@ -25,6 +25,7 @@ export const dashboardFr: typeof dashboardEn = {
   },
   ratings: {
     title: 'Notes',
+    open: 'Lire les avis',
     row_one: '{{stars}} sur 5 : {{count}} avis',
     row_other: '{{stars}} sur 5 : {{count}} avis',
     empty: 'Vos clients peuvent vous noter une fois leur réparation marquée comme terminée.',
@@ -32,7 +33,7 @@ export const dashboardFr: typeof dashboardEn = {
   empty: {
     title: 'Pas encore de chiffres',
     message:
-      'Ils démarrent dès qu’un automobiliste voit l’une de vos estimations. Une offre vous aide à vous démarquer.',
+      'Ils apparaissent dès qu’un automobiliste voit l’une de vos estimations. Une offre vous aide à vous démarquer.',
     action: 'Gérer les offres',
   },
 };

@@ -27,7 +27,7 @@ const SKELETON = (
         ))}
       </Row>
     ))}
-    <SkeletonCard lineCount={4} />
+    <SkeletonCard hasPhoto lineCount={1} />
   </>
 );
 
@@ -50,7 +50,12 @@ export function DashboardScreen(): ReactElement {
             <>
               <FigureGrid dashboard={dashboard} />
               <CasesChart months={dashboard.months} />
-              <RatingsCard starCounts={dashboard.starCounts} />
+              <RatingsCard
+                starCounts={dashboard.starCounts}
+                onOpenReviews={() =>
+                  shop && navigation.navigate('Reviews', { repairerId: shop.id })
+                }
+              />
             </>
           ) : (
             <EmptyState icon={ChartColumn} title={t('empty.title')} message={t('empty.message')}>
