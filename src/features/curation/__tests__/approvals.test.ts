@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { CURATOR_USER } from '../../../../dev/fake-api/resources/accounts';
 import {
   createCuratedShop,
@@ -69,6 +70,16 @@ test('the file shows the SIRET, the owner and the rates', async () => {
   expect(await screen.findByText('123 456 782 00010')).toBeOnTheScreen();
   expect(screen.getByText('atelier@example.com')).toBeOnTheScreen();
   expect(screen.getByText('€115 / h')).toBeOnTheScreen();
+});
+
+test('the file starts an email to the owner', async () => {
+  await openFile();
+
+  await pressButton('Email');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^mailto:atelier@example\.com\?/),
+  );
 });
 
 test('approval needs all six points', async () => {

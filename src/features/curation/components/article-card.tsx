@@ -6,7 +6,7 @@ import { AppText } from '../../../components/app-text';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
 import { IconTile } from '../../../components/icon-tile';
-import { Column, Row } from '../../../components/layout';
+import { Column, Divider, Row } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { CATEGORY_ICONS } from '../../advice/domain/categories';
@@ -25,18 +25,20 @@ export function ArticleCard({ article, onPress }: ArticleCardProps): ReactElemen
         <IconTile icon={CATEGORY_ICONS[article.category]} />
         <Column gap="none" fill>
           <AppText variant="bodyStrong">{article.title}</AppText>
-          <AppText variant="secondary">
-            {`${t(`categories.${article.category}`)} · ${formatDayMonthYear(article.updatedAt)}`}
-          </AppText>
+          <AppText variant="secondary">{t(`categories.${article.category}`)}</AppText>
         </Column>
       </Row>
-      <Row wrap>
-        {article.published ? (
-          <Badge tone="success" icon={Check} label={t('curation.published')} />
-        ) : (
-          <Badge tone="warning" icon={EyeOff} label={t('curation.draft')} />
-        )}
-        <Badge label={t(`editor.languages.${article.language}`)} />
+      <Divider />
+      <Row wrap justify="space-between">
+        <Row gap="xs">
+          {article.published ? (
+            <Badge tone="success" icon={Check} label={t('curation.published')} />
+          ) : (
+            <Badge tone="warning" icon={EyeOff} label={t('curation.draft')} />
+          )}
+          <Badge label={t(`editor.languages.${article.language}`)} />
+        </Row>
+        <AppText variant="secondary">{formatDayMonthYear(article.updatedAt)}</AppText>
       </Row>
     </Card>
   );

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../../components/choice-row';
+import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
 import { toggleItem } from '../../../core/forms/toggle-item';
 import { CHARTER_ICONS } from '../../shop/components/charter-icons';
-import { FieldError } from '../../../components/field-error';
 import { CHARTER_ITEMS } from '../../shop/domain/charter';
 import type { DecisionValues } from '../domain/decision';
 

@@ -8,11 +8,11 @@ import { Card } from '../../../components/card';
 import { FormTextField } from '../../../components/form-text-field';
 import { Notice } from '../../../components/notice';
 import { Sheet } from '../../../components/sheet';
+import { SubmitButton } from '../../../components/submit-button';
 import { ValueRow } from '../../../components/value-row';
 import { hasErrorCode } from '../../../core/api/api-error';
 import type { Schemas } from '../../../core/api/types';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
-import { SubmitButton } from '../../../components/submit-button';
 import { useCuratedShopCommands } from '../data/approval-queries';
 import {
   createDecisionSchema,
@@ -21,6 +21,8 @@ import {
   type CuratorDecision,
 } from '../domain/decision';
 import { CharterChecklist } from './charter-checklist';
+
+const NOTE_HEIGHT = 92;
 
 interface DecisionSheetProps {
   readonly curatedShop: Schemas['CuratedShop'];
@@ -66,6 +68,7 @@ export function DecisionSheet({
       ) : (
         <FormTextField
           multiline
+          inputHeight={NOTE_HEIGHT}
           control={form.control}
           name="note"
           label={t(isAdverse ? 'decision.note' : 'decision.optionalNote')}

@@ -10,6 +10,7 @@ import { Section } from '../../../components/section';
 import type { Schemas } from '../../../core/api/types';
 import { formatPhone } from '../../../core/forms/phone';
 import { useIsOnline } from '../../../core/query/use-is-online';
+import { ContactButtons } from '../../account/components/contact-buttons';
 import { RatesSummary } from '../../shop/components/rates-summary';
 import { ShopSummaryCard } from '../../shop/components/shop-summary-card';
 import { formatSiret } from '../../shop/domain/siret';
@@ -48,9 +49,14 @@ export function ShopFile({
               </AppText>
             </Column>
           ))}
+          <ContactButtons
+            phone={shop.phone}
+            email={ownerEmail}
+            emailSubject={t('file.emailSubject', { name: shop.businessName })}
+          />
           <Button
             compact
-            variant="secondary"
+            variant="ghost"
             icon={Pencil}
             label={t('file.editIdentity')}
             disabled={!isOnline}

@@ -21,15 +21,15 @@ export const curationEn = {
         message: 'New applications appear here, oldest first.',
       },
       approved: {
-        title: 'No approved shop yet',
+        title: 'No approved shops yet',
         message: 'Drivers see a shop as soon as you approve it.',
       },
       suspended: {
-        title: 'No suspended shop',
+        title: 'No suspended shops',
         message: 'A shop that you suspend is listed here until you reinstate it.',
       },
       rejected: {
-        title: 'No rejected shop',
+        title: 'No rejected shops',
         message: 'A shop that you reject is listed here until it applies again.',
       },
     },
@@ -44,6 +44,7 @@ export const curationEn = {
     title: 'Shop file',
     owner: 'Owner',
     ownerEmail: 'Owner’s email',
+    emailSubject: '{{name}} on Galbe',
     editIdentity: 'Change name or SIRET',
     identityTitle: 'Name and SIRET',
   },

@@ -24,7 +24,7 @@ export const curationFr: typeof curationEn = {
       },
       approved: {
         title: 'Aucun atelier agréé',
-        message: 'Les conducteurs voient un atelier dès que vous l’agréez.',
+        message: 'Les automobilistes voient un atelier dès que vous l’agréez.',
       },
       suspended: {
         title: 'Aucun atelier suspendu',
@@ -46,6 +46,7 @@ export const curationFr: typeof curationEn = {
     title: 'Dossier de l’atelier',
     owner: 'Responsable',
     ownerEmail: 'E-mail du responsable',
+    emailSubject: '{{name}} sur Galbe',
     editIdentity: 'Modifier le nom ou le SIRET',
     identityTitle: 'Nom et SIRET',
   },
@@ -76,13 +77,13 @@ export const curationFr: typeof curationEn = {
     suspend: {
       action: 'Suspendre',
       title: 'Suspendre cet atelier ?',
-      message: 'Les conducteurs ne verront plus {{name}} ni ses offres.',
+      message: 'Les automobilistes ne verront plus {{name}} ni ses offres.',
       confirm: 'Suspendre l’atelier',
     },
     reinstate: {
       action: 'Rétablir',
       title: 'Rétablir cet atelier ?',
-      message: 'Les conducteurs verront de nouveau {{name}} et ses offres.',
+      message: 'Les automobilistes verront de nouveau {{name}} et ses offres.',
       confirm: 'Rétablir l’atelier',
     },
     declinedCount: 'Demandes qui seront refusées',

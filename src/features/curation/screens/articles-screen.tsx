@@ -13,16 +13,19 @@ import { useCuratedArticles } from '../data/article-queries';
 export function ArticlesScreen(): ReactElement {
   const { t } = useTranslation(['advice', 'common']);
   const navigation = useNavigation();
+  const articlesQuery = useCuratedArticles();
   return (
     <ListScreen
-      query={useCuratedArticles()}
+      query={articlesQuery}
       header={<TabHeader title={t('common:tabs.articles')} />}
       footer={
-        <Button
-          icon={Plus}
-          label={t('curation.create')}
-          onPress={() => navigation.navigate('ArticleEditor', {})}
-        />
+        !articlesQuery.isLoadingError && (
+          <Button
+            icon={Plus}
+            label={t('curation.create')}
+            onPress={() => navigation.navigate('ArticleEditor', {})}
+          />
+        )
       }
       keyExtractor={({ id }) => id}
       renderItem={({ item: article }) => (
