@@ -7,6 +7,7 @@ import (
 
 	"galbe.fr/server/internal/app"
 	"galbe.fr/server/internal/config"
+	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/media"
 	"galbe.fr/server/internal/trainingdata"
 )
@@ -30,7 +31,13 @@ func newExportTrainingDataCommand() *cobra.Command {
 				return err
 			}
 			defer db.Close()
-			photoCount, err := trainingdata.ExportPhotos(command.Context(), db, store, arguments[0])
+			// One query lists every labelled photo.
+			exportDB, err := database.ConnectWithoutTimeout(command.Context(), db.Pool.Config())
+			if err != nil {
+				return err
+			}
+			defer exportDB.Close()
+			photoCount, err := trainingdata.ExportPhotos(command.Context(), exportDB, store, arguments[0])
 			if err != nil {
 				return err
 			}

@@ -52,6 +52,15 @@ func (s *Service) SignOut(ctx context.Context, caller auth.Caller) error {
 	return database.WrapError(s.db.DeleteSession(ctx, caller.SessionHash), "delete session")
 }
 
+// QueueUserLock is LockUser without a round trip of its own. checkUser returns LockUser's error.
+func QueueUserLock(ctx context.Context, tx database.Tx, caller auth.Caller) (checkUser func() error) {
+	getUser := database.QueueQuery(ctx, tx, (*dbgen.Queries).LockUser, caller.UserID)
+	return func() error {
+		_, err := getUser()
+		return wrapCallerError(err)
+	}
+}
+
 func createSession(ctx context.Context, tx database.Tx, user dbgen.User, now time.Time) (Session, error) {
 	token := rand.Text()
 	err := tx.InsertSession(ctx, dbgen.InsertSessionParams{TokenHash: hashToken(token), UserID: user.ID, LastUsedAt: now})

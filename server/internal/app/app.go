@@ -74,7 +74,8 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 	db, clock, logger := dependencies.DB, dependencies.Clock, requestid.WrapLogger(dependencies.Logger)
 	mediaService := media.NewService(db, dependencies.MediaStore, dependencies.Classifier, clock, logger,
 		cmp.Or(dependencies.MediaQueueTimeout, defaultMediaQueueTimeout))
-	estimates := estimate.NewService(db, mediaService, postcodes, clock)
+	directory := new(repairer.Directory)
+	estimates := estimate.NewService(db, mediaService, directory, postcodes, clock)
 	submissions := submission.NewService(db, estimates, clock)
 	return &httpapi.Server{
 		Logger:      logger,
@@ -83,7 +84,7 @@ func NewServices(dependencies Dependencies) (*httpapi.Server, error) {
 		Postcodes:   postcodes,
 		Media:       mediaService,
 		Estimates:   estimates,
-		Repairers:   repairer.NewService(db, postcodes, clock),
+		Repairers:   repairer.NewService(db, directory, postcodes, clock),
 		Accounts:    account.NewService(db, clock),
 		Vehicles:    vehicle.NewService(db, clock),
 		Submissions: submissions,

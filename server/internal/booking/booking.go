@@ -3,6 +3,7 @@
 package booking
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -50,11 +51,9 @@ func (s *Service) CreateBooking(ctx context.Context, caller auth.Caller, key ide
 		return dbgen.Booking{}, err
 	}
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (dbgen.Booking, error) {
-		if _, err := account.LockUser(ctx, tx, caller); err != nil {
-			return dbgen.Booking{}, err
-		}
+		checkUser := account.QueueUserLock(ctx, tx, caller)
 		request, err := repaircase.LockCase(ctx, tx, caller, input.RequestID, now)
-		if err != nil {
+		if err := cmp.Or(checkUser(), err); err != nil {
 			return dbgen.Booking{}, err
 		}
 		call := idempotency.Call{Caller: caller, Key: key, Operation: "createBooking", Input: input}

@@ -23,7 +23,7 @@ func bookSlot(ctx context.Context, tx database.Tx, request *repaircase.Request, 
 	if err != nil {
 		return err
 	}
-	booking, err := tx.InsertBooking(ctx, dbgen.InsertBookingParams{
+	getInserted := database.QueueQuery(ctx, tx, (*dbgen.Queries).InsertBooking, dbgen.InsertBookingParams{
 		ID:              id,
 		SubmissionID:    submission.ID,
 		RequestID:       request.ID,
@@ -38,13 +38,14 @@ func bookSlot(ctx context.Context, tx database.Tx, request *repaircase.Request, 
 		VehicleYear:     &input.Vehicle.Year,
 		CreatedAt:       now,
 	})
+	if err := vehicle.SaveByPlate(ctx, tx, *request.Owner.UserID, input.Vehicle, now); err != nil {
+		return err
+	}
+	booking, err := getInserted()
 	if err != nil {
 		return database.WrapError(err, "insert booking")
 	}
 	request.Booking = &booking
-	if err := vehicle.SaveByPlate(ctx, tx, *request.Owner.UserID, input.Vehicle, now); err != nil {
-		return err
-	}
 	return repaircase.RecordTransition(ctx, tx, request, transition)
 }
 

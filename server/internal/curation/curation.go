@@ -18,6 +18,9 @@ import (
 	"galbe.fr/server/internal/shop"
 )
 
+// FrequentMatchCount is the number of matching shops from which a search term is frequent.
+const FrequentMatchCount = 100
+
 // Service implements the use cases of curators. Each one fails with Forbidden for any other caller,
 // and with NotFound for a shop that is missing or deleted.
 type Service struct {
@@ -59,13 +62,32 @@ func (s *Service) ListShops(
 			Search: form.FoldText(search), CursorTime: after.Time, CursorID: after.ID, RowLimit: query.GetRowLimit(),
 		})
 	} else {
-		rows, err = s.db.ListRepairersByName(ctx, dbgen.ListRepairersByNameParams{
+		rows, err = s.listByName(ctx, dbgen.ListRepairersByNameParams{
 			Status: string(status), Search: form.FoldText(search), CursorText: after.Text, CursorID: after.ID, RowLimit: query.GetRowLimit(),
 		})
 	}
 	return page.New(query, rows, func(row dbgen.Repairer) page.Position {
 		return page.Position{Time: row.StatusChangedAt, Text: row.FoldedName, ID: row.ID}
 	}), database.WrapError(err, "list repairers")
+}
+
+// listByName finds a rare search term through the search index. A frequent one fills a page sooner
+// when the shops are read in name order.
+func (s *Service) listByName(ctx context.Context, bounds dbgen.ListRepairersByNameParams) ([]dbgen.Repairer, error) {
+	if bounds.Search == "" {
+		return s.db.ListRepairersByName(ctx, bounds)
+	}
+	ids, err := s.db.ListRepairersBySuffix(ctx, dbgen.ListRepairersBySuffixParams{Search: bounds.Search, RowLimit: FrequentMatchCount})
+	if err != nil {
+		return nil, err
+	}
+	if len(ids) == FrequentMatchCount {
+		return s.db.ListRepairersByName(ctx, bounds)
+	}
+	rows, err := s.db.ListCandidatesByName(ctx, dbgen.ListCandidatesByNameParams{
+		Ids: ids, Status: bounds.Status, Search: bounds.Search, CursorText: bounds.CursorText, CursorID: bounds.CursorID, RowLimit: bounds.RowLimit,
+	})
+	return lo.Map(rows, func(row dbgen.ListCandidatesByNameRow, _ int) dbgen.Repairer { return dbgen.Repairer(row) }), err
 }
 
 // GetShop returns a shop with its decisions.

@@ -15,6 +15,6 @@ func (tx Tx) InsertJobs(ctx context.Context, jobs ...river.JobArgs) error {
 	rows := lo.Map(jobs, func(arguments river.JobArgs, _ int) river.InsertManyParams {
 		return river.InsertManyParams{Args: arguments}
 	})
-	_, err := tx.jobs.InsertManyTx(ctx, tx.Conn, rows)
+	_, err := tx.jobs.InsertManyTx(ctx, tx.pipeline, rows)
 	return WrapError(err, "insert job "+jobs[0].Kind())
 }

@@ -24,7 +24,17 @@ const (
 )
 
 // Migrate applies the pending migrations. An advisory lock serialises replicas that start together.
+// It uses connections of its own, since building an index can outlast the statement timeout.
 func (db *DB) Migrate(ctx context.Context) error {
+	migrationDB, err := ConnectWithoutTimeout(ctx, db.Pool.Config())
+	if err != nil {
+		return err
+	}
+	defer migrationDB.Close()
+	return migrationDB.applyMigrations(ctx)
+}
+
+func (db *DB) applyMigrations(ctx context.Context) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(migrationLockRetrySeconds, migrationLockRetryCount))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)

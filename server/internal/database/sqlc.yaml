@@ -36,3 +36,5 @@ sql:
           - { db_type: decline_reason, nullable: true, go_type: { type: string, pointer: true } }
           - column: media.prediction
             go_type: { import: galbe.fr/server/internal/vision, type: Prediction, pointer: true }
+          - column: submission_photos.region
+            go_type: { import: galbe.fr/server/internal/vision, type: Region, pointer: true }

@@ -20,8 +20,11 @@ func registerUUIDCodec(_ context.Context, conn *pgx.Conn) error {
 }
 
 func (c uuidCodec) PlanEncode(types *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
-	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
-		return binaryUUIDPlan{}
+	switch value.(type) {
+	case uuid.UUID, *uuid.UUID:
+		if format == pgtype.BinaryFormatCode {
+			return binaryUUIDPlan{}
+		}
 	}
 	return c.UUIDCodec.PlanEncode(types, oid, format, value)
 }
@@ -37,6 +40,12 @@ func (c uuidCodec) PlanScan(types *pgtype.Map, oid uint32, format int16, target 
 type binaryUUIDPlan struct{}
 
 func (binaryUUIDPlan) Encode(value any, buffer []byte) ([]byte, error) {
+	if pointer, isPointer := value.(*uuid.UUID); isPointer {
+		if pointer == nil {
+			return nil, nil
+		}
+		value = *pointer
+	}
 	id := value.(uuid.UUID)
 	return append(buffer, id[:]...), nil
 }

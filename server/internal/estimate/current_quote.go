@@ -1,6 +1,7 @@
 package estimate
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -28,14 +29,18 @@ func (e *QuoteChangedError) Unwrap() error {
 
 // FindNextQuote returns and stores the best remaining quote of a declined request under its saved
 // search, or nil when no repairer remains.
-func FindNextQuote(ctx context.Context, tx database.Tx, request Request, now time.Time) (*Quote, error) {
-	candidates, err := listCandidates(ctx, tx, request, request.Search)
+func (s *Service) FindNextQuote(ctx context.Context, tx database.Tx, request Request, now time.Time) (*Quote, error) {
+	repairers, err := s.directory.GetSnapshot(ctx, tx.Queries, now)
 	if err != nil {
 		return nil, err
 	}
-	quotes, err := rankQuotes(ctx, tx, request, candidates, now)
-	if err != nil || len(quotes) == 0 {
+	criteria, err := buildCriteria(ctx, tx, request, request.Search)
+	if err != nil {
 		return nil, err
+	}
+	quotes := rankQuotes(request, repairers.ListMatches(criteria))
+	if len(quotes) == 0 {
+		return nil, nil
 	}
 	return &quotes[0], publishQuotes(ctx, tx, request, quotes[:1], 1, now)
 }
@@ -59,8 +64,8 @@ func CalculateCurrentQuote(ctx context.Context, tx database.Tx, request Request,
 func (s *Service) RefreshQuote(ctx context.Context, caller auth.Caller, id, quoteID uuid.UUID) (Quote, error) {
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (Quote, error) {
-		request, err := lockQuotableRequest(ctx, tx, caller, id, now)
-		if err != nil {
+		request, err := LockRequest(ctx, tx, caller, id, now)
+		if err := cmp.Or(err, requireQuotable(request.Request)); err != nil {
 			return Quote{}, err
 		}
 		outdated, err := tx.GetQuote(ctx, dbgen.GetQuoteParams{ID: quoteID, RequestID: id})

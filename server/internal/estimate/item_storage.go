@@ -16,18 +16,20 @@ import (
 
 // LoadItems returns the items of a request, in the driver's order.
 func LoadItems(ctx context.Context, tx database.Tx, requestID uuid.UUID) ([]Item, error) {
-	itemRows, err := tx.ListDamageItems(ctx, requestID)
-	if err != nil {
-		return nil, fmt.Errorf("list damage items: %w", err)
-	}
+	getItemRows := database.QueueQuery(ctx, tx, (*dbgen.Queries).ListDamageItems, requestID)
 	photoRows, err := tx.ListDamageItemPhotos(ctx, requestID)
 	if err != nil {
 		return nil, fmt.Errorf("list damage item photos: %w", err)
 	}
+	itemRows, err := getItemRows()
+	return newItems(itemRows, photoRows), database.WrapError(err, "list damage items")
+}
+
+func newItems(itemRows []dbgen.DamageItem, photoRows []dbgen.ListDamageItemPhotosRow) []Item {
 	photosByItemID := lo.GroupByMap(photoRows, func(row dbgen.ListDamageItemPhotosRow) (uuid.UUID, media.Photo) {
 		return row.ItemID, media.NewPhoto(row.Media)
 	})
-	return lo.Map(itemRows, func(row dbgen.DamageItem, _ int) Item { return newItem(row, photosByItemID[row.ID]) }), nil
+	return lo.Map(itemRows, func(row dbgen.DamageItem, _ int) Item { return newItem(row, photosByItemID[row.ID]) })
 }
 
 func replaceItems(ctx context.Context, tx database.Tx, requestID uuid.UUID, items []Item) error {

@@ -12,7 +12,7 @@ import (
 )
 
 // publishQuotes stores the quotes that a driver is about to see, ranked from firstRank on, and sets
-// their NextSlotStart. It runs two queries, whatever their number.
+// their NextSlotStart. It takes one round trip, whatever their number.
 func publishQuotes(ctx context.Context, tx database.Tx, request Request, quotes []Quote, firstRank int, now time.Time) error {
 	rows := dbgen.UpsertQuotesParams{RequestID: request.ID, ItemsRevision: request.ItemsRevision, CreatedAt: now}
 	for index, quote := range quotes {
@@ -27,9 +27,7 @@ func publishQuotes(ctx context.Context, tx database.Tx, request Request, quotes 
 		rows.TotalsCents = append(rows.TotalsCents, quote.Price.TotalCents)
 		rows.Prices = append(rows.Prices, price)
 	}
-	if err := tx.UpsertQuotes(ctx, rows); err != nil {
-		return database.WrapError(err, "upsert quotes")
-	}
+	database.QueueExec(ctx, tx, (*dbgen.Queries).UpsertQuotes, rows)
 	starts, err := schedule.ListNextSlotStarts(ctx, tx.Queries, rows.RepairerIds, now)
 	if err != nil {
 		return err

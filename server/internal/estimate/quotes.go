@@ -1,9 +1,9 @@
 package estimate
 
 import (
+	"cmp"
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,75 +34,89 @@ type QuoteList struct {
 // ListQuotes prices a request at the best three repairers, and stores the quotes and the search.
 // Its number of queries does not depend on that of repairers. Errors: InvalidTransition, LocationRequired.
 func (s *Service) ListQuotes(ctx context.Context, caller auth.Caller, id uuid.UUID, search Search) (QuoteList, error) {
-	return s.quoteCandidates(ctx, caller, id, func(tx database.Tx, request *Request) ([]repairer.Candidate, error) {
-		if err := saveSearch(ctx, tx, request, search); err != nil {
-			return nil, err
-		}
-		return listCandidates(ctx, tx, *request, search)
+	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, repairers *repairer.Snapshot) ([]repairer.Match, error) {
+		request.Search = search
+		criteria, err := buildCriteria(ctx, tx, *request, search)
+		return repairers.ListMatches(criteria), err
 	})
-}
-
-func saveSearch(ctx context.Context, tx database.Tx, request *Request, search Search) error {
-	if saved := request.Search; saved.Sort == search.Sort && saved.RadiusKm == search.RadiusKm && slices.Equal(saved.Services, search.Services) {
-		return nil
-	}
-	request.Search = search
-	return database.WrapError(tx.SetRequestSearch(ctx, dbgen.SetRequestSearchParams{
-		ID:             request.ID,
-		SearchSort:     string(search.Sort),
-		SearchServices: enum.Convert[string](search.Services),
-		SearchRadiusKm: search.RadiusKm,
-	}), "set request search")
 }
 
 // ListRepairerQuotes is ListQuotes for one repairer, under the saved radius and without filters. The
 // list is empty when that repairer is not eligible, and the saved search does not change.
 func (s *Service) ListRepairerQuotes(ctx context.Context, caller auth.Caller, id, repairerID uuid.UUID) (QuoteList, error) {
-	return s.quoteCandidates(ctx, caller, id, func(tx database.Tx, request *Request) ([]repairer.Candidate, error) {
-		candidates, err := listCandidates(ctx, tx, *request, Search{RadiusKm: request.Search.RadiusKm})
-		return lo.Filter(candidates, func(candidate repairer.Candidate, _ int) bool { return candidate.ID == repairerID }), err
+	return s.quoteMatches(ctx, caller, id, func(tx database.Tx, request *Request, repairers *repairer.Snapshot) ([]repairer.Match, error) {
+		criteria, err := buildCriteria(ctx, tx, *request, Search{RadiusKm: request.Search.RadiusKm})
+		return lo.Filter(repairers.ListMatches(criteria), func(match repairer.Match, _ int) bool { return match.Repairer.ID == repairerID }), err
 	})
 }
 
-// quoteCandidates ranks and stores the quotes of the repairers that findCandidates returns.
-func (s *Service) quoteCandidates(
+// quoteMatches ranks and stores the quotes of the repairers that findMatches returns. It also stores
+// request.Search, which findMatches can change.
+func (s *Service) quoteMatches(
 	ctx context.Context, caller auth.Caller, id uuid.UUID,
-	findCandidates func(tx database.Tx, request *Request) ([]repairer.Candidate, error),
+	findMatches func(tx database.Tx, request *Request, repairers *repairer.Snapshot) ([]repairer.Match, error),
 ) (QuoteList, error) {
 	now := s.clock.Now()
 	return database.RunTransactionWithResult(ctx, s.db, func(tx database.Tx) (QuoteList, error) {
-		request, err := lockQuotableRequest(ctx, tx, caller, id, now)
+		request, repairers, err := s.prepareSearch(ctx, tx, caller, id, now)
 		if err != nil {
 			return QuoteList{}, err
 		}
-		candidates, err := findCandidates(tx, &request)
+		previousSearch := request.Search
+		matches, err := findMatches(tx, &request, repairers)
 		if err != nil {
 			return QuoteList{}, err
 		}
-		quotes, err := rankQuotes(ctx, tx, request, candidates, now)
-		if err != nil {
-			return QuoteList{}, err
+		quotes := rankQuotes(request, matches)
+		if request.Status == repaircase.Analysed && len(quotes) > 0 {
+			// The transition stores the search too.
+			if err := repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerQuote, now); err != nil {
+				return QuoteList{}, err
+			}
+		} else if !request.Search.Equal(previousSearch) {
+			saveSearch(ctx, tx, request)
 		}
 		err = publishQuotes(ctx, tx, request, quotes, 1, now)
-		if err == nil && request.Status == repaircase.Analysed && len(quotes) > 0 {
-			err = repaircase.ApplyTrigger(ctx, tx, &request.Request, repaircase.TriggerQuote, now)
-		}
-		return QuoteList{Location: *request.Location, RadiusKm: request.Search.RadiusKm, MatchCount: len(candidates), Quotes: quotes}, err
+		return QuoteList{Location: *request.Location, RadiusKm: request.Search.RadiusKm, MatchCount: len(matches), Quotes: quotes}, err
 	})
 }
 
-// lockQuotableRequest returns a request that has a location and a result for every item.
-func lockQuotableRequest(ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, now time.Time) (Request, error) {
-	request, err := LockRequest(ctx, tx, caller, id, now)
+func saveSearch(ctx context.Context, tx database.Tx, request Request) {
+	database.QueueExec(ctx, tx, (*dbgen.Queries).SetRequestSearch, dbgen.SetRequestSearchParams{
+		ID:             request.ID,
+		SearchSort:     string(request.Search.Sort),
+		SearchServices: enum.Convert[string](request.Search.Services),
+		SearchRadiusKm: request.Search.RadiusKm,
+	})
+}
+
+// prepareSearch locks a quotable request, whose items come without their photos, and returns the
+// current repairers.
+func (s *Service) prepareSearch(
+	ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, now time.Time,
+) (Request, *repairer.Snapshot, error) {
+	header, err := repaircase.LockRequest(ctx, tx, caller, id, now)
+	if err := cmp.Or(err, requireQuotable(header)); err != nil {
+		return Request{}, nil, err
+	}
+	getItemRows := database.QueueQuery(ctx, tx, (*dbgen.Queries).ListDamageItems, id)
+	repairers, err := s.directory.GetSnapshot(ctx, tx.Queries, now)
+	if err != nil {
+		return Request{}, nil, err
+	}
+	itemRows, err := getItemRows()
+	return Request{Request: header, Items: newItems(itemRows, nil)}, repairers, database.WrapError(err, "list damage items")
+}
+
+// requireQuotable checks that a request has a location and a result for every item.
+func requireQuotable(request repaircase.Request) error {
 	switch {
-	case err != nil:
-		return Request{}, err
 	case !request.Status.IsQuotable():
-		return Request{}, repaircase.NewStatusError(request.Status, "quotes")
+		return repaircase.NewStatusError(request.Status, "quotes")
 	case request.Location == nil:
-		return Request{}, problem.Errorf(problem.LocationRequired, "request %s has no location", id)
+		return problem.Errorf(problem.LocationRequired, "request %s has no location", request.ID)
 	default:
-		return request, nil
+		return nil
 	}
 }
 
@@ -119,14 +133,6 @@ func buildCriteria(ctx context.Context, tx database.Tx, request Request, search 
 		})
 	}
 	return criteria, database.WrapError(err, "list declining repairers")
-}
-
-func listCandidates(ctx context.Context, tx database.Tx, request Request, search Search) ([]repairer.Candidate, error) {
-	criteria, err := buildCriteria(ctx, tx, request, search)
-	if err != nil {
-		return nil, err
-	}
-	return repairer.ListCandidates(ctx, tx.Queries, criteria)
 }
 
 // deriveQuoteID hashes what a quote promises, so that it keeps its id until the items or the price change.

@@ -2,14 +2,12 @@ package estimate
 
 import (
 	"cmp"
-	"context"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/offer"
 	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/repaircase"
@@ -88,46 +86,41 @@ func newQuote(request Request, match repairer.Match) Quote {
 }
 
 // rankQuotes returns the best quotes of request under its saved sort. Ties go to the closest repairer.
-// Only the cheapest sort needs the offers and the price of every candidate.
-func rankQuotes(ctx context.Context, tx database.Tx, request Request, candidates []repairer.Candidate, now time.Time) ([]Quote, error) {
-	switch request.Search.Sort {
-	case SortClosest:
-		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 { return candidate.DistanceKm })
-	case SortBestRated:
-		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 { return -candidate.Rating.CalculateAverage() })
-	default:
-	}
-	offersByRepairerID, err := offer.ListCurrent(ctx, tx.Queries, repairer.ListIDs(candidates), now)
-	if err != nil {
-		return nil, err
-	}
-	if request.Search.Sort == SortCheapest {
-		repairs := request.listRepairs()
-		candidates = selectLowest(candidates, func(candidate repairer.Candidate) float64 {
-			return float64(pricing.CalculateTotalCents(repairs, candidate.Rates, listDiscounts(offersByRepairerID[candidate.ID])))
-		})
-	}
-	matches, err := repairer.LoadMatches(ctx, tx.Queries, candidates, offersByRepairerID)
-	return lo.Map(matches, func(match repairer.Match, _ int) Quote { return newQuote(request, match) }), err
+func rankQuotes(request Request, matches []repairer.Match) []Quote {
+	repairs := request.listRepairs()
+	best := selectLowest(matches, func(match repairer.Match) float64 {
+		switch request.Search.Sort {
+		case SortCheapest:
+			return float64(pricing.CalculateTotalCents(repairs, match.Repairer.Rates, listDiscounts(match.Offers)))
+		case SortBestRated:
+			return -match.Repairer.Rating.CalculateAverage()
+		default:
+			return match.DistanceKm
+		}
+	})
+	return lo.Map(best, func(match repairer.Match, _ int) Quote { return newQuote(request, match) })
 }
 
-// selectLowest returns in order the maxQuoteCount candidates with the lowest key, without sorting the others.
-func selectLowest(candidates []repairer.Candidate, calculateKey func(repairer.Candidate) float64) []repairer.Candidate {
+// selectLowest returns in order the maxQuoteCount matches with the lowest key, without sorting the others.
+func selectLowest(matches []repairer.Match, calculateKey func(repairer.Match) float64) []repairer.Match {
 	type entry struct {
-		key       float64
-		candidate repairer.Candidate
+		key   float64
+		match repairer.Match
 	}
 	compareEntries := func(a, b entry) int {
-		return cmp.Or(cmp.Compare(a.key, b.key), repairer.CompareDistances(a.candidate, b.candidate))
+		return cmp.Or(cmp.Compare(a.key, b.key), repairer.CompareDistances(a.match, b.match))
 	}
 	var lowest []entry
-	for _, candidate := range candidates {
-		current := entry{key: calculateKey(candidate), candidate: candidate}
+	for _, match := range matches {
+		current := entry{key: calculateKey(match), match: match}
+		if len(lowest) == maxQuoteCount && current.key > lowest[maxQuoteCount-1].key {
+			continue
+		}
 		if index, _ := slices.BinarySearchFunc(lowest, current, compareEntries); index < maxQuoteCount {
 			lowest = lo.Slice(slices.Insert(lowest, index, current), 0, maxQuoteCount)
 		}
 	}
-	return lo.Map(lowest, func(selected entry, _ int) repairer.Candidate { return selected.candidate })
+	return lo.Map(lowest, func(selected entry, _ int) repairer.Match { return selected.match })
 }
 
 var servicesByReason = map[repaircase.Reason]repairer.ServiceType{
@@ -151,5 +144,5 @@ func listRequiredServices(reason repaircase.Reason, repairs []pricing.Repair) []
 			services = append(services, repairer.Bodywork)
 		}
 	}
-	return services
+	return lo.Uniq(services)
 }

@@ -12,6 +12,7 @@ import (
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/geo"
 	"galbe.fr/server/internal/media"
+	"galbe.fr/server/internal/repairer"
 )
 
 // Service implements the use cases of an estimate. Each one fails with NotFound unless the caller
@@ -19,13 +20,14 @@ import (
 type Service struct {
 	db        *database.DB
 	media     *media.Service
+	directory *repairer.Directory
 	postcodes *geo.Table
 	clock     clock.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, media *media.Service, postcodes *geo.Table, clock clock.Clock) *Service {
-	return &Service{db: db, media: media, postcodes: postcodes, clock: clock}
+func NewService(db *database.DB, media *media.Service, directory *repairer.Directory, postcodes *geo.Table, clock clock.Clock) *Service {
+	return &Service{db: db, media: media, directory: directory, postcodes: postcodes, clock: clock}
 }
 
 // GetRequest returns a request, which is expired when its deadline has passed.

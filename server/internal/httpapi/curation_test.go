@@ -219,3 +219,13 @@ func TestCuratorChangesAnIdentityUnlessItsSIRETIsInUse(t *testing.T) {
 	assert.Equal(t, []string{"Nouveau nom", "12345678200010"}, []string{changed.Shop.BusinessName, changed.Shop.RegNumber})
 	curator.Put(formatCurationPath(server.CreateRepairer())+"/identity", identity).RequireValidationErrors(testsupport.FieldErrors{"regNumber": "duplicate"})
 }
+
+func TestOpenSessionFollowsAChangeOfRole(t *testing.T) {
+	t.Parallel()
+	server := testsupport.NewServer(t)
+	curator := server.NewCurator()
+
+	server.ExecuteSQL("UPDATE users SET role = 'driver'")
+
+	curator.Get("/curation/repairers?status=pending").RequireProblem(http.StatusForbidden, api.ProblemCodeForbidden)
+}

@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"io"
+
 	"github.com/oapi-codegen/runtime"
 	"github.com/segmentio/encoding/json"
 )
@@ -11,6 +13,21 @@ type responseCodec struct{ runtime.StdJSONCodec }
 
 func (responseCodec) Marshal(value any) ([]byte, error) {
 	return json.Marshal(value)
+}
+
+// MarshalWrite encodes in a pooled buffer, which Marshal has to copy.
+func (responseCodec) MarshalWrite(w io.Writer, value any) error {
+	encoder := json.NewEncoder(w)
+	encoder.SetAppendNewline(false)
+	return encoder.Encode(value)
+}
+
+func (c responseCodec) UnmarshalRead(r io.Reader, value any) error {
+	content, err := io.ReadAll(r)
+	if err != nil {
+		return err
+	}
+	return c.Unmarshal(content, value)
 }
 
 // The codec is process-wide and not synchronised, so it is set before any server starts.

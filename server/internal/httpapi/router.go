@@ -71,7 +71,7 @@ type Server struct {
 
 // NewRouter returns the handler of the whole API.
 func NewRouter(server *Server) (http.Handler, error) {
-	contractRouter, err := api.NewContractRouter()
+	contract, err := api.LoadContract()
 	if err != nil {
 		return nil, fmt.Errorf("create router: %w", err)
 	}
@@ -86,7 +86,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 		middleware.SetHeader("Vary", "Authorization, "+deviceIDHeader),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 		server.identifyClientAddress(),
-		server.validateRequests(contractRouter),
+		server.validateRequests(newRouteTable(contract)),
 	)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		server.writeError(w, r, problem.Errorf(problem.NotFound, "no operation has this path"))

@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"net/url"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -29,11 +28,11 @@ var uuidFormatOption = openapi3.WithStringFormatValidator("uuid", openapi3.NewCa
 
 // validateRequests puts the caller in the context, applies the rate limits, and checks credentials, parameters and
 // JSON bodies against the contract. A multipart body is left to its handler, which does not hold it in memory.
-func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handler) http.Handler {
+func (s *Server) validateRequests(routes routeTable) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			route, pathParameters, err := contractRouter.FindRoute(r)
-			if err != nil {
+			route, pathParameters := routes.findRoute(r)
+			if route == nil {
 				// A request for no operation passes through, and chi answers 404 or 405.
 				next.ServeHTTP(w, r)
 				return
@@ -59,14 +58,6 @@ func (s *Server) validateRequests(contractRouter routers.Router) func(http.Handl
 }
 
 func validateParameters(r *http.Request, route *routers.Route, pathParameters map[string]string) error {
-	// The contract's router returns the parameters as they were sent, such as 16%3A00 for 16:00.
-	for name, encodedValue := range pathParameters {
-		value, err := url.PathUnescape(encodedValue)
-		if err != nil {
-			return fmt.Errorf("decode path parameter %s: %w", name, err)
-		}
-		pathParameters[name] = value
-	}
 	// The validator reads the whole body while it checks credentials, so it receives none.
 	bodilessRequest := r.WithContext(r.Context())
 	bodilessRequest.Body = http.NoBody

@@ -39,7 +39,7 @@ func QueueEmail(ctx context.Context, tx database.Tx, email Email, now time.Time)
 	return QueueEmails(ctx, tx, []Email{email}, now)
 }
 
-// QueueEmails is QueueEmail for several emails, whose jobs take one statement.
+// QueueEmails is QueueEmail for several emails, which take one round trip.
 func QueueEmails(ctx context.Context, tx database.Tx, emails []Email, now time.Time) error {
 	var jobs []river.JobArgs
 	for _, email := range emails {
@@ -48,16 +48,13 @@ func QueueEmails(ctx context.Context, tx database.Tx, emails []Email, now time.T
 			return fmt.Errorf("encode email: %w", err)
 		}
 		id := uuid.New()
-		err = tx.InsertPendingEmail(ctx, dbgen.InsertPendingEmailParams{
+		database.QueueExec(ctx, tx, (*dbgen.Queries).InsertPendingEmail, dbgen.InsertPendingEmailParams{
 			ID:          id,
 			RecipientID: email.Recipient.UserID,
 			RequestID:   email.RequestID,
 			Content:     content,
 			ExpiresAt:   now.Add(cmp.Or(email.Lifetime, defaultLifetime)),
 		})
-		if err != nil {
-			return database.WrapError(err, "insert pending email")
-		}
 		jobs = append(jobs, sendArguments{EmailID: id})
 	}
 	return tx.InsertJobs(ctx, jobs...)

@@ -80,17 +80,12 @@ func CalculateTotalCents(repairs []Repair, rates Rates, discounts []Discount) in
 // unique panel, all but the first of the most expensive cost zero.
 func listBillableCosts(repairs []Repair, rates Rates) []microcents {
 	costs := make([]microcents, len(repairs))
-	billedIndexesByPanel := make(map[Panel]int)
 	for index, repair := range repairs {
 		costs[index] = calculateCost(repair, rates)
-		billedIndex, found := billedIndexesByPanel[repair.Panel]
-		switch {
-		case !found || !repair.Panel.IsUnique():
-			billedIndexesByPanel[repair.Panel] = index
-		case costs[index] > costs[billedIndex]:
-			costs[billedIndex], billedIndexesByPanel[repair.Panel] = 0, index
-		default:
-			costs[index] = 0
+		for earlierIndex, earlier := range repairs[:index] {
+			if earlier.Panel == repair.Panel && repair.Panel.IsUnique() {
+				costs[lo.Ternary(costs[index] > costs[earlierIndex], earlierIndex, index)] = 0
+			}
 		}
 	}
 	return costs

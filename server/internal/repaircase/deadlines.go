@@ -24,14 +24,20 @@ const deadlineBatchSize = 200
 // ApplyCallerDeadlines applies the passed deadlines of caller's cases, before a list or a count reads
 // them. It costs one query when there are none.
 func ApplyCallerDeadlines(ctx context.Context, db *database.DB, caller auth.Caller, now time.Time) error {
+	_, err := ApplyAndCountCallerDeadlines(ctx, db, caller, now)
+	return err
+}
+
+// ApplyAndCountCallerDeadlines is ApplyCallerDeadlines that returns the number of overdue requests.
+func ApplyAndCountCallerDeadlines(ctx context.Context, db *database.DB, caller auth.Caller, now time.Time) (int, error) {
 	owner := caller.ToOwner()
 	ids, err := db.ListCallerOverdueRequests(ctx, dbgen.ListCallerOverdueRequestsParams{
 		UserID: owner.UserID, DeviceHash: owner.DeviceHash, RepairerID: caller.RepairerID, Now: now,
 	})
 	if err != nil {
-		return database.WrapError(err, "list overdue requests")
+		return 0, database.WrapError(err, "list overdue requests")
 	}
-	return updateRequests(ctx, db, ids, now)
+	return len(ids), updateRequests(ctx, db, ids, now)
 }
 
 // ApplyAllDeadlines applies every deadline that has passed at now, and queues the due reminders.

@@ -72,15 +72,17 @@ func queueEmails(ctx context.Context, tx database.Tx, request *Request, plan ema
 	if plan.toDriver == "" && plan.toRepairer == "" {
 		return nil
 	}
-	shop, err := tx.GetShopContact(ctx, request.Submission.RepairerID)
-	if err != nil {
-		return database.WrapError(err, "get shop contact")
-	}
+	getShop := database.QueueQuery(ctx, tx, (*dbgen.Queries).GetShopContact, request.Submission.RepairerID)
 	var driver dbgen.User
+	var err error
 	if request.Owner.UserID != nil {
 		if driver, err = tx.GetUser(ctx, *request.Owner.UserID); err != nil {
 			return database.WrapError(err, "get driver")
 		}
+	}
+	shop, err := getShop()
+	if err != nil {
+		return database.WrapError(err, "get shop contact")
 	}
 	facts := newEmailFacts(request, shop, driver, plan.note)
 

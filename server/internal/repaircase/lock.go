@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
@@ -33,17 +34,18 @@ func LockRequest(ctx context.Context, tx database.Tx, caller auth.Caller, id uui
 // Errors: Forbidden, NotFound, InvalidTransition.
 func LockCase(ctx context.Context, tx database.Tx, caller auth.Caller, id uuid.UUID, now time.Time) (Request, error) {
 	owner := caller.ToOwner()
-	repairerIDs, err := tx.LockCurrentRepairer(ctx, dbgen.LockCurrentRepairerParams{
+	getRepairerIDs := database.QueueQuery(ctx, tx, (*dbgen.Queries).LockCurrentRepairer, dbgen.LockCurrentRepairerParams{
 		RequestID: id, UserID: owner.UserID, DeviceHash: owner.DeviceHash,
 	})
-	if err != nil {
-		return Request{}, database.WrapError(err, "lock repairer")
-	}
 	request, err := LockRequest(ctx, tx, caller, id, now)
+	if err != nil {
+		return Request{}, err
+	}
+	repairerIDs, err := getRepairerIDs()
 	if err == nil && request.Submission != nil && !slices.Contains(repairerIDs, request.Submission.RepairerID) {
 		return Request{}, problem.Errorf(problem.InvalidTransition, "request %s was submitted to another repairer during the call", id)
 	}
-	return request, err
+	return request, database.WrapError(err, "lock repairer")
 }
 
 // LockSubmission locks the request of a submission whose driver or repairer is caller, and returns
@@ -80,17 +82,8 @@ func lockAnyRequest(ctx context.Context, tx database.Tx, id uuid.UUID, now time.
 func loadRequest(ctx context.Context, tx database.Tx, row dbgen.Request, now time.Time) (Request, error) {
 	request := newRequest(row)
 	if row.SubmissionID != nil {
-		submissionRow, err := tx.GetSubmission(ctx, *row.SubmissionID)
-		if err != nil {
-			return Request{}, database.WrapError(err, "get submission")
-		}
-		request.Submission, request.isRepairerApproved = &submissionRow.Submission, submissionRow.IsRepairerApproved
-		bookings, err := tx.ListCurrentBookings(ctx, []uuid.UUID{*row.SubmissionID})
-		if err != nil {
-			return Request{}, database.WrapError(err, "list bookings")
-		}
-		if len(bookings) > 0 {
-			request.Booking = &bookings[0]
+		if err := loadSubmission(ctx, tx, &request, *row.SubmissionID); err != nil {
+			return Request{}, err
 		}
 	}
 	var err error
@@ -101,4 +94,19 @@ func loadRequest(ctx context.Context, tx database.Tx, row dbgen.Request, now tim
 	}
 	err = applyDeadlines(ctx, tx, &request, now)
 	return request, err
+}
+
+func loadSubmission(ctx context.Context, tx database.Tx, request *Request, id uuid.UUID) error {
+	getSubmission := database.QueueQuery(ctx, tx, (*dbgen.Queries).GetSubmission, id)
+	// An accepted request has not been booked yet, or its booking was released.
+	if request.Status != AwaitingRepairer && request.Status != Accepted {
+		bookings, err := tx.ListCurrentBookings(ctx, []uuid.UUID{id})
+		if err != nil {
+			return database.WrapError(err, "list bookings")
+		}
+		request.Booking = lo.FirstOrEmpty(lo.ToSlicePtr(bookings))
+	}
+	row, err := getSubmission()
+	request.Submission, request.isRepairerApproved = &row.Submission, row.IsRepairerApproved
+	return database.WrapError(err, "get submission")
 }

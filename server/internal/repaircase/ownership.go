@@ -41,7 +41,8 @@ func attachRequest(ctx context.Context, tx database.Tx, caller auth.Caller, row 
 	if request.Status.IsOpen() {
 		request.ExpiresAt = calculateExpiry(request.Status, now)
 	}
-	return saveState(ctx, tx, &request, lo.Ternary(request.Status.IsOpen(), now, row.UpdatedAt))
+	saveState(ctx, tx, &request, lo.Ternary(request.Status.IsOpen(), now, row.UpdatedAt))
+	return nil
 }
 
 // EraseDriverData cancels owner's open requests with notice, and erases its photos, messages, notes,

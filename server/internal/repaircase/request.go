@@ -2,6 +2,7 @@ package repaircase
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,6 +37,11 @@ type Search struct {
 	Sort     Sort
 	Services []repairer.ServiceType
 	RadiusKm int
+}
+
+// Equal reports whether two searches are the same.
+func (s Search) Equal(other Search) bool {
+	return s.Sort == other.Sort && s.RadiusKm == other.RadiusKm && slices.Equal(s.Services, other.Services)
 }
 
 // Request is a locked request without its items. Change its Status through RecordTransition only.

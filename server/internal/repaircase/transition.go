@@ -9,6 +9,7 @@ import (
 
 	"galbe.fr/server/internal/database"
 	"galbe.fr/server/internal/database/dbgen"
+	"galbe.fr/server/internal/enum"
 )
 
 // completedThreadLifetime leaves time for questions about the finished repair.
@@ -27,7 +28,7 @@ func ApplyTrigger(ctx context.Context, tx database.Tx, request *Request, trigger
 }
 
 // RecordTransition stores a planned transition with its event, and queues its emails. It also stores
-// what the use case has changed in request.Submission and request.Booking since planning it.
+// what the use case has changed in request.Search, request.Submission and request.Booking.
 func RecordTransition(ctx context.Context, tx database.Tx, request *Request, transition Transition) error {
 	request.Status, request.ExpiresAt = transition.To, transition.ExpiresAt
 	if request.GetState().HasPendingPriceChange {
@@ -36,21 +37,13 @@ func RecordTransition(ctx context.Context, tx database.Tx, request *Request, tra
 		}
 	}
 	if transition.From.hasActiveBooking() {
-		if err := updateBooking(ctx, tx, request.Booking, transition); err != nil {
-			return err
-		}
+		updateBooking(ctx, tx, request.Booking, transition)
 	}
 	if transition.From.HasActiveSubmission() {
-		if err := updateSubmission(ctx, tx, request.Submission, transition); err != nil {
-			return err
-		}
+		updateSubmission(ctx, tx, request.Submission, transition)
 	}
-	if err := saveState(ctx, tx, request, transition.OccurredAt); err != nil {
-		return err
-	}
-	if err := tx.InsertCaseEvent(ctx, newEventRow(request, transition)); err != nil {
-		return database.WrapError(err, "insert case event")
-	}
+	saveState(ctx, tx, request, transition.OccurredAt)
+	database.QueueExec(ctx, tx, (*dbgen.Queries).InsertCaseEvent, newEventRow(request, transition))
 	err := queueEmails(ctx, tx, request, selectEmails(transition, request.Booking != nil), transition.OccurredAt)
 	if transition.Trigger == TriggerRelease {
 		request.Booking = nil
@@ -62,8 +55,11 @@ func (t Transition) concernsSubmission() bool {
 	return t.From.HasActiveSubmission() || t.To.HasActiveSubmission()
 }
 
-func saveState(ctx context.Context, tx database.Tx, request *Request, now time.Time) error {
-	row := dbgen.SetRequestStateParams{ID: request.ID, Status: string(request.Status), UpdatedAt: now, ExpiresAt: request.ExpiresAt}
+func saveState(ctx context.Context, tx database.Tx, request *Request, now time.Time) {
+	row := dbgen.SetRequestStateParams{
+		ID: request.ID, Status: string(request.Status), UpdatedAt: now, ExpiresAt: request.ExpiresAt,
+		SearchSort: string(request.Search.Sort), SearchServices: enum.Convert[string](request.Search.Services), SearchRadiusKm: request.Search.RadiusKm,
+	}
 	if request.Submission != nil {
 		row.SubmissionID = &request.Submission.ID
 	}
@@ -71,13 +67,13 @@ func saveState(ctx context.Context, tx database.Tx, request *Request, now time.T
 		row.DeadlineAt = &deadline.At
 	} else if request.IsGuest() {
 		// A closed request of a guest still loses its photos at expiry.
-		row.DeadlineAt = &request.ExpiresAt
+		row.DeadlineAt = new(request.ExpiresAt)
 	}
 	request.hasDeadline = row.DeadlineAt != nil
-	return database.WrapError(tx.SetRequestState(ctx, row), "set request state")
+	database.QueueExec(ctx, tx, (*dbgen.Queries).SetRequestState, row)
 }
 
-func updateBooking(ctx context.Context, tx database.Tx, booking *dbgen.Booking, transition Transition) error {
+func updateBooking(ctx context.Context, tx database.Tx, booking *dbgen.Booking, transition Transition) {
 	switch transition.Kind {
 	case EventReleased:
 		booking.Status = BookingReleased
@@ -91,17 +87,17 @@ func updateBooking(ctx context.Context, tx database.Tx, booking *dbgen.Booking, 
 		booking.Status = BookingBooked
 	}
 	booking.Revision++
-	return database.WrapError(tx.UpdateBooking(ctx, dbgen.UpdateBookingParams{
+	database.QueueExec(ctx, tx, (*dbgen.Queries).UpdateBooking, dbgen.UpdateBookingParams{
 		ID:              booking.ID,
 		Status:          booking.Status,
 		SlotStart:       booking.SlotStart,
 		SlotEnd:         booking.SlotEnd,
 		ExpectedReadyOn: booking.ExpectedReadyOn,
 		Revision:        booking.Revision,
-	}), "update booking")
+	})
 }
 
-func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Submission, transition Transition) error {
+func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Submission, transition Transition) {
 	now := transition.OccurredAt
 	submission.Status = lo.ValueOr(submissionStatusesByStatus, transition.To, string(transition.To))
 	if transition.From == AwaitingRepairer && transition.Actor == ActorRepairer {
@@ -116,7 +112,7 @@ func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Sub
 	} else if !transition.To.HasActiveSubmission() {
 		submission.ThreadClosesAt = &now
 	}
-	return database.WrapError(tx.UpdateSubmission(ctx, dbgen.UpdateSubmissionParams{
+	database.QueueExec(ctx, tx, (*dbgen.Queries).UpdateSubmission, dbgen.UpdateSubmissionParams{
 		ID:                   submission.ID,
 		Status:               submission.Status,
 		RespondedAt:          submission.RespondedAt,
@@ -132,7 +128,7 @@ func updateSubmission(ctx context.Context, tx database.Tx, submission *dbgen.Sub
 		ApprovedChangesCents: submission.ApprovedChangesCents,
 		RepairerLabels:       submission.RepairerLabels,
 		UpdatedAt:            now,
-	}), "update submission")
+	})
 }
 
 func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventParams {
@@ -154,7 +150,7 @@ func newEventRow(request *Request, transition Transition) dbgen.InsertCaseEventP
 	case EventPriceChangeRequested, EventPriceChangeApproved, EventPriceChangeRefused, EventPriceChangeWithdrawn:
 		row.TotalCents = &request.PriceChange.AmountCents
 	case EventBooked, EventRescheduled, EventReleased:
-		row.SlotStart = &request.Booking.SlotStart
+		row.SlotStart = new(request.Booking.SlotStart)
 	default:
 	}
 	return row

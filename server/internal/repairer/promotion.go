@@ -14,9 +14,6 @@ import (
 
 const maxPromotionCount = 10
 
-// promotionRadiiKm widen the search step by step, so that it reads few repairers where they are dense.
-var promotionRadiiKm = []int{4, 12, DefaultRadiusKm}
-
 // Promotion is a current offer and its approved repairer.
 type Promotion struct {
 	Offer    offer.Offer
@@ -33,33 +30,15 @@ func (s *Service) ListPromotions(ctx context.Context, postcode string) ([]Promot
 	if err != nil {
 		return nil, err
 	}
+	snapshot, err := s.directory.GetSnapshot(ctx, s.db.Queries, s.clock.Now())
+	if err != nil {
+		return nil, err
+	}
+	matches := snapshot.ListMatches(Criteria{Center: area.Point, RadiusKm: DefaultRadiusKm})
+	matches = slices.DeleteFunc(matches, func(match Match) bool { return len(match.Offers) == 0 })
+	slices.SortFunc(matches, CompareDistances)
 	var promotions []Promotion
-	for _, radiusKm := range promotionRadiiKm {
-		promotions, err = s.listNearestPromotions(ctx, Criteria{Center: area.Point, RadiusKm: radiusKm})
-		if err != nil || len(promotions) == maxPromotionCount {
-			break
-		}
-	}
-	return promotions, err
-}
-
-func (s *Service) listNearestPromotions(ctx context.Context, criteria Criteria) ([]Promotion, error) {
-	candidates, err := ListCandidates(ctx, s.db.Queries, criteria)
-	if err != nil {
-		return nil, err
-	}
-	offersByRepairerID, err := offer.ListCurrent(ctx, s.db.Queries, ListIDs(candidates), s.clock.Now())
-	if err != nil {
-		return nil, err
-	}
-	candidates = lo.Filter(candidates, func(candidate Candidate, _ int) bool { return lo.HasKey(offersByRepairerID, candidate.ID) })
-	slices.SortFunc(candidates, CompareDistances)
-	matches, err := LoadMatches(ctx, s.db.Queries, lo.Slice(candidates, 0, maxPromotionCount), offersByRepairerID)
-	if err != nil {
-		return nil, err
-	}
-	var promotions []Promotion
-	for _, match := range matches {
+	for _, match := range lo.Slice(matches, 0, maxPromotionCount) {
 		for _, current := range match.Offers {
 			promotions = append(promotions, Promotion{Offer: current, Repairer: match.Repairer})
 		}

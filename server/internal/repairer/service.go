@@ -18,13 +18,14 @@ import (
 // Service implements the use cases of repairers.
 type Service struct {
 	db        *database.DB
+	directory *Directory
 	postcodes *geo.Table
 	clock     clock.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB, postcodes *geo.Table, clock clock.Clock) *Service {
-	return &Service{db: db, postcodes: postcodes, clock: clock}
+func NewService(db *database.DB, directory *Directory, postcodes *geo.Table, clock clock.Clock) *Service {
+	return &Service{db: db, directory: directory, postcodes: postcodes, clock: clock}
 }
 
 // Profile is what any driver can read about a repairer.

@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -69,6 +70,10 @@ func loadCalendars(
 	calendars := make([]Calendar, len(repairerIDs))
 	for _, row := range rows {
 		calendars[slices.Index(repairerIDs, row.RepairerID)].addEntry(row)
+	}
+	for _, calendar := range calendars {
+		slices.SortFunc(calendar.DaysOff, time.Time.Compare)
+		slices.SortFunc(calendar.Ranges, func(a, b Range) int { return cmp.Or(a.GetISOWeekday()-b.GetISOWeekday(), a.StartMinute-b.StartMinute) })
 	}
 	return calendars, nil
 }

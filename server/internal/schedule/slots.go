@@ -31,6 +31,11 @@ type Range struct {
 	Capacity int
 }
 
+// countSlots ignores clock changes.
+func (r Range) countSlots() int {
+	return (r.EndMinute - r.StartMinute) / int(r.SlotLength.Minutes())
+}
+
 // Interval includes Start and excludes End.
 type Interval struct {
 	Start time.Time
@@ -74,14 +79,18 @@ type Day struct {
 	Slots    []Slot
 }
 
-// ListFreeSlots returns the slots that can be booked.
+// ListFreeSlots returns the slots that can be booked. The result can be Slots itself.
 func (d Day) ListFreeSlots() []Slot {
-	return lo.Filter(d.Slots, func(slot Slot, _ int) bool { return slot.RemainingCapacity > 0 })
+	isFull := func(slot Slot) bool { return slot.RemainingCapacity == 0 }
+	if !slices.ContainsFunc(d.Slots, isFull) {
+		return d.Slots
+	}
+	return slices.DeleteFunc(slices.Clone(d.Slots), isFull)
 }
 
 // GenerateDays returns every day of the booking window at now, with the slots that are far enough ahead.
 func (c Calendar) GenerateDays(now time.Time) []Day {
-	return slices.Collect(c.iterateBookableDays(now))
+	return slices.AppendSeq(make([]Day, 0, WindowDayCount), c.iterateBookableDays(now))
 }
 
 // GenerateShopDays is GenerateDays for the repairer, which sees every slot that has not ended.
@@ -115,7 +124,13 @@ func (c Calendar) HasConflict(start time.Time) bool {
 
 // FindFreeSlot returns the bookable slot that begins at start. Errors: SlotTaken, SlotUnavailable.
 func (c Calendar) FindFreeSlot(start, now time.Time) (Slot, error) {
-	slot, err := FindSlot(c.GenerateDays(now), start)
+	var day Day
+	for day = range c.iterateBookableDays(now) {
+		if !day.Date.Before(clock.ToDate(start)) {
+			break
+		}
+	}
+	slot, err := FindSlot([]Day{day}, start)
 	if err == nil && slot.RemainingCapacity == 0 {
 		return Slot{}, problem.Errorf(problem.SlotTaken, "the slot at %s has no remaining capacity", start.Format(time.RFC3339))
 	}
@@ -147,9 +162,10 @@ func (c Calendar) generateSlots(date time.Time) []Slot {
 	if slices.ContainsFunc(c.DaysOff, date.Equal) {
 		return nil
 	}
-	var slots []Slot
+	isOpen := func(opening Range) bool { return opening.Weekday == date.Weekday() }
+	slots := make([]Slot, 0, lo.SumBy(c.Ranges, func(opening Range) int { return lo.Ternary(isOpen(opening), opening.countSlots(), 0) }))
 	for _, opening := range c.Ranges {
-		if opening.Weekday != date.Weekday() {
+		if !isOpen(opening) {
 			continue
 		}
 		start, closing := clock.ToInstant(date, opening.StartMinute), clock.ToInstant(date, opening.EndMinute)

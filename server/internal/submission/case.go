@@ -82,10 +82,11 @@ func loadHistory(ctx context.Context, tx database.Tx, id uuid.UUID, reader repai
 		return ShopCase{}, err
 	}
 	history := ShopCase{Submission: submissions[0]}
+	getTimeline := database.QueueQuery(ctx, tx, (*dbgen.Queries).ListTimeline, history.Submission.RequestID)
 	if history.Review, err = review.FindByBooking(ctx, tx, history.Submission.Booking); err != nil {
 		return ShopCase{}, err
 	}
-	history.Events, err = tx.ListTimeline(ctx, history.Submission.RequestID)
+	history.Events, err = getTimeline()
 	return history, database.WrapError(err, "list timeline")
 }
 
@@ -96,7 +97,7 @@ func loadShopCase(ctx context.Context, tx database.Tx, id uuid.UUID, now time.Ti
 	return shopCase, err
 }
 
-func loadCase(ctx context.Context, tx database.Tx, request repaircase.Request, now time.Time) (loaded Case, err error) {
+func (s *Service) loadCase(ctx context.Context, tx database.Tx, request repaircase.Request, now time.Time) (loaded Case, err error) {
 	if request.Submission == nil {
 		return Case{}, problem.NewNotFoundError("case", request.ID)
 	}
@@ -113,7 +114,7 @@ func loadCase(ctx context.Context, tx database.Tx, request repaircase.Request, n
 		loaded.Shop = &shop
 	}
 	if request.Status == repaircase.Declined {
-		loaded.NextQuote, err = estimate.FindNextQuote(ctx, tx, loaded.Request, now)
+		loaded.NextQuote, err = s.estimates.FindNextQuote(ctx, tx, loaded.Request, now)
 	}
 	return loaded, err
 }

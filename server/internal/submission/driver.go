@@ -26,7 +26,7 @@ func (s *Service) GetCase(ctx context.Context, caller auth.Caller, id uuid.UUID)
 		if err != nil {
 			return Case{}, err
 		}
-		return loadCase(ctx, tx, request, now)
+		return s.loadCase(ctx, tx, request, now)
 	})
 }
 
@@ -90,6 +90,6 @@ func (s *Service) updateCase(
 		if err := update(tx, &request, now); err != nil {
 			return Case{}, err
 		}
-		return loadCase(ctx, tx, request, now)
+		return s.loadCase(ctx, tx, request, now)
 	})
 }

@@ -2,12 +2,12 @@ package submission
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/segmentio/encoding/json"
 
 	"galbe.fr/server/internal/auth"
 	"galbe.fr/server/internal/database"
@@ -58,12 +58,14 @@ func (s *Service) ListCases(ctx context.Context, caller auth.Caller, query page.
 		CursorIsOpen: after.Number > 0, CursorTime: after.Time, CursorID: after.ID, RowLimit: query.GetRowLimit(),
 	}
 	rows, err := s.db.ListCases(ctx, bounds)
-	// A deadline has rarely passed, so reading first spares most calls a query.
-	if len(rows) > 0 && !now.Before(rows[0].EarliestDeadlineAt) {
-		if err := repaircase.ApplyCallerDeadlines(ctx, s.db, caller, now); err != nil {
-			return empty, err
+	// A deadline has rarely passed, so reading first spares most calls a query. That of a case on a
+	// later page matters too, since applying it can move the case to this one.
+	isOverdue := func(row dbgen.ListCasesRow) bool { return row.DeadlineAt != nil && !now.Before(*row.DeadlineAt) }
+	if len(rows) > query.Limit || lo.SomeBy(rows, isOverdue) {
+		var appliedCount int
+		if appliedCount, err = repaircase.ApplyAndCountCallerDeadlines(ctx, s.db, caller, now); err == nil && appliedCount > 0 {
+			rows, err = s.db.ListCases(ctx, bounds)
 		}
-		rows, err = s.db.ListCases(ctx, bounds)
 	}
 	if err != nil {
 		return empty, database.WrapError(err, "list cases")
@@ -91,9 +93,9 @@ func newCaseSummary(row dbgen.ListCasesRow) (CaseSummary, error) {
 		SubmittedAt:        row.SubmittedAt,
 		UpdatedAt:          row.UpdatedAt,
 	}
-	if row.PhotoKey != nil {
-		summary.Photo = new(media.NewPhoto(dbgen.Media{
-			Key: *row.PhotoKey, Width: *row.Width, Height: *row.Height, Prediction: row.Prediction, QualityIssues: row.QualityIssues,
+	if row.MediaKey != nil {
+		summary.Photo = new(newSubmittedPhoto(dbgen.SubmissionPhoto{
+			MediaKey: *row.MediaKey, Width: *row.Width, Height: *row.Height, Region: row.Region, QualityIssues: row.QualityIssues,
 		}))
 	}
 	if err := json.Unmarshal(row.ItemsSnapshot, &summary.Items); err != nil {

@@ -4,13 +4,13 @@ package submission
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"github.com/segmentio/encoding/json"
 
 	"galbe.fr/server/internal/clock"
 	"galbe.fr/server/internal/database"
@@ -20,6 +20,7 @@ import (
 	"galbe.fr/server/internal/pricing"
 	"galbe.fr/server/internal/repaircase"
 	"galbe.fr/server/internal/repairer"
+	"galbe.fr/server/internal/vision"
 )
 
 // Service implements the use cases of cases. Each one fails with Forbidden for the wrong role, and
@@ -91,8 +92,8 @@ func LoadSubmissions(ctx context.Context, queries *dbgen.Queries, ids []uuid.UUI
 		return nil, err
 	}
 	type itemKey struct{ submissionID, itemID uuid.UUID }
-	photosByItem := lo.GroupByMap(photoRows, func(row dbgen.ListSubmissionPhotosRow) (itemKey, media.Photo) {
-		return itemKey{row.SubmissionID, row.ItemID}, media.NewPhoto(row.Media)
+	photosByItem := lo.GroupByMap(photoRows, func(row dbgen.SubmissionPhoto) (itemKey, media.Photo) {
+		return itemKey{row.SubmissionID, row.ItemID}, newSubmittedPhoto(row)
 	})
 	bookingsBySubmissionID := lo.KeyBy(lo.ToSlicePtr(bookings), func(booking *dbgen.Booking) uuid.UUID { return booking.SubmissionID })
 
@@ -109,6 +110,13 @@ func LoadSubmissions(ctx context.Context, queries *dbgen.Queries, ids []uuid.UUI
 		submissions[index] = submission
 	}
 	return submissions, nil
+}
+
+// newSubmittedPhoto returns a photo whose Prediction has only the Region.
+func newSubmittedPhoto(row dbgen.SubmissionPhoto) media.Photo {
+	return media.NewPhoto(dbgen.Media{
+		Key: row.MediaKey, Width: row.Width, Height: row.Height, Prediction: &vision.Prediction{Region: row.Region}, QualityIssues: row.QualityIssues,
+	})
 }
 
 func newSubmission(row dbgen.ListSubmissionDetailsRow, booking *dbgen.Booking, changes []PriceChange, now time.Time) (Submission, error) {

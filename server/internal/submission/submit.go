@@ -40,7 +40,7 @@ func (s *Service) SubmitRequest(ctx context.Context, caller auth.Caller, key ide
 		if err != nil {
 			return Case{}, err
 		}
-		return loadCase(ctx, tx, request.Request, now)
+		return s.loadCase(ctx, tx, request.Request, now)
 	})
 	if !errors.Is(err, errQuoteOutdated) {
 		return submitted, err

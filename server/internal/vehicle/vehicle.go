@@ -112,5 +112,6 @@ func saveVehicle(ctx context.Context, tx database.Tx, userID uuid.UUID, id *uuid
 			return dbgen.Vehicle{}, database.WrapError(err, "delete vehicle")
 		}
 	}
-	return vehicle, database.WrapError(tx.UpsertVehicle(ctx, dbgen.UpsertVehicleParams(vehicle)), "upsert vehicle")
+	database.QueueExec(ctx, tx, (*dbgen.Queries).UpsertVehicle, dbgen.UpsertVehicleParams(vehicle))
+	return vehicle, nil
 }

@@ -35,10 +35,10 @@ DELETE FROM users WHERE id = $1;
 INSERT INTO sessions (token_hash, user_id, last_used_at) VALUES ($1, $2, $3);
 
 -- name: GetSession :one
-SELECT sessions.user_id, sessions.last_used_at, users.role, repairers.id AS repairer_id
+SELECT sessions.user_id, sessions.last_used_at, sessions.role, repairers.id AS repairer_id
 FROM sessions
-JOIN users ON users.id = sessions.user_id
-LEFT JOIN repairers ON repairers.owner_id = users.id
+-- The condition on role spares a driver the lookup.
+LEFT JOIN repairers ON repairers.owner_id = CASE WHEN sessions.role = 'repairer' THEN sessions.user_id END
 WHERE sessions.token_hash = @token_hash AND sessions.last_used_at > @used_after;
 
 -- name: TouchSession :exec

@@ -43,3 +43,18 @@ WHERE status = @status AND (strpos(folded_name, @search::text) > 0 OR strpos(reg
   AND (folded_name, id) > (@cursor_text::text, @cursor_id::uuid)
 ORDER BY folded_name, id
 LIMIT @row_limit;
+
+-- name: ListRepairersBySuffix :many
+-- It returns candidates for a search that is not empty, in no order. The search has only letters and digits.
+SELECT id FROM repairers
+WHERE list_suffixes(folded_name) || list_suffixes(reg_number) @@ (left(@search::text, 14) || ':*')::tsquery
+LIMIT @row_limit;
+
+-- name: ListCandidatesByName :many
+-- ListRepairersByName among a few repairers. MATERIALIZED keeps the planner from scanning the name index.
+WITH candidates AS MATERIALIZED (SELECT * FROM repairers WHERE repairers.id = ANY (@ids::uuid[]))
+SELECT * FROM candidates
+WHERE status = @status::text AND (strpos(folded_name, @search::text) > 0 OR strpos(reg_number, @search::text) > 0)
+  AND (folded_name, id) > (@cursor_text::text, @cursor_id::uuid)
+ORDER BY folded_name, id
+LIMIT @row_limit;

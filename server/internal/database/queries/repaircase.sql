@@ -31,7 +31,10 @@ WHERE repairers.id IN (
 ORDER BY repairers.id FOR NO KEY UPDATE;
 
 -- name: SetRequestState :exec
-UPDATE requests SET status = $2, submission_id = $3, updated_at = $4, expires_at = $5, deadline_at = $6 WHERE id = $1;
+UPDATE requests
+SET status = $2, submission_id = $3, updated_at = $4, expires_at = $5, deadline_at = $6,
+    search_sort = $7, search_services = $8, search_radius_km = $9
+WHERE id = $1;
 
 -- name: SetRequestUser :exec
 UPDATE requests SET user_id = $2, device_hash = NULL, guest_email = NULL, guest_language = NULL WHERE id = $1;

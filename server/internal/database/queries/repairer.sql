@@ -28,14 +28,10 @@ INSERT INTO repairer_photos (repairer_id, position, media_key) VALUES ($1, $2, $
 SELECT * FROM approved_repairers WHERE id = $1;
 
 -- name: ListApprovedRepairers :many
-SELECT * FROM approved_repairers WHERE id = ANY (@ids::uuid[]);
+SELECT * FROM approved_repairers ORDER BY lat;
 
--- name: ListApprovedRepairersInBox :many
--- It returns thousands of rows around Paris, so it reads only columns of repairers_position_idx.
-SELECT id, lat, lng, body_rate_cents, paint_rate_cents, glass_rate_cents, markup_percent, rating_count, rating_sum
-FROM approved_repairers
-WHERE point(lng, lat) <@ box(point(@west::float8, @south::float8), point(@east::float8, @north::float8))
-  AND services @> @services::text[];
+-- name: ListDirectoryRevisions :many
+SELECT id FROM directory_revisions ORDER BY id;
 
 -- name: ListRepairerPhotos :many
 SELECT media.*

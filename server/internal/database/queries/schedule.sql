@@ -3,7 +3,7 @@ INSERT INTO slot_templates (repairer_id, weekday, start_minute, end_minute, leng
 VALUES ($1, $2, $3, $4, $5, $6);
 
 -- name: ListCalendarEntries :many
--- A calendar and its approval in one round trip. A column that a kind does not use holds a filler.
+-- A calendar and its approval in one round trip, in no order. A column that a kind does not use holds a filler.
 -- No slot lasts a day, so the conditions on slot_start only narrow the index scans.
 SELECT 'range'::text AS kind, repairer_id, weekday, start_minute, end_minute, length_minutes, capacity AS car_count,
        @now::timestamptz AS starts_at, @now::timestamptz AS ends_at
@@ -22,8 +22,7 @@ UNION ALL
 SELECT 'block', repairer_id, 0, 0, 0, 0, blocked_count, slot_start, slot_end
 FROM slot_blocks
 WHERE slot_blocks.repairer_id = ANY (@repairer_ids::uuid[])
-  AND slot_blocks.slot_start > sqlc.arg(now)::timestamptz - interval '24 hours' AND slot_blocks.slot_end > @now
-ORDER BY weekday, start_minute, starts_at;
+  AND slot_blocks.slot_start > sqlc.arg(now)::timestamptz - interval '24 hours' AND slot_blocks.slot_end > @now;
 
 -- name: ListFutureBookings :many
 SELECT bookings.submission_id, bookings.slot_start FROM bookings

@@ -30,11 +30,7 @@ WHERE submissions.id = ANY (@ids::uuid[])
 ORDER BY array_position(@ids::uuid[], submissions.id);
 
 -- name: ListSubmissionPhotos :many
-SELECT submission_photos.submission_id, submission_photos.item_id, sqlc.embed(media)
-FROM submission_photos
-JOIN media ON media.key = submission_photos.media_key
-WHERE submission_photos.submission_id = ANY (@submission_ids::uuid[])
-ORDER BY submission_photos.position;
+SELECT * FROM submission_photos WHERE submission_id = ANY (@submission_ids::uuid[]) ORDER BY position;
 
 -- name: ListTimeline :many
 SELECT sqlc.embed(case_events), repairers.business_name
@@ -46,20 +42,19 @@ ORDER BY case_events.id;
 
 -- name: ListCases :many
 -- The page is cut before the joins. The photo is the first one of the first item.
--- earliest_deadline_at also covers the later pages.
-SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_at, listed.earliest_deadline_at,
+SELECT listed.id, listed.number, listed.status, listed.is_open, listed.updated_at, listed.deadline_at,
        submissions.total_cents, submissions.agreed_total_cents, submissions.approved_changes_cents, submissions.final_total_cents,
        submissions.items_snapshot, submissions.submitted_at, repairers.business_name, bookings.slot_start,
-       media.key AS photo_key, media.width, media.height, media.prediction, media.quality_issues,
+       photos.media_key, photos.width, photos.height, photos.region, photos.quality_issues,
        (
            SELECT count(*) FROM messages
            WHERE messages.submission_id = submissions.id AND messages.sender = 'repairer' AND NOT messages.is_read
        ) AS unread_message_count
 FROM (
-    SELECT id, number, submission_id, status, is_open, updated_at,
-           coalesce(min(deadline_at) OVER (), '9999-01-01')::timestamptz AS earliest_deadline_at
+    SELECT id, number, submission_id, status, is_open, updated_at, deadline_at
     FROM requests
-    WHERE (requests.user_id = @user_id OR requests.device_hash = @device_hash) AND submission_id IS NOT NULL
+    WHERE coalesce(uuid_send(user_id), device_hash) = coalesce(uuid_send(sqlc.narg(user_id)::uuid), @device_hash::bytea)
+      AND submission_id IS NOT NULL
       AND (is_open, updated_at, id) < (@cursor_is_open::boolean, @cursor_time::timestamptz, @cursor_id::uuid)
     ORDER BY is_open DESC, updated_at DESC, id DESC
     LIMIT @row_limit
@@ -67,9 +62,8 @@ FROM (
 JOIN submissions ON submissions.id = listed.submission_id
 JOIN repairers ON repairers.id = submissions.repairer_id
 LEFT JOIN bookings ON bookings.submission_id = submissions.id AND bookings.status <> 'released'
-LEFT JOIN submission_photos ON submission_photos.submission_id = submissions.id
-    AND submission_photos.item_id = (submissions.items_snapshot -> 0 ->> 'id')::uuid AND submission_photos.position = 0
-LEFT JOIN media ON media.key = submission_photos.media_key
+LEFT JOIN submission_photos AS photos ON photos.submission_id = submissions.id
+    AND photos.item_id = (submissions.items_snapshot -> 0 ->> 'id')::uuid AND photos.position = 0
 ORDER BY listed.is_open DESC, listed.updated_at DESC, listed.id DESC;
 
 -- name: ListInboxSubmissions :many
