@@ -1,11 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import { AppText } from './app-text';
-import { Column } from './layout';
 import { useFormatter } from '../core/format/use-formatter';
 import { useServices } from '../core/services';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
+import { AppText } from './app-text';
+import { FieldError } from './field-error';
+import { Column } from './layout';
 
 interface DateFieldProps {
   readonly label: string;
@@ -53,11 +54,7 @@ export function DateField({
           <AppText color={value ? 'text' : 'textSecondary'}>{text}</AppText>
           <CalendarDays size={sizes.icon} color={colors.primary} />
         </Pressable>
-        {error && (
-          <AppText variant="secondaryStrong" color="danger" role="alert">
-            {error}
-          </AppText>
-        )}
+        {error && <FieldError message={error} />}
       </Column>
       <DatePicker
         visible={isPickerOpen}

@@ -27,7 +27,7 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactElement {
   const window = useWindowDimensions();
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const textStyle = [variant === 'title' ? typography.heading : typography.bodyStrong, styles.text];
+  const textStyle = [styles.text, variant === 'title' ? styles.titleText : typography.bodyStrong];
 
   return (
     <Dropdown
@@ -44,7 +44,7 @@ export function SelectField<Value extends string>({
       autoScroll={false}
       activeColor={colors.primaryTint}
       backgroundColor={colors.overlay}
-      style={[styles.dropdown, variant === 'field' && styles.frame]}
+      style={[styles.dropdown, variant === 'title' ? styles.title : styles.frame]}
       containerStyle={[
         styles.list,
         { width: window.width - 2 * spacing.xxxl, maxHeight: window.height * 0.8 },
@@ -72,6 +72,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     paddingHorizontal: spacing.md,
   },
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
+  // A flex of -1 replaces the library's 1, so that the chevron follows the text.
+  titleText: { ...typography.heading, flex: -1, marginRight: spacing.xs },
   // The library's touch target is as tall as its text.
   text: { color: colors.text, paddingVertical: spacing.md },
   list: { borderRadius: radii.card, borderWidth: 0, overflow: 'hidden' },

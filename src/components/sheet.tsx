@@ -6,7 +6,7 @@ import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actio
 import { colors, radii, spacing } from '../theme/tokens';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 
 interface SheetProps {
   readonly visible: boolean;
@@ -14,9 +14,11 @@ interface SheetProps {
   /** Called when the user dismisses the sheet. It must set `visible` to false. */
   readonly onClose: () => void;
   readonly children: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  readonly footer?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
@@ -42,18 +44,19 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactE
       indicatorStyle={styles.indicator}
     >
       <Row justify="space-between" style={styles.header}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
         <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height * 0.75 }}
+        style={{ maxHeight: height * (footer ? 0.6 : 0.75) }}
         contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
+      {footer && <Column style={styles.footer}>{footer}</Column>}
     </ActionSheet>
   );
 }
@@ -62,5 +65,12 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.border },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  title: { paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
+  footer: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+  },
 });

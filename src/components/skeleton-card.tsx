@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../core/services';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import { Card } from './card';
+
+const LINE_WIDTHS = ['100%', '70%', '85%'] as const;
 
 export interface SkeletonCardProps {
   /** Adds a wide block above the first row. */
@@ -11,8 +13,9 @@ export interface SkeletonCardProps {
   readonly hasAvatar?: boolean;
   /** Adds a block at the end of the first row, for a price. */
   readonly hasFigure?: boolean;
-  /** The number of full-width lines under the first row. */
+  /** The number of lines under the first row. */
   readonly lineCount?: number;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 export function SkeletonCard({
@@ -20,10 +23,11 @@ export function SkeletonCard({
   hasAvatar = false,
   hasFigure = false,
   lineCount = 0,
+  style,
 }: SkeletonCardProps): ReactElement {
   const { Shimmer } = useServices().platform.views;
   return (
-    <Card>
+    <Card style={style}>
       <Shimmer>
         <View style={styles.column}>
           {hasPhoto && <View style={[styles.block, styles.photo]} />}
@@ -36,7 +40,14 @@ export function SkeletonCard({
             {hasFigure && <View style={[styles.block, styles.figure]} />}
           </View>
           {Array.from({ length: lineCount }, (_, index) => (
-            <View key={index} style={[styles.block, styles.line]} />
+            <View
+              key={index}
+              style={[
+                styles.block,
+                styles.line,
+                { width: LINE_WIDTHS[index % LINE_WIDTHS.length] },
+              ]}
+            />
           ))}
         </View>
       </Shimmer>
@@ -54,5 +65,5 @@ const styles = StyleSheet.create({
   title: { width: '80%', height: 16 },
   subtitle: { width: '50%', height: 12 },
   figure: { width: 64, height: 28 },
-  line: { height: 18 },
+  line: { height: 16 },
 });

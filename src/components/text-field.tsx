@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing, typography } from '../theme/tokens';
 import { AppText } from './app-text';
+import { FieldError } from './field-error';
 import { Column, Row } from './layout';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -60,11 +61,7 @@ export function TextField({
         />
         {trailing}
       </Row>
-      {error && (
-        <AppText variant="secondaryStrong" color="danger" role="alert" aria-live="polite">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
       {!error && hint && <AppText variant="secondary">{hint}</AppText>}
     </Column>
   );
