@@ -59,7 +59,11 @@ export function createFormatter(language: Language): Formatter {
   function createDateFormat(options: Intl.DateTimeFormatOptions): (date: DateInput) => string {
     const format = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: TIME_ZONE });
     // A calendar date parses as midnight UTC, which is the same day in Paris.
-    return (date) => format.format(new Date(date));
+    return (date) => {
+      const text = format.format(new Date(date));
+      // French writes the first day of a month as an ordinal, which Intl does not.
+      return language === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+    };
   }
 
   const euros = { style: 'currency', currency: 'EUR' } as const;

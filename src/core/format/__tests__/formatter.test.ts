@@ -17,6 +17,7 @@ test.each([
   ['formatDistance', 23.6, '24_km', '24_km'],
   ['formatRating', 4, '4.0', '4,0'],
   ['formatDayMonth', '2027-01-31', '31 Jan', '31 janv.'],
+  ['formatDayMonth', '2027-03-01', '1 Mar', '1er mars'],
   ['formatDateTime', '2027-01-13T07:30:00Z', 'Wed 13 Jan, 08:30', 'mer. 13 janv., 08:30'],
 ])('%s(%j) is %s in English and %s in French', (method, value, expectedEnglish, expectedFrench) => {
   expect(english[method](value)).toBe(expectedEnglish.replaceAll('_', '\u00A0'));
