@@ -24,7 +24,7 @@ export function WorkBadges({ assessment }: WorkBadgesProps): ReactElement {
   ] as const;
 
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       {labour
         .filter(({ hours }) => hours > 0)
         .map(({ kind, icon, hours }) => (

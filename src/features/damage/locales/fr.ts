@@ -3,7 +3,7 @@ import type { damageEn } from './en';
 export const damageFr: typeof damageEn = {
   reasons: {
     impact: 'Choc carrosserie',
-    lease_return: 'Restitution LOA ou LLD',
+    lease_return: 'Fin de LOA ou LLD',
     renovation: 'Rénovation',
     glass: 'Bris de glace',
     appraisal: 'Expertise',
@@ -75,9 +75,9 @@ export const damageFr: typeof damageEn = {
   needsCheck: 'À vérifier par le réparateur',
   vehicleClasses: { city: 'Citadine', compact: 'Compacte', suv: 'SUV', premium: 'Haut de gamme' },
   work: {
-    bodywork: '{{hours}} de tôlerie',
-    paint: '{{hours}} de peinture',
-    glass: '{{hours}} de vitrage',
+    bodywork: 'Tôlerie {{hours}}',
+    paint: 'Peinture {{hours}}',
+    glass: 'Vitrage {{hours}}',
     noParts: 'Sans pièce',
   },
   parts: {

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { createDraft, openDamages } from '../../../../dev/testing/estimate-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { fillField, pressButton } from '../../../../dev/testing/user-actions';
@@ -164,4 +164,14 @@ test('an edit that the phone cannot store shows a warning', async () => {
   await pressButton('Add bonnet');
 
   expect(await screen.findByText(/could not be saved on this phone/)).toBeOnTheScreen();
+});
+
+test('a denied camera leads to the phone’s settings', async () => {
+  const { platform } = await renderApp();
+  platform.imagePicker.queueResult({ status: 'denied' });
+  await createDraft();
+
+  await pressButton('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });

@@ -6,10 +6,10 @@ import { Circle } from 'react-native-progress';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
-import { SkeletonCard } from '../../../components/skeleton-card';
 import { colors, sizes } from '../../../theme/tokens';
 import { listUsablePhotos } from '../domain/draft';
 import { useDraft } from '../store/draft-context';
+import { PendingAssessmentCard } from './pending-assessment-card';
 
 export function AnalysisProgress(): ReactElement {
   const { t } = useTranslation('estimate');
@@ -25,11 +25,11 @@ export function AnalysisProgress(): ReactElement {
   return (
     <>
       <Card>
-        <Row gap="lg" accessible role="progressbar" aria-label={status}>
+        <Row gap="md" accessible role="progressbar" aria-label={status}>
           <View style={styles.ring}>
             <Circle
-              size={64}
-              thickness={5}
+              size={52}
+              thickness={4}
               borderWidth={0}
               strokeCap="round"
               // One step for the start, one for each photo, and one for the assessment.
@@ -48,7 +48,7 @@ export function AnalysisProgress(): ReactElement {
         </Row>
       </Card>
       {items.map((item) => (
-        <SkeletonCard key={item.id} hasAvatar lineCount={2} />
+        <PendingAssessmentCard key={item.id} item={item} />
       ))}
     </>
   );

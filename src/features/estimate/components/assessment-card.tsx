@@ -23,7 +23,7 @@ import { useCorrection } from '../data/request-queries';
 import { PhotoQualityNotice } from './photo-quality-notice';
 
 const DEFAULT_SEVERITY = 2;
-const PHOTO_HEIGHT = 168;
+export const ASSESSMENT_PHOTO_HEIGHT = 168;
 
 function AssessmentNotes({
   assessment,
@@ -69,7 +69,7 @@ export function AssessmentCard({
 
   return (
     <Card flush label={t('analysis.item', { position })}>
-      <PhotoStrip flush photos={item.photos} height={PHOTO_HEIGHT} />
+      <PhotoStrip flush photos={item.photos} height={ASSESSMENT_PHOTO_HEIGHT} />
       <Column style={styles.body}>
         <Row>
           <Column gap="none" fill>

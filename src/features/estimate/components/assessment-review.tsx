@@ -76,7 +76,7 @@ export function AssessmentReview({
         </>
       }
     >
-      <QueryState query={requestQuery} skeleton={<SkeletonCard hasAvatar lineCount={2} />}>
+      <QueryState query={requestQuery} skeleton={<SkeletonCard hasPhoto lineCount={2} />}>
         {(request) => (
           <>
             {!isComplete && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { useIsCompact } from '../../../components/use-is-compact';
 import { colors, radii } from '../../../theme/tokens';
 import { SCENE_HEIGHT, SCENE_WIDTH, type CaptureScene } from '../domain/capture-scenes';
 import { CarDrawing } from './car-drawing';
@@ -69,8 +70,9 @@ export function CaptureIllustration({
   scene,
   shot,
 }: SceneProps & { readonly shot: Shot }): ReactElement {
+  const width = useIsCompact() ? 77 : 100;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { width }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
         <G
           transform={scene.view === 'left' ? `translate(${SCENE_WIDTH} 0) scale(-1 1)` : undefined}
@@ -84,7 +86,6 @@ export function CaptureIllustration({
 
 const styles = StyleSheet.create({
   frame: {
-    width: 98,
     aspectRatio: SCENE_WIDTH / SCENE_HEIGHT,
     overflow: 'hidden',
     backgroundColor: colors.primaryTint,

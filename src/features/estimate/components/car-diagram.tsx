@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { AppText } from '../../../components/app-text';
 import { colors, opacities, radii } from '../../../theme/tokens';
 import {
   CAR_PANELS,
@@ -12,6 +13,7 @@ import {
   type PanelId,
 } from '../domain/car-panels';
 
+const SIDES = ['left', 'right', 'rear', 'front'] as const;
 const WHEEL_POSITIONS = [
   [54, 18],
   [54, 136],
@@ -72,6 +74,19 @@ export function CarDiagram({ selectedPanelIds, onPanelPress }: CarDiagramProps):
           strokeLinecap="round"
         />
       </Svg>
+      <View aria-hidden style={styles.sides}>
+        {SIDES.map((side) => (
+          <AppText
+            key={side}
+            variant="caption"
+            color="textSecondary"
+            allowFontScaling={false}
+            style={[styles.side, styles[side]]}
+          >
+            {t(`damages.sides.${side}`)}
+          </AppText>
+        ))}
+      </View>
       {PANEL_IDS.map((panelId) => (
         <Pressable
           key={panelId}
@@ -91,6 +106,12 @@ export function CarDiagram({ selectedPanelIds, onPanelPress }: CarDiagramProps):
 
 const styles = StyleSheet.create({
   diagram: { width: '100%', aspectRatio: DIAGRAM_WIDTH / DIAGRAM_HEIGHT },
+  sides: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  side: { position: 'absolute' },
+  left: { top: -2, alignSelf: 'center' },
+  right: { bottom: -2, alignSelf: 'center' },
+  rear: { bottom: -2, left: 0 },
+  front: { bottom: -2, right: 0 },
   target: { position: 'absolute', borderRadius: radii.field },
   pressed: { backgroundColor: colors.accent, opacity: opacities.pressed },
 });

@@ -9,6 +9,7 @@ import { Notice } from '../../../components/notice';
 import { TextField } from '../../../components/text-field';
 import { spacing } from '../../../theme/tokens';
 import { PhotoGrid } from '../../photos/components/photo-grid';
+import { PickerProblemNotice } from '../../photos/components/picker-problem-notice';
 import { usePhotoPicker } from '../../photos/data/use-photo-picker';
 import {
   listUsablePhotos,
@@ -19,7 +20,6 @@ import {
 import { useDraftStore } from '../store/draft-context';
 import { AreaSelect } from './area-select';
 import { CaptureGuide } from './capture-guide';
-import { PickerProblemNotice } from './picker-problem-notice';
 
 interface DraftItemCardProps {
   readonly item: DraftItem;
@@ -74,7 +74,10 @@ export const DraftItemCard = memo(function DraftItemCard({
       {[...rejections].map((rejection) => (
         <Notice key={rejection} tone="danger" message={t(`errors:codes.${rejection}`)} />
       ))}
-      <PickerProblemNotice problem={picker.problem} />
+      <PickerProblemNotice
+        problem={picker.problem}
+        limitMessage={t('damages.photoLimit', { limit: MAX_PHOTOS_PER_ITEM })}
+      />
       {isPhotoRequired && item.photos.length === 0 && (
         <Notice tone="danger" message={t('damages.photoRequired')} />
       )}

@@ -8,9 +8,10 @@ import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import type { Schemas } from '../../../core/api/types';
 import { useIsOnline } from '../../../core/query/use-is-online';
+import { PickerProblemNotice } from '../../photos/components/picker-problem-notice';
 import { usePhotoPicker } from '../../photos/data/use-photo-picker';
+import { MAX_PHOTOS_PER_ITEM } from '../domain/draft';
 import { useDraftStore } from '../store/draft-context';
-import { PickerProblemNotice } from './picker-problem-notice';
 
 interface PhotoQualityNoticeProps {
   readonly photo: Schemas['Photo'];
@@ -68,7 +69,10 @@ export function PhotoQualityNotice({
           />
         </Row>
       </Notice>
-      <PickerProblemNotice problem={picker.problem} />
+      <PickerProblemNotice
+        problem={picker.problem}
+        limitMessage={t('damages.photoLimit', { limit: MAX_PHOTOS_PER_ITEM })}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
 import { useServices } from '../../../core/services';
 import { removeQuotes } from '../../quotes/data/quote-queries';
+import { useDraftStore } from '../store/draft-context';
 
 type RepairRequest = Schemas['RepairRequest'];
 
@@ -71,6 +72,7 @@ export function useSetDetails(
 ): UseMutationResult<RepairRequest, Error, Schemas['RequestDetails']> {
   const { api } = useServices();
   const queryClient = useQueryClient();
+  const draftStore = useDraftStore();
   return useMutation({
     mutationFn: (details) =>
       unwrapResponse(
@@ -79,7 +81,13 @@ export function useSetDetails(
           body: details,
         }),
       ),
-    onSuccess: (request) => storeRequest(queryClient, request),
+    onSuccess: (request) => {
+      storeRequest(queryClient, request);
+      // Results also sets the deadline, and Analysis would send the draft's older one again.
+      if (draftStore.getDraft()?.id === requestId) {
+        draftStore.updateDetails({ completionDeadline: request.details.completionDeadline });
+      }
+    },
   });
 }
 

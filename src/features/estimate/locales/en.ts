@@ -24,7 +24,9 @@ export const estimateEn = {
   },
   damages: {
     title: 'Where is the damage?',
+    diagramPrompt: 'Tap the damaged panel',
     diagramHint: 'Tap a panel to add it · {{current}} of {{limit}}',
+    sides: { left: 'Left', right: 'Right', rear: 'Rear', front: 'Front' },
     panels: {
       front_bumper: 'Add front bumper',
       rear_bumper: 'Add rear bumper',
@@ -56,12 +58,13 @@ export const estimateEn = {
     checkRejected: 'We could not use a photo of damage {{position}}.',
     note: 'Add a note (optional)',
     noteLimit: 'A note has at most {{limit}} characters.',
+    photoLimit: 'You can add up to {{limit}} photos per damage. Remove one to add another.',
     pickerProblems: {
-      limit: 'You can add up to {{limit}} photos per damage. Remove one to add another.',
       denied: 'Galbe cannot use the camera. Allow it in Settings, or pick from the gallery.',
       unavailable: 'The camera is not available. Pick a photo from the gallery.',
       failed: 'The photo could not be added. Check the phone’s free space and try again.',
     },
+    openSettings: 'Open Settings',
     photoRequired: 'Add a photo of this damage.',
     missingPhotos_one: '{{count}} damage still needs a photo.',
     missingPhotos_other: '{{count}} damages still need a photo.',
@@ -69,6 +72,12 @@ export const estimateEn = {
     itemLimit: 'An estimate covers up to {{limit}} damages.',
     offlineHint: 'Saved on this phone. Analyse it when you are back online.',
     analyse: 'Analyse',
+  },
+  tips: {
+    title: 'For an accurate price',
+    light: { title: 'Use daylight', message: 'No flash, and no direct sun.' },
+    surface: { title: 'Wipe the panel', message: 'Dirt can look like damage.' },
+    shots: { title: 'Take two photos', message: 'One wide, one close up.' },
   },
   guide: {
     shots: { wide: 'One wide shot', closeUp: 'One close-up at an angle' },
@@ -87,7 +96,7 @@ export const estimateEn = {
       other: 'The whole part, with the panels around it.',
     },
     closeUp: {
-      upright: 'From one side, so reflections show the depth.',
+      upright: 'Reflections show the depth.',
       bumper: 'Crouch, and aim along the bumper.',
       flat: 'Aim low, along the surface.',
       glass: 'From one side, without the flash.',
@@ -111,6 +120,7 @@ export const estimateEn = {
     title: 'Vehicle and deadline',
     hint: 'Optional, for a closer estimate',
     leaseHint: 'Optional. Add your lease’s return date to book in time.',
+    addDeadline: 'Deadline',
     neededBy: 'Needed by {{date}}',
     deadline: 'I need the car back by',
     noDeadline: 'Choose a date',
@@ -141,7 +151,7 @@ export const estimateEn = {
     sharesPanel: 'This panel has several damages. It is priced once, for the largest repair.',
     incompleteTitle: 'We could not analyse everything',
     incompleteMessage: 'You can also describe the damage yourself.',
-    footnote: 'You know your car best. Correct anything that looks wrong.',
+    footnote: 'You know your car best.\nCorrect anything that looks wrong.',
     seePrices: 'See prices',
   },
   location: {

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../../core/query/use-is-online';
 import { AreaSelect } from '../components/area-select';
 import { CarDiagram } from '../components/car-diagram';
 import { DraftItemCard } from '../components/draft-item-card';
+import { PhotoTips } from '../components/photo-tips';
 import { CAR_PANELS, findPanelId } from '../domain/car-panels';
 import {
   hasUserContent,
@@ -120,9 +121,15 @@ export function DamagesScreen({ navigation }: ScreenProps<'Damages'>): ReactElem
           selectedPanelIds={items.flatMap((item) => item.panelId ?? findPanelId(item.area) ?? [])}
           onPanelPress={(panelId) => addItem({ area: CAR_PANELS[panelId].area, panelId })}
         />
-        <AppText variant="secondary" align="center">
-          {t('damages.diagramHint', { current: items.length, limit: MAX_ITEM_COUNT })}
-        </AppText>
+        {items.length === 0 ? (
+          <AppText variant="heading" align="center">
+            {t('damages.diagramPrompt')}
+          </AppText>
+        ) : (
+          <AppText variant="secondary" align="center">
+            {t('damages.diagramHint', { current: items.length, limit: MAX_ITEM_COUNT })}
+          </AppText>
+        )}
       </Card>
       {items.map((item, index) => (
         <DraftItemCard
@@ -139,6 +146,7 @@ export function DamagesScreen({ navigation }: ScreenProps<'Damages'>): ReactElem
         label={t(items.length === 0 ? 'damages.chooseFromList' : 'damages.addAnother')}
         onChange={(area) => addItem({ area })}
       />
+      {items.length === 0 && <PhotoTips />}
       <ConfirmationSheet
         visible={itemIdToRemove !== undefined}
         title={t('damages.removeTitle')}

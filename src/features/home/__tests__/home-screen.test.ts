@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createSignedInEnvironment } from '../../../../dev/testing/account-flow';
 import { createDraft } from '../../../../dev/testing/estimate-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { createTestEnvironment } from '../../../../dev/testing/test-environment';
@@ -87,4 +88,10 @@ describe('a new estimate over a draft with photos', () => {
     expect(screen.getByRole('heading', { name: 'What do you need?' })).toBeOnTheScreen();
     expect(platform.photoFiles.files.size).toBe(0);
   });
+});
+
+test('a signed-in driver is not told that no account is needed', async () => {
+  await renderApp(await createSignedInEnvironment());
+
+  expect(await screen.findByText('Vetted body shops near you.')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 export const homeEn = {
   hero: {
-    title: 'Scratch or dent?\nGet a price from a photo.',
-    message: 'Vetted body shops near you.\nNo account needed.',
+    title: 'Scratch or dent?\nGet a price from a photo.',
+    message: 'Vetted body shops near you.',
+    guestMessage: 'Vetted body shops near you.\nNo account needed.',
   },
   howItWorks: 'How it works',
   steps: {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
-import { Notice } from '../../../components/notice';
 import { useServices } from '../../../core/services';
 import { removePhotoFiles } from '../data/photo-files';
 import { usePhotoPicker } from '../data/use-photo-picker';
 import { getPhotoId } from '../domain/draft-photo';
 import { MAX_ATTACHMENT_COUNT, type PhotoList } from '../domain/photo-list';
 import { PhotoGrid } from './photo-grid';
+import { PickerProblemNotice } from './picker-problem-notice';
 
 interface PhotoFieldProps {
   readonly list: PhotoList;
@@ -26,7 +26,7 @@ export function PhotoField({
   hint,
   error,
 }: PhotoFieldProps): ReactElement {
-  const { t } = useTranslation(['common', 'estimate', 'errors']);
+  const { t } = useTranslation(['common', 'errors']);
   const { platform } = useServices();
   const { photos } = list;
   const rejection = photos.find((photo) => photo.rejection)?.rejection;
@@ -57,16 +57,7 @@ export function PhotoField({
         onRemove={removePhoto}
       />
       {hint && <AppText variant="secondary">{hint}</AppText>}
-      {picker.problem && (
-        <Notice
-          tone="warning"
-          message={
-            picker.problem === 'limit'
-              ? t('photoLimit', { limit })
-              : t(`estimate:damages.pickerProblems.${picker.problem}`)
-          }
-        />
-      )}
+      <PickerProblemNotice problem={picker.problem} limitMessage={t('photoLimit', { limit })} />
       {errorMessage && <FieldError message={errorMessage} />}
     </Column>
   );
