@@ -15,6 +15,6 @@ test('a French phone goes from photo to price in French', async ({ page }) => {
   await getField(page, 'Code postal').fill(POSTCODES.mende);
   await getButton(page, 'Afficher les prix').click();
 
-  await expect(getHeading(page, '1 estimation près de 48000')).toBeVisible();
+  await expect(getHeading(page, '1 estimation · 48000')).toBeVisible();
   await expect(getButton(page, /Carrosserie du Gévaudan/)).toContainText(/422\s€\s*TTC/);
 });

@@ -62,7 +62,7 @@ export async function showPrices(page: Page, postcode: string = POSTCODES.lyon):
   await getButton(page, 'See prices').click();
   await getField(page, 'Postcode').fill(postcode);
   await getButton(page, 'Show prices').click();
-  await expect(getButton(page, 'Change location')).toBeVisible();
+  await expect(getButton(page, /^Change location/)).toBeVisible();
 }
 
 /** Goes from Home to Results with a dented left door. */

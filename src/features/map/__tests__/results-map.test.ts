@@ -128,7 +128,7 @@ test('a press with an unknown pinId is ignored', async () => {
 test('the location can be changed from the map', async () => {
   await openRenderedMap();
 
-  await pressButton('Change location');
+  await pressButton(/^Change location/);
 
   expect(await screen.findByText('Where is the car?')).toBeOnTheScreen();
 });

@@ -74,6 +74,27 @@ test('the filter sheet sets the services and the radius', async () => {
   expect(String(getLastQuery(api))).toBe('sort=closest&services=pickup&radiusKm=60');
 });
 
+test('a widened radius counts as a filter', async () => {
+  await renderApp();
+  await openResults();
+
+  await pressButton('Filters');
+  await pressControl('radio', '60 km');
+  await pressButton('Show results');
+
+  expect(screen.getByRole('button', { name: 'Filters (1)' })).toBeOnTheScreen();
+});
+
+test('the list says how many shops matched, when it shows only some', async () => {
+  const { api } = await renderApp();
+  const results = createQuoteList([CLOSEST_QUOTE, { ...CLOSEST_QUOTE, id: 'second' }]);
+  api.setResponse(LIST_QUOTES, { ...results, matchCount: 6 });
+
+  await openResults();
+
+  expect(await screen.findByText('The 2 closest of 6 matching shops')).toBeOnTheScreen();
+});
+
 test('a single match offers to widen the radius to 60 km', async () => {
   const { api } = await renderApp();
   api.setResponse(LIST_QUOTES, createQuoteList([CLOSEST_QUOTE]));
@@ -113,7 +134,7 @@ test('a change of location reloads the list', async () => {
   await renderApp();
   await openResults();
 
-  await pressButton('Change location');
+  await pressButton(/^Change location/);
   await fillField('Postcode', '75011');
   await pressButton('Show prices');
 

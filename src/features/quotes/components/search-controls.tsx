@@ -1,37 +1,46 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/button';
 import { Chip } from '../../../components/chip';
-import { ChoiceRow } from '../../../components/choice-row';
 import { HorizontalScroll } from '../../../components/horizontal-scroll';
 import { Column } from '../../../components/layout';
-import { Section } from '../../../components/section';
+import { ErrorNotice } from '../../../components/notice';
 import { SegmentedControl } from '../../../components/segmented-control';
-import { Sheet } from '../../../components/sheet';
-import { useFormatter } from '../../../core/format/use-formatter';
-import { SERVICE_ICONS } from '../../repairers/components/service-badge';
+import { useIsOnline } from '../../../core/query/use-is-online';
+import { useRequest, useSetDetails } from '../../estimate/data/request-queries';
 import {
   DEFAULT_RADIUS_KM,
   FILTER_SERVICES,
   SORTS,
   toggleService,
-  WIDE_RADIUS_KM,
   type QuoteSearch,
 } from '../domain/search';
-
-const RADII_KM = [DEFAULT_RADIUS_KM, WIDE_RADIUS_KM] as const;
+import { DeadlineChip } from './deadline-chip';
+import { FilterSheet } from './filter-sheet';
 
 interface SearchControlsProps {
+  readonly requestId: string;
   readonly search: QuoteSearch;
   readonly onChange: (search: QuoteSearch) => void;
+  readonly onChangeLocation: () => void;
 }
 
-export function SearchControls({ search, onChange }: SearchControlsProps): ReactElement {
+/** The sort, then a row of chips: the filters, the location, the deadline and each service. */
+export function SearchControls({
+  requestId,
+  search,
+  onChange,
+  onChangeLocation,
+}: SearchControlsProps): ReactElement {
   const { t } = useTranslation(['quotes', 'repairers']);
-  const { formatDistance } = useFormatter();
+  const isOnline = useIsOnline();
+  const request = useRequest(requestId).data;
+  const setDetails = useSetDetails(requestId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const filterCount = search.services.length;
+  const filterCount = search.services.length + (search.radiusKm === DEFAULT_RADIUS_KM ? 0 : 1);
+  const details = setDetails.isPending ? setDetails.variables : request?.details;
+  const city = request?.location?.city;
 
   return (
     <Column gap="xs">
@@ -47,6 +56,21 @@ export function SearchControls({ search, onChange }: SearchControlsProps): React
           label={filterCount > 0 ? t('filtersWithCount', { filterCount }) : t('filters')}
           onPress={() => setIsSheetVisible(true)}
         />
+        {city && (
+          <Chip
+            icon={MapPin}
+            label={city}
+            accessibilityLabel={t('changeLocation', { city })}
+            onPress={onChangeLocation}
+          />
+        )}
+        {details && (
+          <DeadlineChip
+            deadline={details.completionDeadline}
+            disabled={!isOnline || setDetails.isPending}
+            onChange={(completionDeadline) => setDetails.mutate({ ...details, completionDeadline })}
+          />
+        )}
         {FILTER_SERVICES.map((service) => (
           <Chip
             key={service}
@@ -56,30 +80,13 @@ export function SearchControls({ search, onChange }: SearchControlsProps): React
           />
         ))}
       </HorizontalScroll>
-      <Sheet visible={isSheetVisible} title={t('filters')} onClose={() => setIsSheetVisible(false)}>
-        <Column gap="none">
-          {FILTER_SERVICES.map((service) => (
-            <ChoiceRow
-              key={service}
-              role="checkbox"
-              icon={SERVICE_ICONS[service]}
-              label={t(`repairers:services.${service}`)}
-              description={t(`repairers:serviceHints.${service}`)}
-              checked={search.services.includes(service)}
-              onPress={() => onChange(toggleService(search, service))}
-            />
-          ))}
-        </Column>
-        <Section title={t('radius')}>
-          <SegmentedControl
-            label={t('radius')}
-            options={RADII_KM.map((value) => ({ value, label: formatDistance(value) }))}
-            value={search.radiusKm}
-            onChange={(radiusKm) => onChange({ ...search, radiusKm })}
-          />
-        </Section>
-        <Button label={t('showResults')} onPress={() => setIsSheetVisible(false)} />
-      </Sheet>
+      <ErrorNotice error={setDetails.error} />
+      <FilterSheet
+        visible={isSheetVisible}
+        search={search}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Column>
   );
 }

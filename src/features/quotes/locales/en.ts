@@ -2,7 +2,7 @@ export const quotesEn = {
   pendingTitle: 'Estimates near you',
   title_one: '{{count}} estimate near {{postcode}}',
   title_other: '{{count}} estimates near {{postcode}}',
-  changeLocation: 'Change location',
+  changeLocation: 'Change location, {{city}}',
   sortLabel: 'Sort by',
   sorts: { closest: 'Closest', cheapest: 'Cheapest', best_rated: 'Best rated' },
   filters: 'Filters',
@@ -21,7 +21,12 @@ export const quotesEn = {
     message: 'No approved shop within {{radiusKm}} km of {{city}} matches this repair.',
   },
   offerBadge: '{{discount}} offer',
-  disclaimer: 'Estimates are indicative. The repairer confirms the final price.',
+  selection: {
+    closest: 'The {{shownCount}} closest of {{matchCount}} matching shops',
+    cheapest: 'The {{shownCount}} cheapest of {{matchCount}} matching shops',
+    best_rated: 'The {{shownCount}} best rated of {{matchCount}} matching shops',
+  },
+  disclaimer: 'Estimates are indicative.\nThe repairer confirms the final price.',
   dropOff: {
     next: 'Next drop-off',
     none: 'No free drop-off in the next 21 days',

@@ -2,9 +2,9 @@ import type { quotesEn } from './en';
 
 export const quotesFr: typeof quotesEn = {
   pendingTitle: 'Vos estimations',
-  title_one: '{{count}} estimation près de {{postcode}}',
-  title_other: '{{count}} estimations près de {{postcode}}',
-  changeLocation: 'Changer de lieu',
+  title_one: '{{count}} estimation · {{postcode}}',
+  title_other: '{{count}} estimations · {{postcode}}',
+  changeLocation: 'Changer de lieu, {{city}}',
   sortLabel: 'Trier par',
   sorts: { closest: 'Plus proche', cheapest: 'Moins cher', best_rated: 'Mieux noté' },
   filters: 'Filtres',
@@ -23,7 +23,12 @@ export const quotesFr: typeof quotesEn = {
     message: 'Aucun atelier agréé ne convient dans un rayon de {{radiusKm}} km ({{city}}).',
   },
   offerBadge: 'Offre {{discount}}',
-  disclaimer: 'Les estimations sont indicatives. Le réparateur confirme le prix final.',
+  selection: {
+    closest: 'Les {{shownCount}} plus proches sur {{matchCount}} ateliers',
+    cheapest: 'Les {{shownCount}} moins chers sur {{matchCount}} ateliers',
+    best_rated: 'Les {{shownCount}} mieux notés sur {{matchCount}} ateliers',
+  },
+  disclaimer: 'Les estimations sont indicatives.\nLe réparateur confirme le prix final.',
   dropOff: {
     next: 'Prochain dépôt',
     none: 'Aucun dépôt possible sous 21 jours',

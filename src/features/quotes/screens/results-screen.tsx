@@ -1,14 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/app-text';
-import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
-import { IconButton } from '../../../components/icon-button';
-import { Row } from '../../../components/layout';
-import { Notice } from '../../../components/notice';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
 import { SkeletonCard } from '../../../components/skeleton-card';
@@ -18,7 +11,7 @@ import { storeSearch, useRequest } from '../../estimate/data/request-queries';
 import { ESTIMATE_STEPS } from '../../estimate/domain/steps';
 import { MapLayout } from '../../map/components/map-layout';
 import { MapToggle } from '../../map/components/map-toggle';
-import { QuoteCard } from '../components/quote-card';
+import { QuoteList } from '../components/quote-list';
 import { SearchControls } from '../components/search-controls';
 import { SearchSuggestions } from '../components/search-suggestions';
 import { useQuotes } from '../data/quote-queries';
@@ -66,51 +59,28 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
     <StackHeader
       title={title}
       step={ESTIMATE_STEPS.prices}
-      action={
-        <Row gap="none">
-          <IconButton icon={MapPinPen} label={t('changeLocation')} onPress={changeLocation} />
-          <MapToggle isMapVisible={isMapVisible} onChange={setIsMapVisible} />
-        </Row>
-      }
+      action={<MapToggle isMapVisible={isMapVisible} onChange={setIsMapVisible} />}
     />
   );
-  const controls = <SearchControls search={search} onChange={changeSearch} />;
+  const controls = (
+    <SearchControls
+      requestId={requestId}
+      search={search}
+      onChange={changeSearch}
+      onChangeLocation={changeLocation}
+    />
+  );
   const list = (
     <QueryState query={quotesQuery} skeleton={SKELETON}>
-      {({ items, location, radiusKm }) =>
-        items.length === 0 ? (
-          <EmptyState
-            icon={SearchX}
-            title={t('empty.title')}
-            message={t('empty.message', { radiusKm, city: location.city })}
-          >
-            {suggestions}
-          </EmptyState>
-        ) : (
-          <>
-            {items.map((quote, index) => (
-              <QuoteCard
-                key={quote.id}
-                quote={quote}
-                deadline={request?.details.completionDeadline}
-                highlighted={index === 0}
-                onPress={() => openQuote(quote)}
-              />
-            ))}
-            {items.length === 1 && (
-              <Notice
-                title={t('few.title')}
-                message={t('few.message', { radiusKm, city: location.city })}
-              >
-                {suggestions}
-              </Notice>
-            )}
-            <AppText variant="secondary" align="center">
-              {t('disclaimer')}
-            </AppText>
-          </>
-        )
-      }
+      {(loadedResults) => (
+        <QuoteList
+          results={loadedResults}
+          sort={search.sort}
+          deadline={request?.details.completionDeadline}
+          suggestions={suggestions}
+          onQuotePress={openQuote}
+        />
+      )}
     </QueryState>
   );
 
