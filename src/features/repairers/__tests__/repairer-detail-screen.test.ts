@@ -122,3 +122,24 @@ test('offline, the quote stays readable without the profile', async () => {
 
   expect(await screen.findByLabelText('Your estimate')).toHaveTextContent(/€378/);
 });
+
+test('the quote shows while the profile loads', async () => {
+  const { api } = await renderApp();
+  api.pauseOperation(GET_REPAIRER);
+
+  await openFromQuote();
+
+  expect(screen.getByLabelText('Your estimate')).toHaveTextContent(/€378/);
+});
+
+test('a profile that failed to load beside a quote can be retried', async () => {
+  const { api } = await renderApp();
+  api.faults.add({ operation: GET_REPAIRER, result: { status: 500, code: 'internal' } });
+  await openFromQuote();
+  await screen.findByText('The shop’s profile did not load');
+  api.faults.clear();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Charter approved')).toBeOnTheScreen();
+});

@@ -3,14 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { HorizontalScroll } from '../../../components/horizontal-scroll';
-import { Notice } from '../../../components/notice';
+import { Row } from '../../../components/layout';
+import { RetryNotice } from '../../../components/retry-notice';
 import { Section } from '../../../components/section';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
-import { useErrorMessage } from '../../../core/api/use-error-message';
+import { spacing } from '../../../theme/tokens';
 import { OfferSummary } from './offer-summary';
 
 interface PromotionSectionProps {
@@ -19,25 +19,23 @@ interface PromotionSectionProps {
 
 /** Renders nothing when there is no offer, or none is cached while offline. */
 export function PromotionSection({ query }: PromotionSectionProps): ReactElement | null {
-  const { t } = useTranslation(['repairers', 'common']);
+  const { t } = useTranslation('repairers');
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+
   if (query.data ? query.data.length === 0 : query.isPaused) {
     return null;
   }
 
   return (
     <Section title={t('promotions')}>
-      {query.isPending && <SkeletonCard lineCount={2} />}
+      {query.isPending && (
+        <Row gap="md" style={styles.skeleton}>
+          <SkeletonCard lineCount={1} style={styles.card} />
+          <SkeletonCard lineCount={1} style={styles.card} />
+        </Row>
+      )}
       {query.isLoadingError && (
-        <Notice tone="neutral" message={getErrorMessage(query.error)}>
-          <Button
-            compact
-            variant="secondary"
-            label={t('common:actions.retry')}
-            onPress={() => void query.refetch()}
-          />
-        </Notice>
+        <RetryNotice error={query.error} onRetry={() => void query.refetch()} />
       )}
       {query.data && (
         <HorizontalScroll>
@@ -60,5 +58,6 @@ export function PromotionSection({ query }: PromotionSectionProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { width: 244 },
+  card: { width: 244, minHeight: 124 },
+  skeleton: { marginRight: -spacing.xl, overflow: 'hidden' },
 });

@@ -76,7 +76,7 @@ export function RepairerIdentityCard({
               )}
             </Row>
             <AppText variant="secondary">
-              {repairer.address}, {repairer.postcode} {summary.city}
+              {`${repairer.address}, ${repairer.postcode}\u00A0${summary.city}`}
             </AppText>
           </Column>
         </Row>
@@ -88,7 +88,7 @@ export function RepairerIdentityCard({
 
 const styles = StyleSheet.create({
   photos: { gap: 2 },
-  photo: { height: 140, borderRadius: 0 },
+  photo: { height: 160, borderRadius: 0 },
   pressed: { opacity: opacities.pressed },
   body: { padding: spacing.lg },
 });

@@ -4,6 +4,13 @@ export const repairersEn = {
   replyTime: { minutes: 'Replies in about {{value}} min', hours: 'Replies in about {{value}} h' },
   priceAdherence: 'of its jobs cost no more than the Galbe estimate',
   shopPhoto: 'Shop photo {{current}} of {{total}}',
+  profileFailed: 'The shop’s profile did not load',
+  commitments: {
+    title: 'The Galbe charter',
+    warranty: '12-month warranty on the work',
+    consent: 'No extra work without your consent',
+    insurance: 'A shop with liability insurance',
+  },
   servicesTitle: 'Services',
   services: {
     bodywork: 'Bodywork',

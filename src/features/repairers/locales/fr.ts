@@ -2,10 +2,17 @@ import type { repairersEn } from './en';
 
 export const repairersFr: typeof repairersEn = {
   detailTitle: 'Réparateur',
-  charterApproved: 'Charte qualité validée',
+  charterApproved: 'Atelier agréé',
   replyTime: { minutes: 'Répond en {{value}} min environ', hours: 'Répond en {{value}} h environ' },
   priceAdherence: 'de ses réparations n’ont pas dépassé l’estimation Galbe',
   shopPhoto: 'Photo de l’atelier {{current}} sur {{total}}',
+  profileFailed: 'Fiche de l’atelier indisponible',
+  commitments: {
+    title: 'La charte Galbe',
+    warranty: 'Travaux garantis 12 mois',
+    consent: 'Aucun supplément sans votre accord',
+    insurance: 'Un atelier assuré pour ses travaux',
+  },
   servicesTitle: 'Services',
   services: {
     bodywork: 'Carrosserie',
@@ -13,7 +20,7 @@ export const repairersFr: typeof repairersEn = {
     appraisal: 'Expertise',
     paintless_dent_repair: 'Débosselage sans peinture',
     courtesy_car: 'Véhicule de prêt',
-    pickup: 'Enlèvement',
+    pickup: 'Voiturier',
     weekend: 'Week-end',
   },
   serviceHints: {

@@ -65,6 +65,15 @@ test('going back with an unpublished comment asks for confirmation', async () =>
   expect(await screen.findByText('Leave this form?')).toBeOnTheScreen();
 });
 
+test('going back with unpublished stars asks for confirmation', async () => {
+  await openCaseDetail(COMPLETED_CASE);
+  await pressControl('radio', '4 out of 5');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave this form?')).toBeOnTheScreen();
+});
+
 test('Repairer detail shows the two latest reviews', async () => {
   await openReviewedRepairer();
 

@@ -7,13 +7,15 @@ import { z } from 'zod';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { DiscardGuard } from '../../../components/discard-guard';
+import { FieldError } from '../../../components/field-error';
 import { FormTextField } from '../../../components/form-text-field';
+import { Column } from '../../../components/layout';
 import { ErrorNotice } from '../../../components/notice';
 import { unwrapResponse } from '../../../core/api/api-client';
 import { useFormMutation } from '../../../core/forms/use-form-mutation';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { useServices } from '../../../core/services';
-import { DiscardGuard } from '../../../components/discard-guard';
 import { invalidateCases } from '../../cases/data/case-queries';
 import { invalidateReviews } from '../data/review-queries';
 import { StarPicker } from './stars';
@@ -58,9 +60,9 @@ export function ReviewForm({ bookingId, repairerId }: ReviewFormProps): ReactEle
       </AppText>
       <StarPicker value={stars.field.value} onChange={stars.field.onChange} />
       {stars.fieldState.error && (
-        <AppText variant="secondaryStrong" color="danger" role="alert" align="center">
-          {t('form.starsRequired')}
-        </AppText>
+        <Column align="center">
+          <FieldError message={t('form.starsRequired')} />
+        </Column>
       )}
       <FormTextField
         multiline
@@ -72,7 +74,7 @@ export function ReviewForm({ bookingId, repairerId }: ReviewFormProps): ReactEle
       />
       <ErrorNotice error={error} />
       <Button label={t('form.submit')} disabled={!isOnline} loading={isPending} onPress={submit} />
-      <DiscardGuard isDirty={Boolean(form.formState.dirtyFields.text)} />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Card>
   );
 }

@@ -1,6 +1,8 @@
 export const reviewsEn = {
   title: 'Reviews',
   seeAll: 'See all reviews',
+  count_one: '{{count}} review',
+  count_other: '{{count}} reviews',
   anonymous: 'Former customer',
   stars: '{{stars}} out of 5',
   verified: 'Every review comes from a repair booked on Galbe.',

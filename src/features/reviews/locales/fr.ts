@@ -3,6 +3,8 @@ import type { reviewsEn } from './en';
 export const reviewsFr: typeof reviewsEn = {
   title: 'Avis',
   seeAll: 'Voir tous les avis',
+  count_one: '{{count}} avis',
+  count_other: '{{count}} avis',
   anonymous: 'Ancien client',
   stars: '{{stars}} sur 5',
   verified: 'Chaque avis provient d’une réparation réservée sur Galbe.',

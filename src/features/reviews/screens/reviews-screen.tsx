@@ -1,16 +1,12 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/app-text';
-import { Avatar } from '../../../components/avatar';
-import { Card } from '../../../components/card';
 import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
-import { Column, Row } from '../../../components/layout';
 import { ListScreen } from '../../../components/list-screen';
-import { Rating } from '../../../components/rating';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useRepairer } from '../../repairers/data/repairer-queries';
+import { RatingSummary } from '../components/rating-summary';
 import { ReviewCard } from '../components/review-card';
 import { useReviews } from '../data/review-queries';
 
@@ -26,20 +22,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReviewCard review={item} />}
       itemSkeleton={{ hasFigure: true, lineCount: 1 }}
-      listHeader={
-        summary && (
-          <Card>
-            <Row gap="md">
-              <Avatar name={summary.businessName} />
-              <Column gap="none" fill>
-                <AppText variant="heading">{summary.businessName}</AppText>
-                <Rating average={summary.ratingAvg} count={summary.ratingCount} />
-              </Column>
-            </Row>
-            <AppText variant="secondary">{t('verified')}</AppText>
-          </Card>
-        )
-      }
+      listHeader={summary && <RatingSummary repairer={summary} />}
       empty={<EmptyState icon={Star} title={t('empty.title')} message={t('empty.message')} />}
     />
   );
