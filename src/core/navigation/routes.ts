@@ -39,7 +39,11 @@ type EstimateParams = {
 };
 
 type CaseParams = {
-  CaseDetail: { requestId: string };
+  CaseDetail: {
+    requestId: string;
+    /** What the driver has just done, which the screen confirms. */
+    confirmation?: 'sent' | 'booked' | 'moved';
+  };
   /** Books an accepted case, or moves the booking of a booked one. */
   SlotPicker: { requestId: string };
   AccountGate: { requestId: string; slotStart: string };

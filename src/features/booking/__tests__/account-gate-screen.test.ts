@@ -55,6 +55,16 @@ test('a guest signs up, books and returns to Case detail', async () => {
   ]);
 });
 
+test('a booking is confirmed with the address of its email', async () => {
+  await openGate(saveClio(await createSignedInEnvironment()));
+
+  await pressButton('Confirm booking');
+
+  expect(await screen.findByText(/calendar invitation/)).toHaveTextContent(DRIVER.email, {
+    exact: false,
+  });
+});
+
 test('a bad plate is refused before the account is created', async () => {
   const { api } = await openFilledGate();
   await fillVehicle('AB-123-CO');

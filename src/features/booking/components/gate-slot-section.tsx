@@ -1,13 +1,13 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { Notice } from '../../../components/notice';
-import { ValueRow } from '../../../components/value-row';
 import { useErrorMessage } from '../../../core/api/use-error-message';
-import { useFormatter } from '../../../core/format/use-formatter';
 import { useCase } from '../../cases/data/case-queries';
 import { useSlotDays } from '../data/booking-queries';
 import { findDayOfSlot } from '../domain/slots';
+import { AgreedShop } from './agreed-shop';
 import { SlotCalendar } from './slot-calendar';
 import { SlotSummary } from './slot-summary';
 
@@ -28,7 +28,7 @@ export function GateSlotSection({
   onChange,
 }: GateSlotSectionProps): ReactElement {
   const { t } = useTranslation('booking');
-  const { formatPrice } = useFormatter();
+
   const getErrorMessage = useErrorMessage();
   const { data: repairCase } = useCase(requestId);
   const daysQuery = useSlotDays(repairCase);
@@ -61,20 +61,20 @@ export function GateSlotSection({
   // The case is unreadable between an expired session and the next sign-in.
   const submission = repairCase?.submission;
   return (
-    <SlotSummary slotStart={slotStart} readyDate={slotDay?.expectedReadyDate} deadline={deadline}>
+    <SlotSummary
+      slotStart={slotStart}
+      readyDate={slotDay?.expectedReadyDate}
+      deadline={deadline}
+      header={submission && <AgreedShop submission={submission} />}
+    >
       {submission && (
-        <>
-          <ValueRow
-            label={submission.quote.repairer.businessName}
-            value={formatPrice(submission.agreedTotalCents ?? submission.quote.totalCents)}
-          />
-          <Button
-            compact
-            variant="secondary"
-            label={t('gate.changeSlot')}
-            onPress={() => onChange(undefined)}
-          />
-        </>
+        <Button
+          compact
+          variant="secondary"
+          icon={CalendarClock}
+          label={t('gate.changeSlot')}
+          onPress={() => onChange(undefined)}
+        />
       )}
     </SlotSummary>
   );

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { EmptyState } from '../../../components/empty-state';
@@ -22,6 +22,8 @@ interface SlotCalendarProps {
   /** The day to show first, if it has a free slot. */
   readonly initialDate?: string;
   readonly selectedStart: string | undefined;
+  /** A button that goes before "Check again" when no slot is free. */
+  readonly emptyAction?: ReactNode;
   /** Called with undefined when another day is shown, so that a hidden slot is never booked. */
   readonly onSelect: (slotStart: string | undefined) => void;
 }
@@ -31,6 +33,7 @@ export function SlotCalendar({
   deadline,
   initialDate,
   selectedStart,
+  emptyAction,
   onSelect,
 }: SlotCalendarProps): ReactElement {
   const { t } = useTranslation('booking');
@@ -46,8 +49,9 @@ export function SlotCalendar({
     if (!selectedDay) {
       return (
         <EmptyState icon={CalendarX} title={t('empty.title')} message={t('empty.message')}>
+          {emptyAction}
           <Button
-            variant="secondary"
+            variant="ghost"
             label={t('empty.refresh')}
             loading={query.isFetching}
             onPress={() => void query.refetch()}

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
-import { ValueRow } from '../../../components/value-row';
-import { useFormatter } from '../../../core/format/use-formatter';
+import { BookingDates } from '../../cases/components/booking-dates';
 import { isAfterDeadline } from '../../estimate/domain/details';
 import { getCancellationDeadline } from '../domain/slots';
 
@@ -12,7 +11,9 @@ interface SlotSummaryProps {
   readonly slotStart: string;
   readonly readyDate: string | undefined;
   readonly deadline: string | undefined;
-  /** More rows, under the dates. */
+  /** Shown above the dates. */
+  readonly header?: ReactNode;
+  /** Shown under the dates. */
   readonly children?: ReactNode;
 }
 
@@ -20,21 +21,21 @@ export function SlotSummary({
   slotStart,
   readyDate,
   deadline,
+  header,
   children,
 }: SlotSummaryProps): ReactElement {
   const { t } = useTranslation('booking');
-  const { formatDate, formatDateTime } = useFormatter();
   return (
-    <Card label={t('summary.label')}>
-      <ValueRow label={t('summary.dropOff')} value={formatDateTime(slotStart)} />
-      {readyDate && <ValueRow label={t('summary.ready')} value={formatDate(readyDate)} />}
+    <Card label={t('summary')}>
+      {header}
+      <BookingDates
+        slotStart={slotStart}
+        readyDate={readyDate}
+        cancellationDeadline={getCancellationDeadline(slotStart)}
+      />
       {isAfterDeadline(readyDate, deadline) && (
         <Badge tone="warning" icon={ClockAlert} label={t('deadline.late')} />
       )}
-      <ValueRow
-        label={t('summary.cancellation')}
-        value={formatDateTime(getCancellationDeadline(slotStart))}
-      />
       {children}
     </Card>
   );

@@ -16,12 +16,7 @@ export const bookingEn = {
     closed: 'Closed',
   },
   periods: { morning: 'Morning', afternoon: 'Afternoon' },
-  summary: {
-    label: 'Summary',
-    dropOff: 'Drop-off',
-    ready: 'Likely ready',
-    cancellation: 'Free cancellation until',
-  },
+  summary: 'Summary',
   deadline: {
     late: 'Ready after your deadline',
     legend: 'Marked days finish after your deadline, {{deadline}}.',
@@ -33,7 +28,8 @@ export const bookingEn = {
   },
   empty: {
     title: 'No free slot',
-    message: 'The shop has none in the next 21 days. Message it from your case, or check later.',
+    message: 'The shop has none in the next 21 days. Ask it for a date, or check later.',
+    write: 'Message the shop',
     refresh: 'Check again',
   },
   closed: {

@@ -5,7 +5,7 @@ export const bookingFr: typeof bookingEn = {
     title: 'Choisir un créneau',
     rescheduleTitle: 'Déplacer le dépôt',
     reschedule: 'Déplacer mon rendez-vous',
-    current: 'Réservé le {{dateTime}}',
+    current: 'Créneau actuel :\n{{dateTime}}',
     currentMessage: 'Vous gardez ce créneau tant que le nouveau n’est pas confirmé.',
     timeZone: 'Les horaires sont ceux de l’atelier, en métropole.',
   },
@@ -18,12 +18,7 @@ export const bookingFr: typeof bookingEn = {
     closed: 'Fermé',
   },
   periods: { morning: 'Matin', afternoon: 'Après-midi' },
-  summary: {
-    label: 'Récapitulatif',
-    dropOff: 'Dépôt',
-    ready: 'Fin prévue',
-    cancellation: 'Annulable jusqu’au',
-  },
+  summary: 'Récapitulatif',
   deadline: {
     late: 'Prête après votre échéance',
     legend: 'Les jours marqués dépassent votre échéance ({{deadline}}).',
@@ -37,7 +32,8 @@ export const bookingFr: typeof bookingEn = {
   empty: {
     title: 'Aucun créneau libre',
     message:
-      'L’atelier n’en a aucun dans les 21 prochains jours. Écrivez-lui depuis votre dossier, ou revenez plus tard.',
+      'L’atelier n’en a aucun dans les 21 prochains jours. Demandez-lui une date, ou revenez plus tard.',
+    write: 'Écrire à l’atelier',
     refresh: 'Actualiser',
   },
   closed: {
@@ -54,7 +50,7 @@ export const bookingFr: typeof bookingEn = {
     vehicle: 'Votre véhicule',
     anotherVehicle: 'Un autre véhicule',
     disclosure:
-      'La réservation transmet vos nom, numéro de mobile, e-mail et véhicule à l’atelier. Vous payez sur place, après la réparation.',
+      'L’atelier recevra votre nom, votre mobile, votre e-mail et les informations du véhicule. Vous payez sur place, après la réparation.',
     confirm: 'Réserver ce créneau',
   },
 };

@@ -46,7 +46,7 @@ export function AccountGateScreen({ navigation, route }: ScreenProps<'AccountGat
   const { form, vehicleChoice, mutation } = useBookingForm({
     requestId,
     slotStart,
-    onBooked: () => navigation.popTo('CaseDetail', { requestId }),
+    onBooked: () => navigation.popTo('CaseDetail', { requestId, confirmation: 'booked' }),
     onSlotRefused: (error) => {
       setSlotError(error);
       setIsChoosingSlot(true);

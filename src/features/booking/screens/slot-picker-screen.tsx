@@ -1,4 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
@@ -8,6 +9,7 @@ import { StackHeader } from '../../../components/header';
 import { ErrorNotice, Notice } from '../../../components/notice';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
+import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useIsOnline } from '../../../core/query/use-is-online';
@@ -35,15 +37,23 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
   // A refresh can remove the chosen slot from the list.
   const slotDay = findDayOfSlot(daysQuery.data ?? [], chosenStart);
   const slotStart = slotDay && chosenStart;
+  const hasFreeSlot = daysQuery.data?.some((day) => day.slots.length > 0) ?? false;
   const deadline = caseQuery.data?.request.details.completionDeadline;
 
-  function returnToCase(): void {
-    navigation.popTo('CaseDetail', { requestId });
+  function openThread({ id, quote, isThreadOpen }: Schemas['Submission']): void {
+    navigation.navigate('Thread', {
+      submissionId: id,
+      title: quote.repairer.businessName,
+      isOpen: isThreadOpen,
+    });
   }
 
   function confirmSlot(start: string): void {
     if (booking) {
-      reschedule.mutate({ bookingId: booking.id, slotStart: start }, { onSuccess: returnToCase });
+      reschedule.mutate(
+        { bookingId: booking.id, slotStart: start },
+        { onSuccess: () => navigation.popTo('CaseDetail', { requestId, confirmation: 'moved' }) },
+      );
     } else {
       navigation.navigate('AccountGate', { requestId, slotStart: start });
     }
@@ -54,7 +64,8 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
       query={caseQuery.data ? daysQuery : caseQuery}
       header={<StackHeader title={t(booking ? 'picker.rescheduleTitle' : 'picker.title')} />}
       footer={
-        canPickSlot && (
+        canPickSlot &&
+        (hasFreeSlot || reschedule.isError) && (
           <>
             <ErrorNotice error={reschedule.error} />
             <Button
@@ -83,6 +94,13 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
                 query={daysQuery}
                 deadline={deadline}
                 selectedStart={slotStart}
+                emptyAction={
+                  <Button
+                    icon={MessageCircle}
+                    label={t('empty.write')}
+                    onPress={() => openThread(repairCase.submission)}
+                  />
+                }
                 onSelect={(start) => {
                   setChosenStart(start);
                   reschedule.reset();
@@ -103,7 +121,10 @@ export function SlotPickerScreen({ navigation, route }: ScreenProps<'SlotPicker'
             </>
           ) : (
             <EmptyState icon={CalendarX} title={t('closed.title')} message={t('closed.message')}>
-              <Button label={t('closed.action')} onPress={returnToCase} />
+              <Button
+                label={t('closed.action')}
+                onPress={() => navigation.popTo('CaseDetail', { requestId })}
+              />
             </EmptyState>
           )
         }

@@ -138,6 +138,28 @@ test('a repair in progress shows the day it should be ready', async () => {
   expect(await screen.findByText('Likely ready Fri 15 Jan')).toBeOnTheScreen();
 });
 
+test('a repair past its expected day no longer promises it', async () => {
+  jest.setSystemTime(Date.parse('2027-01-16T09:00:00Z'));
+
+  await openCaseDetail(IN_REPAIR_CASE);
+
+  expect(await screen.findByLabelText('Status')).toHaveTextContent(
+    /Taking longer than planned.*expected on Fri 15 Jan/s,
+  );
+});
+
+test.each([
+  ['is marked while the case awaits the repairer', AWAITING_CASE, 1],
+  ['is not marked once the case is accepted', ACCEPTED_CASE, 0],
+])('a low-confidence damage %s', async (_name, repairCase, expectedBadgeCount) => {
+  const [item] = repairCase.request.items;
+  const items = [{ ...item, assessment: { ...item.assessment, needsCheck: true } }];
+  await openCaseDetail({ ...repairCase, request: { ...repairCase.request, items } });
+  await screen.findByText('Damages');
+
+  expect(screen.queryAllByText('To be checked by repairer')).toHaveLength(expectedBadgeCount);
+});
+
 test('the driver closes a repair that the shop left open', async () => {
   await openCaseDetail(changeCase(IN_REPAIR_CASE, { actions: ['close'] }));
 

@@ -40,6 +40,17 @@ test.each([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
+test('open and closed cases are under their own titles', async () => {
+  const environment = createTestEnvironment();
+  const request = { ...COMPLETED_CASE.request, id: 'closed-request' };
+  saveCase(environment.api.database, BOOKED_CASE);
+  await renderWithCase({ ...COMPLETED_CASE, request }, environment);
+
+  await pressTab('My cases');
+
+  expect(await screen.findAllByRole('heading', { name: /^(In progress|Past)$/ })).toHaveLength(2);
+});
+
 test('a case shows its unread message count', async () => {
   await renderWithCase(changeCase(AWAITING_CASE, { submission: { unreadMessageCount: 2 } }));
 

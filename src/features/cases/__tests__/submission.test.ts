@@ -32,6 +32,25 @@ test('a request opens its case, awaiting the repairer', async () => {
   expect(await screen.findByText('The shop replies by Wed 13 Jan, 09:00')).toBeOnTheScreen();
 });
 
+test('a sent request is confirmed', async () => {
+  await openRepairer();
+
+  await pressButton('Request this repairer');
+
+  expect(await screen.findByText('The shop has your request')).toBeOnTheScreen();
+});
+
+test('the confirmation goes once the case has moved on', async () => {
+  await openRepairer();
+  await pressButton('Request this repairer');
+
+  await pressButton('Cancel request');
+  await pressButton('Yes, cancel the request');
+
+  await screen.findByText('This case was cancelled');
+  expect(screen.queryByText('The shop has your request')).toBeNull();
+});
+
 test('going back from the new case shows it on Home, without the draft', async () => {
   await openRepairer();
   await pressButton('Request this repairer');

@@ -1,16 +1,18 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
-import { Column } from '../../../components/layout';
+import { IconLine } from '../../../components/icon-line';
+import { Divider } from '../../../components/layout';
 import { Section } from '../../../components/section';
-import { ValueRow } from '../../../components/value-row';
-import { useFormatter } from '../../../core/format/use-formatter';
+import { BookingDates } from './booking-dates';
 import type { CaseProps } from './case-props';
 
 /** Renders nothing unless the booking's status is `booked` or `done`. */
 export function BookingCard({ repairCase }: CaseProps): ReactElement | null {
   const { t } = useTranslation('cases');
-  const { formatDate, formatDateTime } = useFormatter();
+
   const { booking, shopContact, actions } = repairCase;
   if (booking?.status !== 'booked' && booking?.status !== 'done') {
     return null;
@@ -19,30 +21,26 @@ export function BookingCard({ repairCase }: CaseProps): ReactElement | null {
   return (
     <Section title={t('booking.title')}>
       <Card label={t('booking.title')}>
-        <Column gap="sm">
-          <ValueRow label={t('booking.dropOff')} value={formatDateTime(booking.slotStart)} />
-          {booking.status === 'booked' && (
-            <ValueRow label={t('booking.ready')} value={formatDate(booking.expectedReadyDate)} />
-          )}
-          {actions.includes('cancel') && (
-            <ValueRow
-              label={t('booking.changeDeadline')}
-              value={formatDateTime(booking.changeDeadline)}
-            />
-          )}
-          {shopContact && (
-            <ValueRow
-              label={t('booking.address')}
-              value={`${shopContact.address}\n${shopContact.postcode} ${shopContact.city}`}
-            />
-          )}
-          {vehicle && (
-            <ValueRow
-              label={t('booking.vehicle')}
-              value={`${vehicle.make} ${vehicle.model}\n${vehicle.plate}`}
-            />
-          )}
-        </Column>
+        <BookingDates
+          slotStart={booking.slotStart}
+          readyDate={booking.status === 'booked' ? booking.expectedReadyDate : undefined}
+          cancellationDeadline={actions.includes('cancel') ? booking.changeDeadline : undefined}
+        />
+        <Divider />
+        {shopContact && (
+          <IconLine
+            icon={MapPin}
+            title={shopContact.address}
+            description={`${shopContact.postcode} ${shopContact.city}`}
+          />
+        )}
+        {vehicle && (
+          <IconLine
+            icon={CarFront}
+            title={`${vehicle.make} ${vehicle.model}`}
+            description={vehicle.plate}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -11,7 +11,7 @@ import { Column, Divider, Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { colors, sizes } from '../../../theme/tokens';
+import { colors, sizes, spacing } from '../../../theme/tokens';
 import { useDamageTexts } from '../../damage/data/use-damage-texts';
 import { UnreadBadge } from '../../messages/components/unread-badge';
 import { usePrefetchedCase } from '../data/case-queries';
@@ -66,7 +66,10 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
           <AppText variant="secondaryStrong" color={prompt ? 'primary' : 'textSecondary'}>
             {prompt ? t(`actions.${prompt}`) : date}
           </AppText>
-          <ChevronRight size={sizes.icon} color={prompt ? colors.primary : colors.textSecondary} />
+          <ChevronRight
+            size={sizes.iconSmall}
+            color={prompt ? colors.primary : colors.textSecondary}
+          />
         </Row>
       </Row>
     </Card>
@@ -76,5 +79,5 @@ export function CaseCard({ summary }: { readonly summary: Schemas['CaseSummary']
 const styles = StyleSheet.create({
   photo: { width: 56, height: 56 },
   // It stays at the end of the row when it wraps.
-  prompt: { marginStart: 'auto' },
+  prompt: { marginStart: 'auto', marginEnd: -spacing.xs },
 });

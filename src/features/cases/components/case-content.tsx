@@ -40,10 +40,6 @@ export function CaseContent({ repairCase }: CaseProps): ReactElement {
       <CaseHero repairCase={repairCase} />
       <PriceChangeCard repairCase={repairCase} />
       <BeforeAfterCard items={request.items} afterPhotos={submission.afterPhotos} />
-      <PriceHistoryCard
-        submission={submission}
-        changes={submission.priceChanges.filter(({ status }) => status !== 'pending')}
-      />
       {stage === 'accepted' && latestEvent?.kind === 'released' && (
         <Notice
           tone="warning"
@@ -66,6 +62,11 @@ export function CaseContent({ repairCase }: CaseProps): ReactElement {
         </Section>
       )}
 
+      {stage === 'booked' && <BookingCard repairCase={repairCase} />}
+      <PriceHistoryCard
+        submission={submission}
+        changes={submission.priceChanges.filter(({ status }) => status !== 'pending')}
+      />
       <CaseTimeline
         events={events}
         viewer="driver"
@@ -73,7 +74,7 @@ export function CaseContent({ repairCase }: CaseProps): ReactElement {
       />
       <ThreadPreview submission={submission} title={repairer.businessName} />
       {isGuest && isOpenStatus(request.status) && <GuestNotice expiresAt={request.expiresAt} />}
-      <BookingCard repairCase={repairCase} />
+      {stage !== 'booked' && <BookingCard repairCase={repairCase} />}
       {stage !== 'unassigned' && (
         <Section title={t('quoteTitle', { name: repairer.businessName })}>
           <Card>

@@ -7,11 +7,17 @@ import { Column } from '../../../components/layout';
 import { PhotoStrip } from '../../../components/photo-strip';
 import { Section } from '../../../components/section';
 import { useDamageTexts } from '../../damage/data/use-damage-texts';
+import { isOpenStatus } from '../domain/case-status';
 import type { CaseProps } from './case-props';
 
 export function CaseDamages({ repairCase }: CaseProps): ReactElement {
   const { t } = useTranslation(['cases', 'damage']);
   const { formatAreas, formatDamage } = useDamageTexts();
+  // An acceptance answers the check, and a closed case awaits none.
+  const { status } = repairCase.request;
+  const isCheckPending =
+    isOpenStatus(status) && repairCase.submission.agreedTotalCents === undefined;
+
   return (
     <Section title={t('damagesTitle')}>
       {repairCase.request.items.map((item) => {
@@ -25,7 +31,9 @@ export function CaseDamages({ repairCase }: CaseProps): ReactElement {
               )}
             </Column>
             <PhotoStrip photos={item.photos} />
-            {item.assessment?.needsCheck && <Badge tone="warning" label={t('damage:needsCheck')} />}
+            {isCheckPending && item.assessment?.needsCheck && (
+              <Badge tone="warning" label={t('damage:needsCheck')} />
+            )}
             {item.note !== '' && <AppText>{item.note}</AppText>}
           </Card>
         );

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
-import { Column } from '../../../components/layout';
+import { Card } from '../../../components/card';
+import { Column, Row } from '../../../components/layout';
+import { getCurrentDate } from '../../../core/format/calendar-date';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, sizes } from '../../../theme/tokens';
+import { isAfterDeadline } from '../../estimate/domain/details';
 import { getCaseStage } from '../domain/case-status';
 import { getCurrentTotalCents } from '../domain/prices';
 import type { CaseProps } from './case-props';
+import { STAGE_APPEARANCES } from './case-status-badge';
 import { ShopShortcuts } from './shop-shortcuts';
 
 /** Shows the case's status, with the main date or price of that status. */
@@ -19,11 +22,15 @@ export function CaseHero({ repairCase }: CaseProps): ReactElement {
   const name = submission.quote.repairer.businessName;
   const price = formatPrice(getCurrentTotalCents(submission));
 
-  const headline = t(`headlines.${stage}`, {
+  const readyDate = booking && formatDate(booking.expectedReadyDate);
+  const isOverdue =
+    stage === 'in_repair' && isAfterDeadline(getCurrentDate(), booking?.expectedReadyDate);
+  const StageIcon = STAGE_APPEARANCES[stage].icon;
+  const headline = t(`headlines.${isOverdue ? 'overdue' : stage}`, {
     price,
     deadline: formatDateTime(submission.responseDeadline),
     dropOff: booking && formatDateTime(booking.slotStart),
-    readyDate: booking && formatDate(booking.expectedReadyDate),
+    readyDate,
     reason: t(`declineReasons.${submission.decline?.reason ?? 'other'}`),
   });
 
@@ -38,16 +45,19 @@ export function CaseHero({ repairCase }: CaseProps): ReactElement {
     if (stage === 'accepted') {
       return [name, t('repairDays', { count: submission.repairDays ?? 1 })];
     }
-    return [`${name} · ${price}`];
+    return [`${name} · ${price}`, isOverdue ? t('overdueHint', { readyDate }) : undefined];
   }
 
   const hasShortcuts = stage === 'booked' || stage === 'in_repair' || stage === 'completed';
   return (
-    <Column role="group" aria-label={t('status')} style={styles.hero}>
+    <Card dark label={t('status')}>
       <Column gap="xs">
-        <AppText variant="overline" color="accent">
-          {t(`stages.${stage}`)}
-        </AppText>
+        <Row>
+          <StageIcon size={sizes.iconSmall} color={colors.accent} />
+          <AppText variant="overline" color="accent">
+            {t(`stages.${stage}`)}
+          </AppText>
+        </Row>
         <AppText variant="display" color="textOnDark" role="heading">
           {headline}
         </AppText>
@@ -59,11 +69,7 @@ export function CaseHero({ repairCase }: CaseProps): ReactElement {
           contact={shopContact}
           canMove={actions.includes('reschedule')}
         />
-      )}
-    </Column>
+      )}{' '}
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { padding: spacing.lg, backgroundColor: colors.surfaceDark, borderRadius: radii.card },
-});

@@ -14,7 +14,7 @@ import { Badge } from '../../../components/badge';
 import type { Tone } from '../../../theme/tokens';
 import type { CaseStage } from '../domain/case-status';
 
-const APPEARANCES: Record<CaseStage, { tone: Tone; icon: LucideIcon }> = {
+export const STAGE_APPEARANCES: Record<CaseStage, { tone: Tone; icon: LucideIcon }> = {
   unassigned: { tone: 'neutral', icon: Pencil },
   awaiting_repairer: { tone: 'warning', icon: Clock },
   accepted: { tone: 'success', icon: Check },
@@ -28,5 +28,5 @@ const APPEARANCES: Record<CaseStage, { tone: Tone; icon: LucideIcon }> = {
 
 export function CaseStatusBadge({ stage }: { readonly stage: CaseStage }): ReactElement {
   const { t } = useTranslation('cases');
-  return <Badge {...APPEARANCES[stage]} label={t(`stages.${stage}`)} />;
+  return <Badge {...STAGE_APPEARANCES[stage]} label={t(`stages.${stage}`)} />;
 }

@@ -51,7 +51,6 @@ export function CaseTimeline({
       event.declineReason && t(`declineReasons.${event.declineReason}`),
       event.slotStart && t('timeline.slot', { dateTime: formatDateTime(event.slotStart) }),
       event.text && t('quotedText', { text: event.text }),
-      formatDateTime(event.occurredAt),
     ].flatMap((detail) => detail || []);
   }
 
@@ -67,6 +66,7 @@ export function CaseTimeline({
       mark: getMark(event, index === events.length - 1),
       title: getTitle(event),
       details: listDetails(event),
+      timestamp: formatDateTime(event.occurredAt),
     })),
     ...upcomingSteps.map((step) => ({ mark: 'upcoming' as const, title: t(`steps.${step}`) })),
   ];

@@ -38,7 +38,10 @@ export function RequestRepairerAction({
   function openCase(): void {
     navigation.reset({
       index: 1,
-      routes: [{ name: 'DriverTabs' }, { name: 'CaseDetail', params: { requestId } }],
+      routes: [
+        { name: 'DriverTabs' },
+        { name: 'CaseDetail', params: { requestId, confirmation: 'sent' } },
+      ],
     });
   }
 

@@ -5,9 +5,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/button';
+import { Button, type ButtonProps } from '../../../components/button';
 import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
+import { useIsCompact } from '../../../components/use-is-compact';
 import type { Schemas } from '../../../core/api/types';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { spacing } from '../../../theme/tokens';
@@ -24,7 +25,13 @@ export function ShopShortcuts({ requestId, contact, canMove }: ShopShortcutsProp
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { address, callShop, openDirections, hasFailed } = useShopLinks(contact);
-  const appearance = { compact: true, variant: 'onDarkSecondary', style: styles.button } as const;
+  // Three buttons fit a compact window only with their icons above their labels.
+  const isStacked = useIsCompact() && canMove;
+  const appearance = {
+    compact: true,
+    variant: 'onDarkSecondary',
+    style: [styles.button, isStacked && styles.stacked],
+  } satisfies Partial<ButtonProps>;
   return (
     <>
       <Row wrap>
@@ -54,4 +61,5 @@ export function ShopShortcuts({ requestId, contact, canMove }: ShopShortcutsProp
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  stacked: { flexDirection: 'column', gap: 2, paddingHorizontal: spacing.xs },
 });

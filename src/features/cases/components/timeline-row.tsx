@@ -14,10 +14,18 @@ interface TimelineRowProps {
   readonly mark: TimelineMark;
   readonly title: string;
   readonly details?: readonly string[];
+  /** When the step happened, under the details. */
+  readonly timestamp?: string;
   readonly isLast: boolean;
 }
 
-export function TimelineRow({ mark, title, details = [], isLast }: TimelineRowProps): ReactElement {
+export function TimelineRow({
+  mark,
+  title,
+  details = [],
+  timestamp,
+  isLast,
+}: TimelineRowProps): ReactElement {
   const isPast = mark === 'done' || mark === 'stopped';
   const Icon = mark === 'done' ? Check : X;
   return (
@@ -33,10 +41,11 @@ export function TimelineRow({ mark, title, details = [], isLast }: TimelineRowPr
           {title}
         </AppText>
         {details.map((detail, index) => (
-          <AppText key={index} variant="secondary">
+          <AppText key={index} variant="secondary" color={timestamp ? 'text' : 'textSecondary'}>
             {detail}
           </AppText>
         ))}
+        {timestamp && <AppText variant="secondary">{timestamp}</AppText>}
       </Column>
     </Row>
   );

@@ -3,11 +3,12 @@ export const casesEn = {
   pendingTitle: 'Case',
   activeCases_one: 'Your active case',
   activeCases_other: 'Your active cases',
+  groups: { open: 'In progress', closed: 'Past' },
   seeAll: 'See all my cases',
   quotedText: '“{{text}}”',
   empty: {
     title: 'No cases yet',
-    message: 'Request a repairer from an estimate, and follow the repair here.',
+    message: 'Get an estimate, choose a shop, then follow your repair here.',
     signIn: 'Sign in to see my cases',
   },
   submit: {
@@ -15,6 +16,20 @@ export const casesEn = {
     hint: 'No obligation. You pay at the shop.',
     priceChanged:
       'The shop’s estimate is now {{price}}. Nothing was sent: request it again if it suits you.',
+  },
+  confirmations: {
+    sent: {
+      title: 'The shop has your request',
+      message: 'It checks your photos and confirms the price. You then choose a drop-off.',
+    },
+    booked: {
+      title: 'Your booking is confirmed',
+      message: 'The details and a calendar invitation are on their way to {{email}}.',
+    },
+    moved: {
+      title: 'Your drop-off is moved',
+      message: 'The shop knows, and the new date is on its way to {{email}}.',
+    },
   },
   status: 'Status',
   stages: {
@@ -35,10 +50,12 @@ export const casesEn = {
     declined: '{{reason}}',
     booked: '{{dropOff}}',
     in_repair: 'Likely ready\n{{readyDate}}',
+    overdue: 'Taking longer than planned',
     completed: 'Repair finished',
     cancelled: 'This case was cancelled',
     expired: 'This request has expired',
   },
+  overdueHint: 'It was expected on {{readyDate}}.',
   unassignedHint: 'Your photos are kept. No shop has this request now.',
   repairDays_one: 'The repair takes {{count}} working day.',
   repairDays_other: 'The repair takes {{count}} working days.',
@@ -99,11 +116,13 @@ export const casesEn = {
     title: 'The shop changed the price',
     estimate: 'Estimate',
     agreed: 'New price',
+    summary: 'Changed from {{estimate}} to {{price}}',
   },
   priceChange: {
     title: 'The shop found extra work',
     newTotal: 'New total',
     hint: 'It is your choice. If you refuse, the price does not change.',
+    withdrawn: 'The shop withdrew its request for extra work. The price stays at {{price}}.',
     approve: 'Approve +{{amount}}',
     refuse: {
       action: 'Refuse',
@@ -140,9 +159,7 @@ export const casesEn = {
     title: 'Your booking',
     dropOff: 'Drop-off',
     ready: 'Likely ready',
-    changeDeadline: 'Free cancellation until',
-    vehicle: 'Vehicle',
-    address: 'Address',
+    changeDeadline: 'Free cancellation until {{dateTime}}',
   },
   nextQuote: {
     title: 'Next best estimate',

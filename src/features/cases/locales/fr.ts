@@ -5,18 +5,34 @@ export const casesFr: typeof casesEn = {
   pendingTitle: 'Dossier',
   activeCases_one: 'Votre dossier en cours',
   activeCases_other: 'Vos dossiers en cours',
+  groups: { open: 'En cours', closed: 'Historique' },
   seeAll: 'Voir tous mes dossiers',
   quotedText: '« {{text}} »',
   empty: {
     title: 'Aucun dossier',
-    message: 'Sollicitez un réparateur depuis une estimation, puis suivez la réparation ici.',
+    message: 'Faites une estimation, choisissez un atelier, puis suivez ici votre réparation.',
     signIn: 'Me connecter pour les retrouver',
   },
   submit: {
-    action: 'Solliciter ce réparateur',
+    action: 'Choisir ce réparateur',
     hint: 'Sans engagement. Vous payez à l’atelier.',
     priceChanged:
       'L’estimation est maintenant de {{price}}. Rien n’a été envoyé : confirmez si elle vous convient.',
+  },
+  confirmations: {
+    sent: {
+      title: 'Demande transmise',
+      message:
+        'L’atelier examine vos photos et confirme le prix. Vous choisirez ensuite un créneau.',
+    },
+    booked: {
+      title: 'Rendez-vous confirmé',
+      message: 'Le récapitulatif et une invitation d’agenda vous sont envoyés à {{email}}.',
+    },
+    moved: {
+      title: 'Rendez-vous déplacé',
+      message: 'L’atelier est prévenu. La nouvelle date vous est envoyée à {{email}}.',
+    },
   },
   status: 'Statut',
   stages: {
@@ -32,15 +48,17 @@ export const casesFr: typeof casesEn = {
   },
   headlines: {
     unassigned: 'Choisissez un réparateur',
-    awaiting_repairer: 'Réponse d’ici\n{{deadline}}',
+    awaiting_repairer: 'Réponse d’ici le\n{{deadline}}',
     accepted: 'Accepté à {{price}}',
     declined: '{{reason}}',
-    booked: '{{dropOff}}',
-    in_repair: 'Fin prévue\n{{readyDate}}',
+    booked: 'Dépôt le\n{{dropOff}}',
+    in_repair: 'Fin prévue le\n{{readyDate}}',
+    overdue: 'Plus long que prévu',
     completed: 'Réparation terminée',
     cancelled: 'Ce dossier a été annulé',
     expired: 'Cette demande a expiré',
   },
+  overdueHint: 'Fin initialement prévue : {{readyDate}}',
   unassignedHint: 'Vos photos sont conservées. Aucun atelier n’a cette demande pour le moment.',
   repairDays_one: 'La réparation prend {{count}} jour ouvré.',
   repairDays_other: 'La réparation prend {{count}} jours ouvrés.',
@@ -86,8 +104,8 @@ export const casesFr: typeof casesEn = {
   },
   actions: {
     chooseSlot: 'Choisir un créneau',
-    chooseRepairer: 'Choisir un réparateur',
-    reviewExtraWork: 'Voir le supplément',
+    chooseRepairer: 'Choisir un atelier',
+    reviewExtraWork: 'Accord requis',
     seeOptions: 'Voir les options',
     allResults: 'Voir tous les résultats',
     editItems: 'Modifier dégâts et photos',
@@ -101,11 +119,13 @@ export const casesFr: typeof casesEn = {
     title: 'L’atelier a ajusté le prix',
     estimate: 'Estimation',
     agreed: 'Nouveau prix',
+    summary: 'Prix ajusté de {{estimate}} à {{price}}',
   },
   priceChange: {
     title: 'Travaux supplémentaires',
     newTotal: 'Nouveau total',
     hint: 'C’est vous qui décidez. Si vous refusez, le prix ne change pas.',
+    withdrawn: 'L’atelier a retiré sa demande de supplément. Le prix reste de {{price}}.',
     approve: 'Accepter +{{amount}}',
     refuse: {
       action: 'Refuser',
@@ -142,9 +162,7 @@ export const casesFr: typeof casesEn = {
     title: 'Votre rendez-vous',
     dropOff: 'Dépôt',
     ready: 'Fin prévue',
-    changeDeadline: 'Annulable jusqu’au',
-    vehicle: 'Véhicule',
-    address: 'Adresse',
+    changeDeadline: 'Annulation gratuite jusqu’au {{dateTime}}',
   },
   nextQuote: {
     title: 'Estimation suivante',
@@ -184,7 +202,7 @@ export const casesFr: typeof casesEn = {
   },
   cancelBooking: {
     action: 'Annuler le rendez-vous',
-    title: 'Annuler ce rendez-vous ?',
+    title: 'Annuler la réservation ?',
     message: 'C’est gratuit. Votre créneau chez {{name}} sera libéré et le dossier clos.',
     confirm: 'Oui, annuler le rendez-vous',
   },

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { DarkSkeletonCard } from '../../../components/dark-skeleton-card';
 import { StackHeader } from '../../../components/header';
 import { QueryState } from '../../../components/query-state';
 import { Screen } from '../../../components/screen';
@@ -9,19 +10,20 @@ import type { ScreenProps } from '../../../core/navigation/routes';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { CaseContent } from '../components/case-content';
 import { CaseFooter } from '../components/case-footer';
+import { ConfirmationCard } from '../components/confirmation-card';
 import { useCase } from '../data/case-queries';
 import { getPrimaryAction } from '../domain/case-actions';
 
 const SKELETON = (
   <>
-    <SkeletonCard lineCount={1} />
+    <DarkSkeletonCard />
     <SkeletonCard lineCount={4} />
-    <SkeletonCard hasAvatar lineCount={1} />
+    <SkeletonCard lineCount={2} />
   </>
 );
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactElement {
-  const { requestId } = route.params;
+  const { requestId, confirmation } = route.params;
   const { t } = useTranslation('cases');
   const caseQuery = useCase(requestId);
   const repairCase = caseQuery.data;
@@ -31,7 +33,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
   // The status is at the top, and the buttons that change it are at the bottom.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
-  }, [status]);
+  }, [status, confirmation]);
 
   function renderFooter(): ReactElement | undefined {
     if (status === 'cancelled' || status === 'expired') {
@@ -52,7 +54,12 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
       footer={renderFooter()}
     >
       <QueryState query={caseQuery} skeleton={SKELETON}>
-        {(loadedCase) => <CaseContent repairCase={loadedCase} />}
+        {(loadedCase) => (
+          <>
+            <ConfirmationCard confirmation={confirmation} status={loadedCase.request.status} />
+            <CaseContent repairCase={loadedCase} />
+          </>
+        )}
       </QueryState>
     </Screen>
   );

@@ -10,17 +10,20 @@ import { useUser } from '../../../core/session/use-user';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
 import { CaseCard } from '../components/case-card';
 import { useCases } from '../data/case-queries';
+import { isOpenStatus } from '../domain/case-status';
 
 export function CasesScreen(): ReactElement {
   const { t } = useTranslation(['cases', 'common']);
   const navigation = useNavigation();
   const isGuest = !useUser();
   const casesQuery = useCases();
+
   return (
     <ListScreen
       header={<TabHeader title={t('common:tabs.cases')} />}
       query={casesQuery}
       keyExtractor={({ id }) => id}
+      getSectionTitle={({ status }) => t(isOpenStatus(status) ? 'groups.open' : 'groups.closed')}
       renderItem={({ item }) => <CaseCard summary={item} />}
       empty={
         <EmptyState icon={FolderOpen} title={t('empty.title')} message={t('empty.message')}>
