@@ -41,6 +41,19 @@ test('an unopened article of the last page is readable after an offline restart'
   expect(await screen.findByRole('heading', { name: 'Pressure' })).toBeOnTheScreen();
 });
 
+test('an article leads to the others of its category', async () => {
+  const environment = createTestEnvironment();
+  const other = { ...TYRE_ARTICLE, id: 'other', title: 'Top up the oil', bodyMarkdown: 'Dipstick' };
+  environment.api.setResponse('GET /articles', { items: [TYRE_ARTICLE, other] });
+  await renderApp(environment);
+  await pressTab('Advice');
+  await pressButton(/Check your tyres/);
+
+  await pressButton(/Top up the oil/);
+
+  expect(await screen.findByText('Dipstick')).toBeOnTheScreen();
+});
+
 test('an HTTPS link opens', async () => {
   await openArticle('See [the guide](https://galbe.test/guide).');
 

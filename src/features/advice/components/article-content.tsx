@@ -22,7 +22,7 @@ export function ArticleContent({ article, updatedAt }: ArticleContentProps): Rea
   const { formatDayMonthYear } = useFormatter();
   const details = [
     t('readingTime', { minutes: estimateReadingMinutes(bodyMarkdown) }),
-    updatedAt && t('updatedAt', { date: formatDayMonthYear(updatedAt) }),
+    updatedAt && t('updatedAt', { date: formatDayMonthYear(updatedAt).replaceAll(' ', '\u00A0') }),
   ];
   return (
     <Card>

@@ -8,6 +8,7 @@ export const adviceEn = {
   },
   readingTime: '{{minutes}} min read',
   updatedAt: 'Updated {{date}}',
+  readNext: 'Read next',
   linkError: 'This phone could not open the link.',
   empty: {
     title: 'No advice yet',

@@ -3,13 +3,14 @@ import type { adviceEn } from './en';
 export const adviceFr: typeof adviceEn = {
   categories: {
     accident_report: 'Constat amiable',
-    fault_sharing: 'Partage des responsabilités',
+    fault_sharing: 'Partage des torts',
     maintain: 'Entretenir sa voiture',
     safety: 'Sécurité routière',
     sell: 'Vendre sa voiture',
   },
   readingTime: '{{minutes}} min de lecture',
   updatedAt: 'Mis à jour le {{date}}',
+  readNext: 'À lire ensuite',
   linkError: 'Ce téléphone n’a pas pu ouvrir le lien.',
   empty: {
     title: 'Pas encore de conseils',

@@ -9,18 +9,24 @@ import { Screen } from '../../../components/screen';
 import { SkeletonCard } from '../../../components/skeleton-card';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { ArticleContent } from '../components/article-content';
+import { RelatedArticles } from '../components/related-articles';
 import { useArticles } from '../data/article-queries';
 
 export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>): ReactElement {
   const { t } = useTranslation(['advice', 'common']);
   const query = useArticles({ refetchOnMount: false });
-  const article = query.data?.find(({ id }) => id === route.params.articleId);
+  const { articleId } = route.params;
+  const article = query.data?.find(({ id }) => id === articleId);
   return (
-    <Screen query={query} header={<StackHeader title={t('common:tabs.advice')} />}>
+    // Another article opens in this screen, which starts again from its top.
+    <Screen key={articleId} query={query} header={<StackHeader title={t('common:tabs.advice')} />}>
       <QueryState query={query} skeleton={<SkeletonCard lineCount={8} />}>
-        {() =>
+        {(articles) =>
           article ? (
-            <ArticleContent article={article} updatedAt={article.updatedAt} />
+            <>
+              <ArticleContent article={article} updatedAt={article.updatedAt} />
+              <RelatedArticles article={article} articles={articles} />
+            </>
           ) : (
             <EmptyState icon={BookX} title={t('missing.title')} message={t('missing.message')}>
               <Button label={t('missing.action')} onPress={navigation.goBack} />

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
-import { Divider } from '../../../components/layout';
+import { Column, Divider } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
+import { ValueRow } from '../../../components/value-row';
 import { useFormatter } from '../../../core/format/use-formatter';
 import type { Fault } from '../domain/bonus-malus';
 import type { ClaimComparison } from '../domain/claim-comparison';
@@ -37,12 +38,17 @@ export function ComparisonCard({ comparison, fault }: ComparisonCardProps): Reac
       {fault !== 'none' && (
         <>
           <Divider />
-          <AppText variant="secondary">
-            {t('coefficients', {
-              withClaim: formatCoefficients(comparison.coefficientsWithClaim),
-              withoutClaim: formatCoefficients(comparison.coefficientsWithoutClaim),
-            })}
-          </AppText>
+          <Column gap="xs">
+            <AppText variant="secondaryStrong">{t('coefficients')}</AppText>
+            <ValueRow
+              label={t('chart.pay')}
+              value={formatCoefficients(comparison.coefficientsWithoutClaim)}
+            />
+            <ValueRow
+              label={t('chart.claim')}
+              value={formatCoefficients(comparison.coefficientsWithClaim)}
+            />
+          </Column>
         </>
       )}
     </Card>

@@ -29,7 +29,8 @@ export const insuranceEn = {
     deductible: 'Deductible',
     extraPremium: 'Extra premium over 3 years',
   },
-  coefficients: 'Your next three coefficients would be {{withClaim}} instead of {{withoutClaim}}.',
+  coefficients: 'Your coefficient over the next three years',
+  notesTitle: 'Good to know',
   declaration: 'Always tell your insurer about an accident that involves someone else.',
   footnote:
     'Assumes that your policy covers this damage. After three years at 0.50, a first accident has no malus. Your figures stay on this phone.',

@@ -7,7 +7,7 @@ export const insuranceFr: typeof insuranceEn = {
   fault: 'Qui est responsable ?',
   faults: { driver: 'Moi', shared: 'Les deux', none: 'Pas moi' },
   faultHints: {
-    driver: 'Y compris pour un mur ou un poteau frotté.',
+    driver: 'Même contre un mur ou un poteau.',
     shared: 'Les torts sont partagés avec un autre conducteur.',
     none: 'Un tiers, ou un bris de glace : pas de malus. Saisissez 0 s’il n’y a pas de franchise.',
   },
@@ -16,7 +16,7 @@ export const insuranceFr: typeof insuranceEn = {
     premium: { label: 'Prime annuelle', rule: 'De 100 à 20 000 €.' },
     coefficient: { label: 'Coefficient de bonus-malus', rule: 'De 0,50 à 3,50, par exemple 0,80.' },
   },
-  coefficientHint: 'Sur votre avis d’échéance. 20 % de bonus font 0,80.',
+  coefficientHint: 'Sur votre avis d’échéance : 0,80 pour 20 % de bonus.',
   incomplete: 'Saisissez votre prime et votre coefficient pour voir ce qui coûte le moins.',
   verdicts: {
     pay: 'Payer vous-même coûte {{difference}} de moins que passer par l’assurance.',
@@ -31,8 +31,8 @@ export const insuranceFr: typeof insuranceEn = {
     deductible: 'Franchise',
     extraPremium: 'Hausse de prime sur 3 ans',
   },
-  coefficients:
-    'Vos trois prochains coefficients seraient {{withClaim}} au lieu de {{withoutClaim}}.',
+  coefficients: 'Votre coefficient sur trois ans',
+  notesTitle: 'Bon à savoir',
   declaration: 'Déclarez toujours à votre assureur un accident qui implique quelqu’un d’autre.',
   footnote:
     'À condition que votre contrat couvre ce dégât. Après trois ans à 0,50, le premier accident est sans malus. Vos chiffres restent sur ce téléphone.',

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../components/header';
 import { Column, Divider, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
+import { Section } from '../../../components/section';
 import { SegmentedControl } from '../../../components/segmented-control';
 import { useFormatter } from '../../../core/format/use-formatter';
 import type { ScreenProps } from '../../../core/navigation/routes';
@@ -90,12 +91,12 @@ export function ClaimComparisonScreen({ route }: ScreenProps<'ClaimComparison'>)
       ) : (
         <Notice message={t('incomplete')} />
       )}
-      <AppText variant="secondaryStrong" align="center">
-        {t('declaration')}
-      </AppText>
-      <AppText variant="secondary" align="center">
-        {t('footnote')}
-      </AppText>
+      <Section title={t('notesTitle')}>
+        <Card>
+          <AppText variant="bodyStrong">{t('declaration')}</AppText>
+          <AppText variant="secondary">{t('footnote')}</AppText>
+        </Card>
+      </Section>
     </Screen>
   );
 }

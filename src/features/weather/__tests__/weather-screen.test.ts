@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openResults } from '../../../../dev/testing/estimate-flow';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { fillField, pressButton } from '../../../../dev/testing/user-actions';
 
@@ -38,6 +39,18 @@ test('the chip on Home keeps the town of the position after a restart', async ()
   await app.restart();
 
   expect(await screen.findByRole('button', { name: 'Weather: Lyon, 7°' })).toBeOnTheScreen();
+});
+
+test('the form is absent while the forecast of a known postcode loads', async () => {
+  const app = await renderApp();
+  app.api.pauseOperation('GET /weather');
+  await openResults();
+  await app.restart();
+
+  await pressButton('Weather');
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Postcode')).toBeNull();
 });
 
 test('a denied permission asks for a postcode', async () => {

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
+import { Card } from '../../../components/card';
 import { Column, Row } from '../../../components/layout';
 import { Notice } from '../../../components/notice';
 import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, spacing } from '../../../theme/tokens';
 import { CONDITION_ICONS, getHazard } from '../domain/forecast';
 
 const ICON_SIZE = 72;
@@ -18,7 +19,7 @@ export function TodayCard({ day }: { readonly day: Schemas['ForecastDay'] }): Re
   const hazard = getHazard(day);
   return (
     <>
-      <Column gap="xs" style={styles.card}>
+      <Card dark style={styles.card}>
         <Row>
           <Column gap="none" fill>
             <AppText variant="overline" color="accent">
@@ -39,13 +40,13 @@ export function TodayCard({ day }: { readonly day: Schemas['ForecastDay'] }): Re
             probability: formatPercent(day.precipitationProbability),
           })}
         </AppText>
-      </Column>
+      </Card>{' '}
       {hazard && <Notice message={t(`hazards.${hazard}`)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xl, backgroundColor: colors.surfaceDark, borderRadius: radii.card },
+  card: { gap: spacing.xs },
   temperature: { fontSize: 56, lineHeight: 66 },
 });

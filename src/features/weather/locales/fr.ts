@@ -5,7 +5,7 @@ export const weatherFr: typeof weatherEn = {
   chipLabel: 'Météo : {{city}}, {{temperature}}',
   invitation: 'Consultez les prévisions locales avant de prendre la route.',
   today: 'Aujourd’hui',
-  todayDetails: 'Minimale {{minimum}} · {{probability}} de risque de précipitations',
+  todayDetails: 'Min. {{minimum}} · Précipitations : {{probability}}',
   nextDays: 'Prochains jours',
   dayLabel:
     '{{date}} : {{condition}}, de {{minimum}} à {{maximum}}, {{probability}} de risque de précipitations',

@@ -3,8 +3,10 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/button';
+import { DarkSkeletonCard } from '../../../components/dark-skeleton-card';
 import { EmptyState } from '../../../components/empty-state';
 import { StackHeader } from '../../../components/header';
 import { Column, Row } from '../../../components/layout';
@@ -26,6 +28,9 @@ export function WeatherScreen(): ReactElement {
   const [chosenLocation, setChosenLocation] = useState<WeatherLocation>();
   const [isChangingLocation, setIsChangingLocation] = useState(false);
   const { hasLocation, query, forecast } = useForecast(chosenLocation);
+  // The form stays while a location from it loads, so that a refused postcode can be corrected.
+  const isFirstLoad = query.isLoading && !chosenLocation;
+  const isFormShown = forecast ? isChangingLocation : !isFirstLoad;
   const resolvedPostcode = chosenLocation && forecast?.location.postcode;
 
   useEffect(() => {
@@ -65,8 +70,8 @@ export function WeatherScreen(): ReactElement {
     if (query.isFetching) {
       return (
         <Column accessible role="progressbar" aria-label={t('common:loading')}>
-          <SkeletonCard hasFigure lineCount={2} />
-          <SkeletonCard hasAvatar lineCount={3} />
+          <DarkSkeletonCard />
+          <SkeletonCard hasAvatar hasFigure lineCount={4} />
         </Column>
       );
     }
@@ -89,8 +94,9 @@ export function WeatherScreen(): ReactElement {
 
   return (
     <Screen query={forecast && query} header={<StackHeader title={t('title')} />}>
-      {renderState()}
-      {(!forecast || isChangingLocation) && (
+      {/* The wrapper stops an empty state from filling the screen, away from its form. */}
+      <View>{renderState()}</View>
+      {isFormShown && (
         <LocationForm
           onChoose={(location) => {
             setChosenLocation(location);
