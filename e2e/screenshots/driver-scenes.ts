@@ -8,6 +8,7 @@ const CASE_VARIANTS = [
   'awaiting',
   'accepted',
   'declined',
+  'unassigned',
   'inRepair',
   'completed',
   'cancelled',
@@ -27,6 +28,27 @@ const getDraftStores = ({ request }: Pick<Samples, 'request'>) => ({
   draft: { draft: convertRequestToDraft(request) },
 });
 
+function getItemStores(changes: object): Scene['stores'] {
+  return ({ request }) => {
+    const draft = convertRequestToDraft(request);
+    return { draft: { draft: { ...draft, items: [{ ...draft.items[0], ...changes }] } } };
+  };
+}
+
+function getConfirmationParams(
+  variant: 'awaiting' | 'booked',
+  confirmation: string,
+): Scene['params'] {
+  return ({ cases }) => ({ requestId: cases[variant].request.id, confirmation });
+}
+
+async function expandDetails(page: Page): Promise<void> {
+  await getButton(page, /^Vehicle and deadline/).click();
+  await getButton(page, /^I need the car back by/).evaluate((field) =>
+    field.scrollIntoView({ block: 'center' }),
+  );
+}
+
 async function openMap(page: Page): Promise<void> {
   await getButton(page, 'Show map').click();
   await page
@@ -43,9 +65,15 @@ export const DRIVER_SCENES: Scene[] = assignUser('driver', [
   { route: 'Reason' },
   { route: 'Damages', stores: getDraftStores },
   { route: 'Damages', variant: 'new', stores: ({ request }) => getDraftStores({ request: { ...request, items: [] } }) },
+  { route: 'Damages', variant: 'no-photo', stores: getItemStores({ note: '', photos: [] }) },
+  { route: 'Damages', variant: 'rejected', stores: getItemStores({ photos: [{ fileName: 'absent.jpg', rejection: 'not_a_vehicle' }] }) },
   { route: 'Analysis', stores: getDraftStores, call: '/requests' },
+  { route: 'Analysis', variant: 'details', stores: getDraftStores, interact: expandDetails },
+  { route: 'Analysis', variant: 'correction', stores: getDraftStores, interact: (page) => getButton(page, 'Change').first().click() },
   { route: 'Location', params: getRequestParams },
   { route: 'Results', params: getRequestParams, call: '/requests/*/quotes', empty: { ...EMPTY_LIST, matchCount: 0 } },
+  { route: 'Results', variant: 'deadline', params: ({ urgentRequest }) => ({ requestId: urgentRequest.id }) },
+  { route: 'Results', variant: 'few', params: ({ remoteRequest }) => ({ requestId: remoteRequest.id }) },
   { route: 'Results', variant: 'filters', params: getRequestParams, interact: pressButton('Filters') },
   { route: 'Results', variant: 'map', params: getRequestParams, interact: openMap },
   { route: 'RepairerDetail', params: ({ request, quote }) => ({ repairerId: quote.repairer.id, estimate: { requestId: request.id, quote } }), call: '/repairers/*' },
@@ -58,8 +86,12 @@ export const DRIVER_SCENES: Scene[] = assignUser('driver', [
   { route: 'Cases', variant: 'uncached', startsOffline: true },
   { route: 'CaseDetail', params: getBookedParams, call: '/cases/*' },
   ...CASE_VARIANTS.map((variant): Scene => ({ route: 'CaseDetail', variant, params: ({ cases }) => ({ requestId: cases[variant].request.id }) })),
+  { route: 'CaseDetail', variant: 'sent', params: getConfirmationParams('awaiting', 'sent') },
+  { route: 'CaseDetail', variant: 'confirmed', params: getConfirmationParams('booked', 'booked') },
+  { route: 'CaseDetail', variant: 'guest', user: 'bookingGuest', params: getGuestParams },
   { route: 'CaseDetail', variant: 'cancellation', params: getBookedParams, interact: pressButton('Cancel booking') },
   { route: 'SlotPicker', params: getAcceptedParams, call: '/repairers/*/slots', empty: { days: [] } },
+  { route: 'SlotPicker', variant: 'move', params: getBookedParams },
   { route: 'SlotPicker', variant: 'selected', user: 'bookingGuest', params: getGuestParams, interact: (page) => page.getByRole('radio', { name: /^\d\d:\d\d/ }).first().click() },
   { route: 'AccountGate', params: (samples) => ({ ...getAcceptedParams(samples), slotStart: samples.slot.start }), call: '/cases/*' },
   { route: 'AccountGate', variant: 'guest', user: 'bookingGuest', params: (samples) => ({ ...getGuestParams(samples), slotStart: samples.slot.start }) },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { createApiClient, unwrapResponse, type ApiClient } from '../../src/core/api/api-client';
 import type { Schemas } from '../../src/core/api/types';
+import { getCurrentDate } from '../../src/core/format/calendar-date';
 import { getCredentialHeaders, type Session } from '../../src/core/session/session-store';
 import {
   createAcceptedCase,
@@ -29,8 +30,12 @@ function findItem<Item>(
   return item;
 }
 
-/** Creates an analysed request in Lyon from the drawn photos of `source`. */
-async function copyRequest(api: ApiClient, source: Schemas['RepairRequest']) {
+/** Creates an analysed request at `postcode` from the drawn photos of `source`. */
+async function copyRequest(
+  api: ApiClient,
+  source: Schemas['RepairRequest'],
+  postcode: string = POSTCODES.lyon,
+) {
   const items = source.items.map(({ zone, note, photos }) => ({
     id: randomUUID(),
     zone,
@@ -41,9 +46,7 @@ async function copyRequest(api: ApiClient, source: Schemas['RepairRequest']) {
   const params = { path: { requestId: body.id } };
   await unwrapResponse(api.POST('/requests', { body }));
   await unwrapResponse(api.POST('/requests/{requestId}/analyse', { params }));
-  return unwrapResponse(
-    api.PUT('/requests/{requestId}/location', { params, body: { postcode: POSTCODES.lyon } }),
-  );
+  return unwrapResponse(api.PUT('/requests/{requestId}/location', { params, body: { postcode } }));
 }
 
 async function loadDriverSamples(api: ApiClient) {
@@ -56,6 +59,7 @@ async function loadDriverSamples(api: ApiClient) {
     awaiting: await findCase('awaiting_repairer'),
     accepted: await findCase('accepted'),
     declined: await findCase('declined'),
+    unassigned: await findCase('quoted'),
     booked: await findCase('booked'),
     inRepair: await findCase('in_repair'),
     completed: await findCase('completed'),
@@ -64,9 +68,17 @@ async function loadDriverSamples(api: ApiClient) {
   };
   const request = await copyRequest(api, cases.awaiting.request);
   const params = { path: { requestId: request.id }, query: { sort: 'cheapest' as const } };
+  const urgentRequest = await unwrapResponse(
+    api.PUT('/requests/{requestId}/details', {
+      params: { path: { requestId: (await copyRequest(api, request)).id } },
+      body: { completionDeadline: getCurrentDate() },
+    }),
+  );
   return {
     cases,
     request,
+    urgentRequest,
+    remoteRequest: await copyRequest(api, request, POSTCODES.mende),
     quote: findItem(await unwrapResponse(api.GET('/requests/{requestId}/quotes', { params }))),
     vehicle: findItem(await unwrapResponse(api.GET('/me/vehicles'))),
     articles: { en: await findArticle('en'), fr: await findArticle('fr') },
