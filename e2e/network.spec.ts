@@ -40,10 +40,13 @@ test('a message whose response was lost is stored once, also when resent after a
   await createGuestCase(page, createApi);
   await openThread(page);
   await dropResponse(page, '/messages');
+  // A poll would confirm the delivery.
+  await holdRequests(page, '/submissions/*/messages*');
   await getField(page, 'Write a message').fill('Do you lend a car?');
   await getButton(page, 'Send').click();
   await expect(getText(page, UNREACHABLE_MESSAGE)).toBeVisible();
 
+  await page.unrouteAll();
   await openThread(page);
   await getButton(page, 'Send').click();
 

@@ -15,8 +15,8 @@ import { useErrorMessage } from '../../../core/api/use-error-message';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { PhotoField } from '../../photos/components/photo-field';
-import { useSendMessage } from '../data/message-queries';
 import { useMessageDraft } from '../data/use-message-draft';
+import { useSendMessage } from '../data/use-send-message';
 
 const MAX_MESSAGE_LENGTH = 2000;
 

@@ -51,7 +51,13 @@ export function useSendMessage(submissionId: string, draft: MessageDraft): Messa
 
   const messages = useMessages(submissionId).data;
   const mutationKey = ['sendMessage', submissionId];
-  const { mutate, reset, error, variables: sentContent, context: previousMessages } = useMutation({
+  const {
+    mutate,
+    reset,
+    error,
+    variables: sentContent,
+    context: previousMessages,
+  } = useMutation({
     mutationKey,
     mutationFn: ({ text, photos }: MessageContent) =>
       sendWithPhotos(photos, (photoKeys) => postMessage({ submissionId, text, photoKeys })),
@@ -88,4 +94,3 @@ export function useSendMessage(submissionId: string, draft: MessageDraft): Messa
 
   return { send, isPending: useIsMutating({ mutationKey }) > 0, error };
 }
-
