@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import type { Schemas } from '../core/api/types';
@@ -12,6 +12,7 @@ import { PhotoRegionMark } from './photo-region-mark';
 
 // A mark would hide most of a smaller thumbnail.
 const MIN_MARKED_FRAME_LENGTH = 72;
+const RETRY_DELAY_MS = 30_000;
 
 /** A file on the phone, or a photo on the server, whose `region` is marked and kept in view. */
 type PhotoSource = { readonly fileName: string } | { readonly url: string } | Schemas['Photo'];
@@ -45,9 +46,16 @@ export function Photo({
           uri: `${platform.apiUrl}${source.url}?size=${size}`,
           headers: getCredentialHeaders(session),
         };
-  // A photo that failed is loaded again when the connection changes.
+  // A photo that failed is loaded again when the connection changes, and after a delay.
   const attempt = `${imageSource.uri} ${isOnline}`;
   const hasFailed = failedAttempt === attempt;
+  useEffect(() => {
+    if (!hasFailed) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setFailedAttempt(undefined), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed]);
 
   const layout =
     frame && 'region' in source && source.region
