@@ -13,7 +13,6 @@ import (
 const (
 	uploadSidePixels = 1600
 	jpegQuality      = 85
-	shakeFrameCount  = 12
 	// shakeAngleStep is in radians, and spreads the directions of consecutive photos evenly.
 	shakeAngleStep = 2.4
 )
@@ -31,9 +30,11 @@ var variants = []variant{
 	{"defocus 0.5%", func(source image.Image, _ int) image.Image { return defocusImage(source, 0.5) }},
 	{"defocus 0.5%, enlarged", func(source image.Image, _ int) image.Image { return enlargeImage(defocusImage(source, 0.5)) }},
 	{"defocus 1%", func(source image.Image, _ int) image.Image { return defocusImage(source, 1) }},
-	{"shake 3%", func(source image.Image, index int) image.Image {
-		return shakeImage(source, 3, float64(index)*shakeAngleStep)
-	}},
+	{"shake 1%", newShake(1, 0)},
+	{"shake 2%", newShake(2, 0)},
+	{"shake 3%", newShake(3, 0)},
+	{"shake 3%, curved", newShake(3, math.Pi/3)},
+	{"shake 5%", newShake(5, 0)},
 	{"levels x 0.5", func(source image.Image, _ int) image.Image { return darkenImage(source, 0.5) }},
 	{"levels x 0.2", func(source image.Image, _ int) image.Image { return darkenImage(source, 0.2) }},
 	{"levels x 0.2, enlarged", func(source image.Image, _ int) image.Image { return enlargeImage(darkenImage(source, 0.2)) }},
@@ -52,17 +53,26 @@ func defocusImage(source image.Image, sigmaPercent float64) image.Image {
 	return imaging.Blur(source, convertToPixels(source, sigmaPercent))
 }
 
-// shakeImage averages frames along a straight line.
-func shakeImage(source image.Image, lengthPercent, angle float64) image.Image {
-	length := convertToPixels(source, lengthPercent)
-	window := source.Bounds().Inset(int(length))
-	average := imaging.Crop(source, window)
-	for frame := 1; frame < shakeFrameCount; frame++ {
-		distance := length * float64(frame) / shakeFrameCount
-		shifted := window.Add(image.Pt(int(math.Round(distance*math.Cos(angle))), int(math.Round(distance*math.Sin(angle)))))
-		average = imaging.Overlay(average, imaging.Crop(source, shifted), image.Point{}, 1/float64(frame+1))
+// newShake averages frames a pixel apart, along an arc that turns by turnAngle radians.
+func newShake(lengthPercent, turnAngle float64) func(image.Image, int) image.Image {
+	return func(source image.Image, photoIndex int) image.Image {
+		lengthPixels := max(1, int(math.Round(convertToPixels(source, lengthPercent))))
+		window := source.Bounds().Inset(lengthPixels)
+		still, average := imaging.Clone(source), imaging.Crop(source, window)
+		sums := make([]int, len(average.Pix))
+		var x, y float64
+		for frame := range lengthPixels {
+			for index, level := range imaging.Crop(still, window.Add(image.Pt(int(math.Round(x)), int(math.Round(y))))).Pix {
+				sums[index] += int(level)
+			}
+			sin, cos := math.Sincos(float64(photoIndex)*shakeAngleStep + turnAngle*float64(frame)/float64(lengthPixels))
+			x, y = x+cos, y+sin
+		}
+		for index, sum := range sums {
+			average.Pix[index] = uint8(sum / lengthPixels)
+		}
+		return average
 	}
-	return average
 }
 
 func darkenImage(source image.Image, factor float64) image.Image {

@@ -9,6 +9,8 @@ import (
 // analysisSidePixels makes blur relative to the frame, whatever the photo's resolution.
 const analysisSidePixels = 400
 
+const tileSidePixels = 24
+
 // JPEG's luma weights, in 256ths.
 const redWeight, greenWeight, blueWeight = 77, 150, 29
 
@@ -16,6 +18,17 @@ const redWeight, greenWeight, blueWeight = 77, 150, 29
 type lumaPlane struct {
 	levels        []float32
 	width, height int
+}
+
+// listTiles returns the index of the top left pixel of each tile. Every tile is at least
+// coarseStepPixels from the borders.
+func (p lumaPlane) listTiles() (tiles []int) {
+	for top := coarseStepPixels; top+tileSidePixels+coarseStepPixels <= p.height; top += tileSidePixels {
+		for left := coarseStepPixels; left+tileSidePixels+coarseStepPixels <= p.width; left += tileSidePixels {
+			tiles = append(tiles, top*p.width+left)
+		}
+	}
+	return tiles
 }
 
 // reduceToLuma averages square blocks of source, so that its long side is near analysisSidePixels.

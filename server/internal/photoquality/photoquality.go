@@ -29,19 +29,22 @@ const (
 type Measurement struct {
 	// Sharpness is the ratio of fine to coarse detail in the sharpest area. It is 1 without any edge.
 	Sharpness float64
+	// IsShaken reports blur along one direction.
+	IsShaken bool
 	// Brightness is the level of the highlights, from 0 to 255.
 	Brightness int
 }
 
 // MeasureImage scores an opaque image.
 func MeasureImage(source image.Image) Measurement {
-	return Measurement{Sharpness: measureSharpness(reduceToLuma(source)), Brightness: measureBrightness(source)}
+	plane := reduceToLuma(source)
+	return Measurement{Sharpness: measureSharpness(plane), IsShaken: isShaken(plane), Brightness: measureBrightness(source)}
 }
 
 // ListIssues returns the thresholds that the photo misses.
 func (m Measurement) ListIssues() []Issue {
 	var issues []Issue
-	if m.Sharpness < minimumSharpness {
+	if m.Sharpness < minimumSharpness || m.IsShaken {
 		issues = append(issues, Blurred)
 	}
 	if m.Brightness < minimumBrightness {

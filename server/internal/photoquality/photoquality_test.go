@@ -44,6 +44,24 @@ func drawPanel(low, high, scratchLevel float64) *image.RGBA {
 	})
 }
 
+// drawDiscs draws discs as a camera records them while it moves lengthPixels at angle, in radians.
+func drawDiscs(lengthPixels, angle float64) *image.RGBA {
+	const spacing, radius, frameCount = 130, 40, 24
+	sin, cos := math.Sincos(angle)
+	var cell [spacing][spacing]float64
+	for frame := range frameCount {
+		distance := lengthPixels * float64(frame) / frameCount
+		for y := -radius; y <= radius; y++ {
+			for x := -radius; x <= radius; x++ {
+				if x*x+y*y < radius*radius {
+					cell[(spacing+y+int(distance*sin))%spacing][(spacing+x+int(distance*cos))%spacing] += 150.0 / frameCount
+				}
+			}
+		}
+	}
+	return drawImage(func(x, y int) float64 { return 50 + cell[y%spacing][x%spacing] })
+}
+
 func listIssues(source image.Image) []photoquality.Issue {
 	return photoquality.MeasureImage(source).ListIssues()
 }
@@ -51,6 +69,7 @@ func listIssues(source image.Image) []photoquality.Issue {
 func TestUsablePhotoHasNoIssue(t *testing.T) {
 	for name, source := range map[string]image.Image{
 		"sharp edges":                               drawChecks(40, 200),
+		"sharp round edges":                         drawDiscs(0, 0),
 		"sharp edges of low contrast":               drawChecks(110, 130),
 		"a scratch on a smooth panel":               drawPanel(100, 220, 250),
 		"a scratch on black paint with reflections": drawPanel(8, 90, 140),
@@ -74,6 +93,12 @@ func TestBlurAlongOneAxisIsFound(t *testing.T) {
 	assert.Equal(t, []photoquality.Issue{photoquality.Blurred}, listIssues(smeared))
 }
 
+func TestCameraShakeIsFoundAtAnyAngle(t *testing.T) {
+	for _, degrees := range []float64{0, 22, 67, 110, 158} {
+		assert.Equal(t, []photoquality.Issue{photoquality.Blurred}, listIssues(drawDiscs(0.03*width, degrees*math.Pi/180)), degrees)
+	}
+}
+
 func TestUnderexposedPhotoIsDark(t *testing.T) {
 	assert.Equal(t, []photoquality.Issue{photoquality.Dark}, listIssues(drawChecks(5, 40)))
 }
@@ -82,7 +107,7 @@ func BenchmarkMeasureImage(b *testing.B) {
 	rgba := drawChecks(40, 200)
 	decoded, _, err := image.Decode(bytes.NewReader(testsupport.EncodeJPEG(b, rgba)))
 	require.NoError(b, err)
-	for name, source := range map[string]image.Image{"YCbCr": decoded, "RGBA": rgba} {
+	for name, source := range map[string]image.Image{"YCbCr": decoded, "RGBA": rgba, "shaken": drawDiscs(0.03*width, 1)} {
 		b.Run(name, func(b *testing.B) {
 			for b.Loop() {
 				photoquality.MeasureImage(source)

@@ -6,7 +6,6 @@ import (
 )
 
 const (
-	tileSidePixels = 24
 	// coarseStepPixels is the distance at which a blurred edge still has most of its contrast.
 	coarseStepPixels = 4
 	// minimumEdgeContrast keeps tiles that hold only noise or smooth shading from being judged.
@@ -32,12 +31,10 @@ func measureSharpness(plane lumaPlane) float64 {
 // neighbouring pixels. One sharp scratch is thus enough, on a panel that is otherwise smooth.
 func measureDirection(plane lumaPlane, offset int) float64 {
 	var scores []float64
-	for top := coarseStepPixels; top+tileSidePixels+coarseStepPixels <= plane.height; top += tileSidePixels {
-		for left := coarseStepPixels; left+tileSidePixels+coarseStepPixels <= plane.width; left += tileSidePixels {
-			if coarse := measureCurvature(plane, left, top, offset*coarseStepPixels); coarse >= minimumEdgeContrast {
-				fine := measureCurvature(plane, left, top, offset)
-				scores = append(scores, math.Sqrt(max(0, fine*fine-noiseVariance))/coarse)
-			}
+	for _, tile := range plane.listTiles() {
+		if coarse := measureCurvature(plane, tile, offset*coarseStepPixels); coarse >= minimumEdgeContrast {
+			fine := measureCurvature(plane, tile, offset)
+			scores = append(scores, math.Sqrt(max(0, fine*fine-noiseVariance))/coarse)
 		}
 	}
 	if len(scores) < minimumEdgeTileCount {
@@ -48,10 +45,10 @@ func measureDirection(plane lumaPlane, offset int) float64 {
 }
 
 // measureCurvature returns the root mean square of a tile's second differences at offset.
-func measureCurvature(plane lumaPlane, left, top, offset int) float64 {
+func measureCurvature(plane lumaPlane, tile, offset int) float64 {
 	var sum float32
-	for y := top; y < top+tileSidePixels; y++ {
-		start := y*plane.width + left
+	for y := range tileSidePixels {
+		start := tile + y*plane.width
 		for index := start; index < start+tileSidePixels; index++ {
 			difference := plane.levels[index-offset] - 2*plane.levels[index] + plane.levels[index+offset]
 			sum += difference * difference
