@@ -22,40 +22,4 @@ export const adviceFr: typeof adviceEn = {
     message: 'Cet article n’est plus publié.',
     action: 'Voir les autres articles',
   },
-  curation: {
-    create: 'Nouvel article',
-    published: 'Publié',
-    draft: 'Brouillon',
-    empty: {
-      title: 'Aucun article',
-      message: 'Les articles publiés s’affichent dans l’onglet Conseils des automobilistes.',
-    },
-  },
-  editor: {
-    editTitle: 'Modifier l’article',
-    mode: 'Affichage',
-    modes: { write: 'Rédaction', preview: 'Aperçu' },
-    title: 'Titre',
-    titleTooLong: '120 caractères au maximum.',
-    body: 'Texte',
-    bodyHint:
-      '## Titre, **gras**, - liste, [lien](https://…). Les images, le HTML et les liens sans HTTPS sont sans effet.',
-    bodyTooLong: '20 000 caractères au maximum.',
-    category: 'Catégorie',
-    language: 'Langue',
-    languages: { en: 'Anglais', fr: 'Français' },
-    published: 'Publié',
-    publishedHint: 'Visible par les automobilistes qui utilisent cette langue.',
-    emptyPreview: {
-      title: 'Rien à afficher',
-      message: 'Rédigez un texte pour le voir comme vos lecteurs.',
-    },
-    delete: {
-      open: 'Supprimer l’article',
-      title: 'Supprimer cet article ?',
-      message:
-        '« {{title}} » sera supprimé définitivement. Pour seulement le masquer, décochez Publié.',
-      confirm: 'Supprimer',
-    },
-  },
 };

@@ -17,7 +17,7 @@ interface ArticleCardProps {
 }
 
 export function ArticleCard({ article, onPress }: ArticleCardProps): ReactElement {
-  const { t } = useTranslation('advice');
+  const { t } = useTranslation(['curation', 'advice']);
   const { formatDayMonthYear } = useFormatter();
   return (
     <Card onPress={onPress}>
@@ -25,16 +25,16 @@ export function ArticleCard({ article, onPress }: ArticleCardProps): ReactElemen
         <IconTile icon={CATEGORY_ICONS[article.category]} />
         <Column gap="none" fill>
           <AppText variant="bodyStrong">{article.title}</AppText>
-          <AppText variant="secondary">{t(`categories.${article.category}`)}</AppText>
+          <AppText variant="secondary">{t(`advice:categories.${article.category}`)}</AppText>
         </Column>
       </Row>
       <Divider />
       <Row wrap justify="space-between">
         <Row gap="xs">
           {article.published ? (
-            <Badge tone="success" icon={Check} label={t('curation.published')} />
+            <Badge tone="success" icon={Check} label={t('articles.published')} />
           ) : (
-            <Badge tone="warning" icon={EyeOff} label={t('curation.draft')} />
+            <Badge tone="warning" icon={EyeOff} label={t('articles.draft')} />
           )}
           <Badge label={t(`editor.languages.${article.language}`)} />
         </Row>

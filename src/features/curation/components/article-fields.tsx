@@ -19,7 +19,7 @@ export function ArticleFields({
 }: {
   readonly control: Control<Schemas['ArticleInput']>;
 }): ReactElement {
-  const { t } = useTranslation('advice');
+  const { t } = useTranslation(['curation', 'advice']);
   const { field: category } = useController({ control, name: 'category' });
   const { field: language } = useController({ control, name: 'language' });
   const { field: published } = useController({ control, name: 'published' });
@@ -51,7 +51,7 @@ export function ArticleFields({
           </AppText>
           <SelectField
             label={t('editor.category')}
-            options={CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
+            options={CATEGORIES.map((value) => ({ value, label: t(`advice:categories.${value}`) }))}
             value={category.value}
             onChange={category.onChange}
           />

@@ -16,7 +16,7 @@ export function DeleteArticleButton({
   article,
   onDeleted,
 }: DeleteArticleButtonProps): ReactElement {
-  const { t } = useTranslation('advice');
+  const { t } = useTranslation('curation');
   const isOnline = useIsOnline();
   const deleteArticle = useDeleteArticle();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

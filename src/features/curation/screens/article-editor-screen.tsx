@@ -30,7 +30,7 @@ const NEW_ARTICLE = {
 } as const;
 
 function ArticlePreview({ values }: { readonly values: Schemas['ArticleInput'] }): ReactElement {
-  const { t } = useTranslation('advice');
+  const { t } = useTranslation('curation');
   if (values.bodyMarkdown.trim() === '') {
     return (
       <EmptyState
@@ -48,7 +48,7 @@ export function ArticleEditorScreen({
   route,
 }: ScreenProps<'ArticleEditor'>): ReactElement {
   const { article } = route.params;
-  const { t } = useTranslation(['advice', 'common']);
+  const { t } = useTranslation(['curation', 'common']);
   const { platform } = useServices();
   const language = useLanguage();
   const [selectedMode, setSelectedMode] = useState<(typeof MODES)[number]>('write');
@@ -78,7 +78,7 @@ export function ArticleEditorScreen({
     <Screen
       header={
         <StackHeader
-          title={t(article ? 'editor.editTitle' : 'curation.create')}
+          title={t(article ? 'editor.editTitle' : 'articles.create')}
           action={article && <DeleteArticleButton article={article} onDeleted={closeEditor} />}
         />
       }

@@ -11,7 +11,7 @@ import { ArticleCard } from '../components/article-card';
 import { useCuratedArticles } from '../data/article-queries';
 
 export function ArticlesScreen(): ReactElement {
-  const { t } = useTranslation(['advice', 'common']);
+  const { t } = useTranslation(['curation', 'common']);
   const navigation = useNavigation();
   const articlesQuery = useCuratedArticles();
   return (
@@ -22,7 +22,7 @@ export function ArticlesScreen(): ReactElement {
         !articlesQuery.isLoadingError && (
           <Button
             icon={Plus}
-            label={t('curation.create')}
+            label={t('articles.create')}
             onPress={() => navigation.navigate('ArticleEditor', {})}
           />
         )
@@ -37,8 +37,8 @@ export function ArticlesScreen(): ReactElement {
       empty={
         <EmptyState
           icon={BookOpen}
-          title={t('curation.empty.title')}
-          message={t('curation.empty.message')}
+          title={t('articles.empty.title')}
+          message={t('articles.empty.message')}
         />
       }
     />
