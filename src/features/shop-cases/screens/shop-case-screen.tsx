@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/button';
+import { DarkSkeletonCard } from '../../../components/dark-skeleton-card';
 import { StackHeader } from '../../../components/header';
 import { IconButton } from '../../../components/icon-button';
 import { Row } from '../../../components/layout';
@@ -29,7 +30,7 @@ import { groupActions } from '../domain/actions';
 
 const SKELETON = (
   <>
-    <SkeletonCard lineCount={2} />
+    <DarkSkeletonCard />
     <SkeletonCard hasPhoto lineCount={2} />
     <SkeletonCard lineCount={3} />
   </>
