@@ -125,6 +125,27 @@ test('refused extra work cannot be charged', async ({ page, openDevice, shopApi,
   await expect(getText(shopPage, /^The driver agreed to €550 at most/)).toBeVisible();
 });
 
+test('withdrawn extra work leaves the agreed price', async ({
+  page,
+  openDevice,
+  shopApi,
+  repairCase,
+}) => {
+  await requestPriceChange(shopApi, repairCase.submission.id, CHANGE);
+  const shopPage = await openDevice();
+  await signIn(shopPage, SHOP_LOGIN);
+  await openJob(shopPage);
+
+  await getButton(shopPage, 'Withdraw the extra work').click();
+  await getButton(shopPage, 'Yes, withdraw it').click();
+  await getButton(shopPage, 'Repair finished').click();
+
+  await expect(getField(shopPage, PRICE_FIELD)).toHaveValue('550');
+  await openCase(page);
+  await expect(getText(page, /^The shop withdrew .* stays at €550/)).toBeVisible();
+  await expect(getButton(page, 'Approve +€120')).toBeHidden();
+});
+
 test('offline, extra work is readable but cannot be answered', async ({
   page,
   shopApi,

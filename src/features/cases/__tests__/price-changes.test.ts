@@ -56,6 +56,18 @@ test('a failed approval shows its cause and can be repeated', async () => {
   expect(screen.getByRole('button', { name: 'Approve +€120' })).toBeEnabled();
 });
 
+test('an approval of a change withdrawn meanwhile says that the price stays', async () => {
+  const { api } = await openCaseDetail(PENDING_CASE);
+  await screen.findByLabelText('The shop found extra work');
+  const submission = { priceChanges: [{ ...PENDING_CHANGE, status: 'withdrawn' }] };
+  api.setResponse('GET /cases/{requestId}', changeCase(IN_REPAIR_CASE, { submission }));
+  api.faults.add({ operation: ANSWER, result: { status: 409, code: 'invalid_transition' } });
+
+  await pressButton('Approve +€120');
+
+  expect(await screen.findByText(/^The shop withdrew .* stays at €480\.$/)).toBeOnTheScreen();
+});
+
 test('both answers are disabled offline', async () => {
   const app = await openCaseDetail(PENDING_CASE);
 

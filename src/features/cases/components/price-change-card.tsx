@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { Column, Divider } from '../../../components/layout';
+import { Notice } from '../../../components/notice';
 import { PhotoStrip } from '../../../components/photo-strip';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { findPendingChange, getCurrentTotalCents } from '../domain/prices';
 import type { CaseProps } from './case-props';
 import { NewTotal } from './new-total';
 
-/** The extra work that awaits the driver's answer. Renders nothing without any. */
+/** The extra work that awaits the driver's answer, or a notice once the shop has withdrawn it. */
 export function PriceChangeCard({ repairCase: { submission } }: CaseProps): ReactElement | null {
   const { t } = useTranslation('cases');
   const { formatPrice } = useFormatter();
   const change = findPendingChange(submission);
   if (!change) {
-    return null;
+    const isWithdrawn =
+      submission.status === 'in_repair' && submission.priceChanges.at(-1)?.status === 'withdrawn';
+    const price = formatPrice(getCurrentTotalCents(submission));
+    return isWithdrawn ? <Notice message={t('priceChange.withdrawn', { price })} /> : null;
   }
   return (
     <Card highlighted label={t('priceChange.title')}>
