@@ -59,13 +59,27 @@ func TestBadgeCountsAPriceChangeUntilItIsAnswered(t *testing.T) {
 	assert.Zero(t, testsupport.Get[api.Badges](c.Driver, "/badges").PendingCount)
 }
 
-func TestPendingPriceChangeBlocksAnotherAndTheFinish(t *testing.T) {
+func TestPendingPriceChangeBlocksAnother(t *testing.T) {
 	t.Parallel()
 	c := newDriverCase(t, "in_repair")
 	requestPriceChange(c)
 
 	c.PostAsShop("price-changes", newPriceChangeInput(c)).RequireProblem(http.StatusConflict, api.ProblemCodePriceChangePending)
+}
+
+func TestPendingPriceChangeBlocksTheFinish(t *testing.T) {
+	t.Parallel()
+	c := newDriverCase(t, "in_repair")
+	requestPriceChange(c)
+
 	c.PostAsShop("finish", api.CompletionInput{}).RequireProblem(http.StatusConflict, api.ProblemCodePriceChangePending)
+}
+
+func TestPendingPriceChangeLeavesTheRepairerWithdrawalOrCancellation(t *testing.T) {
+	t.Parallel()
+	c := newDriverCase(t, "in_repair")
+	requestPriceChange(c)
+
 	assert.Equal(t, []api.ShopCaseAction{"withdraw_price_change", "cancel"}, c.GetShopCase().Actions)
 }
 
@@ -162,7 +176,7 @@ func TestOnlyTheDriverAnswersAPriceChange(t *testing.T) {
 	answerPriceChange(c.Server.NewDriver(), change, true).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
 }
 
-func TestDriverClosesAtTheApprovedPriceAndThePendingChangeLapses(t *testing.T) {
+func TestDriverClosesAtTheApprovedPrice(t *testing.T) {
 	t.Parallel()
 	c := newDriverCase(t, "in_repair")
 	settlePriceChange(c, true)
@@ -172,7 +186,17 @@ func TestDriverClosesAtTheApprovedPriceAndThePendingChangeLapses(t *testing.T) {
 	closed := testsupport.Decode[api.Case](c.PostAsDriver("close", api.ClosureInput{Outcome: "completed"}), http.StatusOK)
 
 	assert.Equal(t, new(quotedCents+extraCents), closed.Submission.FinalTotalCents)
-	assert.Equal(t, api.PriceChangeStatusLapsed, closed.Submission.PriceChanges[1].Status)
+}
+
+func TestPendingChangeLapsesWhenTheDriverCloses(t *testing.T) {
+	t.Parallel()
+	c := newDriverCase(t, "in_repair")
+	requestPriceChange(c)
+	c.Server.Clock.Advance(20 * day)
+
+	closed := testsupport.Decode[api.Case](c.PostAsDriver("close", api.ClosureInput{Outcome: "completed"}), http.StatusOK)
+
+	assert.Equal(t, api.PriceChangeStatusLapsed, closed.Submission.PriceChanges[0].Status)
 }
 
 func TestPriceChangeIsEmailedToTheDriver(t *testing.T) {
