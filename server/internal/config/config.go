@@ -3,7 +3,6 @@ package config
 
 import (
 	"fmt"
-	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -29,12 +28,12 @@ type Storage struct {
 type Server struct {
 	Database
 
-	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	MetricsAddress string         `env:"METRICS_ADDRESS"`
-	MediaDirectory string         `env:"MEDIA_DIRECTORY,notEmpty"`
-	SMTPURL        string         `env:"SMTP_URL,notEmpty"`
-	MailFrom       string         `env:"MAIL_FROM,notEmpty"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	HTTPAddress    string   `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress string   `env:"METRICS_ADDRESS"`
+	MediaDirectory string   `env:"MEDIA_DIRECTORY,notEmpty"`
+	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
+	MailFrom       string   `env:"MAIL_FROM,notEmpty"`
+	TrustedProxies Networks `env:"TRUSTED_PROXIES"`
 }
 
 // LoadDatabase reads the Database settings.
