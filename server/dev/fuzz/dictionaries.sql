@@ -11,4 +11,5 @@ JOIN users ON users.id = requests.user_id AND users.email = 'driver@galbe.test';
 \copy (SELECT id FROM bookings WHERE submission_id IN (SELECT id FROM cases)) TO bookings.dict (FORMAT csv, FORCE_QUOTE *)
 \copy (SELECT id FROM price_changes WHERE submission_id IN (SELECT id FROM cases)) TO price-changes.dict (FORMAT csv, FORCE_QUOTE *)
 \copy (SELECT key FROM media JOIN users ON users.id = user_id WHERE email = 'driver@galbe.test') TO photos.dict (FORMAT csv, FORCE_QUOTE *)
+\copy (SELECT media_key FROM case_photos WHERE submission_id IN (SELECT id FROM cases)) TO message-photos.dict (FORMAT csv, FORCE_QUOTE *)
 \copy (SELECT id FROM repairers) TO repairers.dict (FORMAT csv, FORCE_QUOTE *)

@@ -20,7 +20,8 @@ if [ "$login" != guest ]; then
   set -- --header "Authorization: Bearer $(echo "$session" | sed 's/.*"token":"\([^"]*\)".*/\1/')" "$@"
 fi
 
-schemathesis run "$script_directory/../../api/openapi.yaml" --url "$base_url" --max-examples 25 --max-redirects 0 --warnings off \
+PYTHONDONTWRITEBYTECODE=1 SCHEMATHESIS_HOOKS="$script_directory/hooks.py" \
+  schemathesis run "$script_directory/../../api/openapi.yaml" --url "$base_url" --max-redirects 0 --warnings off \
   --checks not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance \
   --generation-with-security-parameters false --exclude-operation-id signOut \
   --header 'X-Device-Id: 3f0c7a52-9d0e-4b6f-8a57-6f1d2c9e4b10' "$@"
