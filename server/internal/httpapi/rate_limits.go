@@ -24,6 +24,11 @@ var hourlyLimitsByOperation = map[string]hourlyLimit{
 	"setNotificationEmail": {perCaller: 30, perAddress: 1_000},
 	"sendMessage":          {perCaller: 600, perAddress: 60_000},
 	"getCaseSummary":       {perCaller: 120, perAddress: 6_000},
+
+	// Each of these makes every replica reload its directory of repairers.
+	"saveShop":  {perCaller: 120, perAddress: 1_000},
+	"saveOffer": {perCaller: 120, perAddress: 1_000},
+	"endOffer":  {perCaller: 120, perAddress: 1_000},
 }
 
 // countCall counts the caller first, so that one over its own limit leaves its address's ceiling to

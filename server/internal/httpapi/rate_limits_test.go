@@ -51,6 +51,9 @@ var limitedOperations = map[string]struct {
 	"notification email": {http.MethodPut, testsupport.FormatRequestPath(uuid.New(), "/notification-email"), 30, 1_000},
 	"message":            {http.MethodPost, "/messages", 600, 60_000},
 	"case summary":       {http.MethodGet, "/cases/" + uuid.NewString() + "/summary?language=fr", 120, 6_000},
+	"shop":               {http.MethodPut, "/shop", 120, 1_000},
+	"offer":              {http.MethodPut, "/shop/offers/" + uuid.NewString(), 120, 1_000},
+	"end of an offer":    {http.MethodPost, "/shop/offers/" + uuid.NewString() + "/end", 120, 1_000},
 }
 
 func TestOperationIsLimitedPerAccountForAnHour(t *testing.T) {

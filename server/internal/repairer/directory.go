@@ -89,6 +89,7 @@ func loadListings(ctx context.Context, queries *dbgen.Queries, now time.Time) ([
 	if err != nil {
 		return nil, database.WrapError(err, "list approved repairers")
 	}
+	slices.SortFunc(rows, func(a, b dbgen.ApprovedRepairer) int { return cmp.Compare(a.Lat, b.Lat) })
 	ids := lo.Map(rows, func(row dbgen.ApprovedRepairer, _ int) uuid.UUID { return row.ID })
 	offersByRepairerID, err := offer.ListCurrent(ctx, queries, ids, now)
 	// Repairers with the same services share one slice, which a search finds in the processor's cache.

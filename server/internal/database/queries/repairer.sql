@@ -28,7 +28,7 @@ INSERT INTO repairer_photos (repairer_id, position, media_key) VALUES ($1, $2, $
 SELECT * FROM approved_repairers WHERE id = $1;
 
 -- name: ListApprovedRepairers :many
-SELECT * FROM approved_repairers ORDER BY lat;
+SELECT * FROM approved_repairers;
 
 -- name: ListDirectoryRevisions :many
 SELECT id FROM directory_revisions ORDER BY id;
