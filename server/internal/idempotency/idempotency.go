@@ -33,7 +33,8 @@ type Call struct {
 // creates, and RunOnce returns the first call's id. The key is stored by tx, so a failed call leaves
 // none, and a concurrent retry waits for the outcome. No response is stored, hence no personal data.
 func RunOnce(ctx context.Context, tx database.Tx, call Call, now time.Time, write func(resultID uuid.UUID) error) (uuid.UUID, error) {
-	newID := uuid.New()
+	// Ids in order of time are inserted into the same page of an index.
+	newID := uuid.Must(uuid.NewV7())
 	if call.Key == "" {
 		return newID, write(newID)
 	}

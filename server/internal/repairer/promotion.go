@@ -14,6 +14,9 @@ import (
 
 const maxPromotionCount = 10
 
+// promotionRadiiKm widen the search step by step, so that it reads few repairers where they are dense.
+var promotionRadiiKm = []int{4, 12, DefaultRadiusKm}
+
 // Promotion is a current offer and its approved repairer.
 type Promotion struct {
 	Offer    offer.Offer
@@ -34,7 +37,17 @@ func (s *Service) ListPromotions(ctx context.Context, postcode string) ([]Promot
 	if err != nil {
 		return nil, err
 	}
-	matches := snapshot.ListMatches(Criteria{Center: area.Point, RadiusKm: DefaultRadiusKm})
+	var promotions []Promotion
+	for _, radiusKm := range promotionRadiiKm {
+		promotions = listNearestPromotions(snapshot.ListMatches(Criteria{Center: area.Point, RadiusKm: radiusKm}))
+		if len(promotions) == maxPromotionCount {
+			break
+		}
+	}
+	return promotions, nil
+}
+
+func listNearestPromotions(matches []Match) []Promotion {
 	matches = slices.DeleteFunc(matches, func(match Match) bool { return len(match.Offers) == 0 })
 	slices.SortFunc(matches, CompareDistances)
 	var promotions []Promotion
@@ -43,7 +56,7 @@ func (s *Service) ListPromotions(ctx context.Context, postcode string) ([]Promot
 			promotions = append(promotions, Promotion{Offer: current, Repairer: match.Repairer})
 		}
 	}
-	return lo.Slice(promotions, 0, maxPromotionCount), nil
+	return lo.Slice(promotions, 0, maxPromotionCount)
 }
 
 func (s *Service) listNewestPromotions(ctx context.Context) ([]Promotion, error) {
