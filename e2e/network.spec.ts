@@ -15,11 +15,13 @@ import {
   getField,
   getGroup,
   getHeading,
+  getQuoteCards,
   getText,
   holdRequests,
   openCase,
   openGuestGate,
   openInboxCase,
+  openResults,
   openShopFile,
   signIn,
   test,
@@ -52,6 +54,23 @@ test('a message whose response was lost is stored once, also when resent after a
 
   await expect(getField(page, 'Write a message')).toBeEmpty();
   expect(await server.query('SELECT id FROM messages')).toHaveLength(1);
+});
+
+test('a request whose response was lost leads to its case when another shop is chosen', async ({
+  page,
+}) => {
+  await openResults(page);
+  await dropResponse(page, '/requests/*/submit');
+  await getQuoteCards(page).first().click();
+  await getButton(page, 'Request this repairer').click();
+  await expect(getText(page, UNREACHABLE_MESSAGE)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getQuoteCards(page).last().click();
+  await getButton(page, 'Request this repairer').click();
+
+  await getButton(page, 'See my cases').click();
+
+  await expect(getButton(page, /^Left door/)).toContainText('Awaiting repairer');
 });
 
 test('a booking shows on its case before the case reloads', async ({

@@ -45,6 +45,10 @@ export function RequestRepairerAction({
     });
   }
 
+  function openCases(): void {
+    navigation.reset({ index: 0, routes: [{ name: 'DriverTabs', params: { screen: 'Cases' } }] });
+  }
+
   function handleError(submitError: Error): void {
     if (hasErrorCode(submitError, 'quote_changed', 'repairer_unavailable')) {
       removeQuotes(queryClient, requestId);
@@ -54,6 +58,15 @@ export function RequestRepairerAction({
     }
   }
 
+  // An earlier attempt can have succeeded although its response was lost.
+  if (hasErrorCode(error, 'invalid_transition')) {
+    return (
+      <>
+        <Notice tone="warning" message={t('submit.closed')} />
+        <Button label={t('submit.openCases')} onPress={openCases} />
+      </>
+    );
+  }
   return (
     <>
       {isErrorCurrent && changedQuote && (

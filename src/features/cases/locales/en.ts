@@ -14,6 +14,8 @@ export const casesEn = {
   submit: {
     action: 'Request this repairer',
     hint: 'No obligation. You pay at the shop.',
+    closed: 'This request has already been sent to a shop, or is closed.',
+    openCases: 'See my cases',
     priceChanged:
       'The shop’s estimate is now {{price}}. Nothing was sent: request it again if it suits you.',
   },

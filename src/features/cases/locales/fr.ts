@@ -16,6 +16,8 @@ export const casesFr: typeof casesEn = {
   submit: {
     action: 'Choisir ce réparateur',
     hint: 'Sans engagement. Vous payez à l’atelier.',
+    closed: 'Cette demande a déjà été envoyée à un atelier, ou elle est close.',
+    openCases: 'Voir mes dossiers',
     priceChanged:
       'L’estimation est maintenant de {{price}}. Rien n’a été envoyé : confirmez si elle vous convient.',
   },
