@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from '../../../core/api/api-client';
 import type { Schemas } from '../../../core/api/types';
+import { reloadQueries } from '../../../core/query/reload-queries';
 import { useLiveOptions } from '../../../core/query/use-live-options';
 import { usePagedQuery, type PagedQuery } from '../../../core/query/use-paged-query';
 import { useServices } from '../../../core/services';
@@ -29,7 +30,7 @@ export function useShopOffers(): PagedQuery<ShopOffer> {
 /** Returns a function that resolves once the list is current, even under another screen. */
 function useReloadOffers(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: OFFERS_QUERY_KEY, refetchType: 'all' });
+  return () => reloadQueries(queryClient, { queryKey: OFFERS_QUERY_KEY, refetchType: 'all' });
 }
 
 export function useSaveOffer(offerId: string): (body: Schemas['OfferInput']) => Promise<void> {
