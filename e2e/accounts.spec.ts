@@ -4,6 +4,7 @@ import {
   createSubmittedCase,
   DRIVER_PASSWORD,
   enableAirplaneMode,
+  dropRequest,
   expect,
   fillSignUp,
   fillVehicle,
@@ -58,7 +59,7 @@ test('an email in use is an inline error', async ({ page, createApi }) => {
 });
 
 test('an unreachable server keeps the form and offers a retry', async ({ page }) => {
-  await page.route('**/auth/sign-up', (route) => route.abort(), { times: 1 });
+  await dropRequest(page, '/auth/sign-up');
   await openSignUp(page);
   await fillSignUp(page, 'ines@example.com');
   await getButton(page, 'Create my account').click();

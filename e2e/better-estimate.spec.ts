@@ -2,6 +2,7 @@ import {
   acceptSubmission,
   addDamage,
   analyseDamage,
+  dropRequest,
   expect,
   getAnalysisCards,
   getButton,
@@ -85,7 +86,7 @@ test('a dropped damage leaves the quote, the results and the draft', async ({ pa
 
 test('a drop that fails is retried, and its quote can be requested', async ({ page }) => {
   await openQuoteOfTwoItems(page);
-  await page.route('**/api/requests/*/quotes?repairerId=*', (route) => route.abort(), { times: 1 });
+  await dropRequest(page, '/requests/*/quotes?repairerId=*');
   await getButton(page, DROP_BUMPER).click();
   await getButton(page, 'Leave it out').click();
   await expect(getText(page, /^We could not reach the server/)).toBeVisible();

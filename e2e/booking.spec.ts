@@ -2,6 +2,7 @@ import {
   bookCase,
   createAcceptedCase,
   createDriver,
+  dropResponse,
   expect,
   fillAccountGate,
   fillVehicle,
@@ -81,9 +82,7 @@ test('a retry after a lost response returns the first booking', async ({
 }) => {
   await openGuestGate(page, createApi, shopApi);
   await fillAccountGate(page, EMAIL);
-  await page.route('**/api/bookings', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropResponse(page, '/bookings');
   await getButton(page, 'Confirm booking').click();
 
   await getButton(page, 'Try again').click();

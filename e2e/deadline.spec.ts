@@ -4,6 +4,7 @@ import {
   analyseDamage,
   chooseDeadline,
   createAcceptedCase,
+  dropRequest,
   expect,
   getButton,
   getDeviceId,
@@ -67,7 +68,7 @@ test('a deadline that could not be sent is kept for the retry', async ({ page })
   await analyseDamage(page);
   await getButton(page, /^Vehicle and deadline/).click();
   await chooseDeadline(page, getCurrentDate());
-  await page.route('**/api/requests/*/details', (route) => route.abort(), { times: 1 });
+  await dropRequest(page, '/requests/*/details');
   await getButton(page, 'See prices').click();
   await expect(getText(page, /^We could not reach the server/)).toBeVisible();
 

@@ -8,7 +8,7 @@ import { acceptSubmission } from './repairer';
 
 type Case = Schemas['Case'];
 
-export const VEHICLE = { plate: 'AB-123-CD', make: 'Renault', model: 'Clio', year: 2019 };
+const VEHICLE = { plate: 'AB-123-CD', make: 'Renault', model: 'Clio', year: 2019 };
 
 /** `shopApi` has the session of the repairer to which `createSubmittedCase` submits. */
 export async function createAcceptedCase(api: ApiClient, shopApi: ApiClient): Promise<Case> {

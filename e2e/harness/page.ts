@@ -1,6 +1,4 @@
-import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
-import { ROOT_DIRECTORY } from '../../dev/commands/settings';
 import { createPhoto, type PhotoKind } from './photos';
 
 type Scope = Page | Locator;
@@ -57,12 +55,4 @@ export async function enableAirplaneMode(page: Page): Promise<void> {
     async (route) => route.fulfill({ response: await route.fetch() }),
   );
   await page.context().setOffline(true);
-}
-
-/** Writes screenshots/<name>.png, which Git ignores. */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  await page.screenshot({
-    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
-    animations: 'disabled',
-  });
 }

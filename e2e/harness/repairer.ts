@@ -33,17 +33,6 @@ export function declineSubmission(
   return unwrapResponse(api.POST('/submissions/{submissionId}/decline', { params, body }));
 }
 
-export function releaseBooking(
-  api: ApiClient,
-  submissionId: string,
-  reason: string,
-): Promise<ShopCase> {
-  const params = { path: { submissionId } };
-  return unwrapResponse(
-    api.POST('/submissions/{submissionId}/release', { params, body: { reason } }),
-  );
-}
-
 /** The server allows this from the slot's day on. */
 export function receiveVehicle(api: ApiClient, submissionId: string): Promise<ShopCase> {
   const params = { path: { submissionId } };
