@@ -55,7 +55,7 @@ test('an empty installation becomes a marketplace through the app alone', async 
     await getButton(shopPhone, 'Save').click();
     await expect(getButton(shopPhone, 'Edit weekly hours')).toBeVisible();
     await getButton(shopPhone, 'Back').click();
-    await expect(getText(shopPhone, 'Opening hours, days off and slots')).toBeVisible();
+    await expect(getText(shopPhone, 'Hours, days off and slots')).toBeVisible();
   });
 
   await test.step('the shop publishes an offer', async () => {
