@@ -26,7 +26,7 @@ const (
 	connectTimeout = 10 * time.Second
 	pingTimeout    = 2 * time.Second
 	// defaultPoolSize replaces pgx's one connection per processor, which leaves processors idle during commits.
-	defaultPoolSize = 10
+	defaultPoolSize = 16
 
 	statementTimeoutParameter = "statement_timeout"
 )

@@ -67,10 +67,10 @@ func TestURLOverridesPoolTimeouts(t *testing.T) {
 	assert.Equal(t, 5*time.Second, config.PingTimeout)
 }
 
-func TestPoolHasAtLeastTenConnectionsUnlessTheURLSetsItsSize(t *testing.T) {
+func TestPoolHasAtLeastSixteenConnectionsUnlessTheURLSetsItsSize(t *testing.T) {
 	t.Parallel()
 
-	for query, expected := range map[string]int{"": max(10, runtime.NumCPU()), "?pool_max_conns=3": 3} {
+	for query, expected := range map[string]int{"": max(16, runtime.NumCPU()), "?pool_max_conns=3": 3} {
 		config, err := database.ParseURL("postgres://galbe@127.0.0.1/galbe" + query)
 
 		require.NoError(t, err)

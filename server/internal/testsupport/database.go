@@ -20,10 +20,16 @@ import (
 	"galbe.fr/server/migrations"
 )
 
+// poolSize keeps parallel tests within PostgreSQL's default of 100 connections.
+const poolSize = 4
+
 // NewDatabase returns a migrated database that is dropped when the test passes.
 func NewDatabase(tb testing.TB) *database.DB {
 	tb.Helper()
-	db, err := database.Connect(tb.Context(), createDatabase(tb, schemaMigrator{}))
+	poolConfig, err := database.ParseURL(createDatabase(tb, schemaMigrator{}))
+	require.NoError(tb, err)
+	poolConfig.MaxConns = poolSize
+	db, err := database.ConnectWithConfig(tb.Context(), poolConfig)
 	require.NoError(tb, err)
 	tb.Cleanup(db.Close)
 	return db
