@@ -35,6 +35,8 @@ type Snapshot struct {
 	offerDate time.Time
 	// listings are in order of latitude.
 	listings []Listing
+	// points repeat the positions of listings, so that scanning a band of latitude reads little memory.
+	points []geo.Point
 }
 
 // GetSnapshot returns a snapshot that has every committed write, whichever replica made it. It costs
@@ -56,7 +58,8 @@ func (d *Directory) GetSnapshot(ctx context.Context, queries *dbgen.Queries, now
 	if err != nil {
 		return nil, err
 	}
-	loaded := &Snapshot{revisionIDs: revisionIDs, offerDate: clock.ToDate(now), listings: listings}
+	points := lo.Map(listings, func(listing Listing, _ int) geo.Point { return listing.Repairer.Point })
+	loaded := &Snapshot{revisionIDs: revisionIDs, offerDate: clock.ToDate(now), listings: listings, points: points}
 	d.current.Store(loaded)
 	return loaded, nil
 }
@@ -64,16 +67,13 @@ func (d *Directory) GetSnapshot(ctx context.Context, queries *dbgen.Queries, now
 // ListMatches returns the repairers that meet criteria, in no order.
 func (s *Snapshot) ListMatches(criteria Criteria) []Match {
 	southWest, northEast := geo.CalculateBoundingBox(criteria.Center, float64(criteria.RadiusKm))
-	index, _ := slices.BinarySearchFunc(s.listings, southWest.Lat, func(listing Listing, lat float64) int {
-		return cmp.Compare(listing.Repairer.Point.Lat, lat)
-	})
+	index, _ := slices.BinarySearchFunc(s.points, southWest.Lat, func(point geo.Point, lat float64) int { return cmp.Compare(point.Lat, lat) })
 	var matches []Match
-	for ; index < len(s.listings) && s.listings[index].Repairer.Point.Lat <= northEast.Lat; index++ {
-		listing := &s.listings[index]
-		if lng := listing.Repairer.Point.Lng; lng < southWest.Lng || lng > northEast.Lng {
+	for ; index < len(s.points) && s.points[index].Lat <= northEast.Lat; index++ {
+		if lng := s.points[index].Lng; lng < southWest.Lng || lng > northEast.Lng {
 			continue
 		}
-		if match, isEligible := criteria.matchListing(listing); isEligible {
+		if match, isEligible := criteria.matchListing(&s.listings[index]); isEligible {
 			matches = append(matches, match)
 		}
 	}
