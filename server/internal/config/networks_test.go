@@ -20,15 +20,15 @@ func loadWithProxies(t *testing.T, trustedProxies string) (config.Server, error)
 }
 
 func TestTrustedProxiesAreReadAsOperatorsTypeThem(t *testing.T) {
-	for input, expected := range map[string]string{
-		"10.0.0.0/8,192.168.0.0/16":    "[10.0.0.0/8 192.168.0.0/16]",
-		" 10.0.0.0/8, 127.0.0.1 ::1, ": "[10.0.0.0/8 127.0.0.1/32 ::1/128]",
-		"":                             "[]",
+	for _, example := range []struct{ input, expected string }{
+		{"10.0.0.0/8,192.168.0.0/16", "[10.0.0.0/8 192.168.0.0/16]"},
+		{" 10.0.0.0/8, 127.0.0.1 ::1, ", "[10.0.0.0/8 127.0.0.1/32 ::1/128]"},
+		{"", "[]"},
 	} {
-		settings, err := loadWithProxies(t, input)
+		settings, err := loadWithProxies(t, example.input)
 
 		require.NoError(t, err)
-		assert.Equal(t, expected, fmt.Sprint(settings.TrustedProxies))
+		assert.Equal(t, example.expected, fmt.Sprint(settings.TrustedProxies))
 	}
 }
 
