@@ -33,15 +33,17 @@ export function useSubmitRequest(requestId: string): CaseMutation<string> {
   const draftStore = useDraftStore();
   const callIdempotently = useIdempotentCall();
   return useCaseMutation(
-    (quoteId) =>
-      callIdempotently((header) =>
+    (quoteId) => {
+      draftStore.recordSubmissionAttempt(requestId);
+      return callIdempotently((header) =>
         unwrapResponse(
           api.POST('/requests/{requestId}/submit', {
             params: { path: { requestId }, header },
             body: { quoteId },
           }),
         ),
-      ),
+      );
+    },
     () => draftStore.discardDraftOf(requestId),
   );
 }

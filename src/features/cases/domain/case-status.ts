@@ -25,6 +25,11 @@ export function isOpenStatus(status: RequestStatus): boolean {
   return status !== 'completed' && status !== 'cancelled' && status !== 'expired';
 }
 
+/** Tells whether a repairer is considering, has accepted or has repaired the case. */
+export function isAssignedStatus(status: RequestStatus): boolean {
+  return status in NEXT_STEPS || status === 'completed';
+}
+
 /** Lists the steps that remain after a request's or a submission's status. */
 export function listUpcomingSteps(status: RequestStatus | Schemas['SubmissionStatus']): CaseStep[] {
   const nextStep = NEXT_STEPS[status];

@@ -47,6 +47,20 @@ test('an edit raises the version', () => {
   expect(store.getDraft().version).toBe(version + 1);
 });
 
+test('an edit of the details clears the submission attempt', () => {
+  store.recordSubmissionAttempt(store.getDraft().id);
+
+  store.updateDetails({ completionDeadline: '2027-01-15' });
+
+  expect(store.getDraft().isSubmissionAttempted).toBe(false);
+});
+
+test('the submission of another request does not flag the draft', () => {
+  store.recordSubmissionAttempt('another-request');
+
+  expect(store.getDraft().isSubmissionAttempted).toBe(false);
+});
+
 test('a change of reason keeps the id and the items', () => {
   const { id, items } = store.getDraft();
 

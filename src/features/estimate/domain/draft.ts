@@ -26,6 +26,8 @@ export interface Draft {
   readonly items: readonly DraftItem[];
   /** As typed. They are sent apart from the items, when the driver asks for prices. */
   readonly details?: Schemas['RequestDetails'];
+  /** True from an attempt to submit the request until the next edit. */
+  readonly isSubmissionAttempted?: boolean;
 }
 
 export function listUsablePhotos(item: DraftItem): DraftPhoto[] {

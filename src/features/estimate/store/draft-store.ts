@@ -65,6 +65,14 @@ export class DraftStore {
     }
   }
 
+  /** Flags the draft of the request `requestId`, in case the response to its submission is lost. */
+  recordSubmissionAttempt(requestId: string): void {
+    const draft = this.getDraft();
+    if (draft?.id === requestId) {
+      this.replaceDraft({ ...draft, isSubmissionAttempted: true });
+    }
+  }
+
   /** Makes `request` the draft. A draft of the same request with newer edits is kept. */
   loadRequest(request: Schemas['RepairRequest']): void {
     const draft = this.getDraft();
@@ -86,7 +94,8 @@ export class DraftStore {
   updateDetails(changes: Schemas['RequestDetails']): void {
     const draft = this.getDraft();
     if (draft) {
-      this.replaceDraft({ ...draft, details: { ...draft.details, ...changes } });
+      const details = { ...draft.details, ...changes };
+      this.replaceDraft({ ...draft, details, isSubmissionAttempted: false });
     }
   }
 
@@ -164,7 +173,12 @@ export class DraftStore {
   private updateDraft(getChanges: (draft: Draft) => Partial<Draft>): void {
     const draft = this.getDraft();
     if (draft) {
-      this.replaceDraft({ ...draft, ...getChanges(draft), version: draft.version + 1 });
+      this.replaceDraft({
+        ...draft,
+        ...getChanges(draft),
+        version: draft.version + 1,
+        isSubmissionAttempted: false,
+      });
     }
   }
 

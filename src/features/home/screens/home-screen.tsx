@@ -9,6 +9,7 @@ import { Screen } from '../../../components/screen';
 import { useUser } from '../../../core/session/use-user';
 import { ActiveCaseSection } from '../../cases/components/active-case-section';
 import { useCases } from '../../cases/data/case-queries';
+import { useDiscardSubmittedDraft } from '../../cases/data/use-discard-submitted-draft';
 import { isOpenStatus } from '../../cases/domain/case-status';
 import { DraftSection } from '../../estimate/components/draft-section';
 import { NewEstimateButton } from '../../estimate/components/new-estimate-button';
@@ -28,6 +29,8 @@ export function HomeScreen(): ReactElement {
   const hasDraft = Boolean(useDraft()?.items.length);
   // The illustration would push a draft or an open case below the screen's edge.
   const hasOpenWork = hasDraft || cases.some(({ status }) => isOpenStatus(status));
+  useDiscardSubmittedDraft(cases);
+
   return (
     <Screen
       query={{
