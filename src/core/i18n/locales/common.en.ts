@@ -36,13 +36,13 @@ export const commonEn = {
   failure: 'Galbe ran into a problem. What you saved on this phone is still there.',
   offline: {
     banner: 'You are offline.',
-    bannerWithAge: 'You are offline. Last updated {{dateTime}}.',
+    bannerWithAge: 'You are offline.\nLast updated {{dateTime}}.',
     title: 'No connection',
     message: 'This page will load as soon as you are back online.',
   },
   storageFailed:
     'Your changes could not be saved on this phone. Free up space before closing Galbe.',
-  refreshFailed: 'Could not refresh. Last updated {{dateTime}}.',
+  refreshFailed: 'Could not refresh.\nLast updated {{dateTime}}.',
   rating: {
     new: 'New',
     label_one: 'Rated {{rating}} out of 5, {{count}} review',

@@ -44,7 +44,7 @@ export const commonFr: typeof commonEn = {
   },
   storageFailed:
     'Vos modifications n’ont pas pu être enregistrées. Libérez de l’espace avant de fermer Galbe.',
-  refreshFailed: 'Actualisation impossible. Mis à jour le {{dateTime}}.',
+  refreshFailed: 'Actualisation impossible.\nMis à jour le {{dateTime}}.',
   rating: {
     new: 'Nouveau',
     label_one: 'Noté {{rating}} sur 5, {{count}} avis',

@@ -65,6 +65,18 @@ test('offers stay readable after a restart offline', async () => {
   expect(screen.getByText(/^You are offline\. Last updated/)).toBeOnTheScreen();
 });
 
+test('the offline banner has the age of the data on its own line', async () => {
+  const { setOnline } = await renderApp();
+  await screen.findByText('Winter offer');
+
+  await setOnline(false);
+
+  expect(screen.getByText(/^You are offline/).props.children.split('\n')).toEqual([
+    'You are offline.',
+    'Last updated Mon 11 Jan, 10:00.',
+  ]);
+});
+
 describe('a new estimate over a draft with photos', () => {
   let platform;
 
