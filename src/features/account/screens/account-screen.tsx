@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
-import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -17,6 +14,7 @@ import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { useSession } from '../../../core/session/use-session';
 import { GuestCard, UserCard } from '../components/identity-card';
+import { INFORMATION_TOPICS } from '../components/information-topics';
 import { LanguageRow } from '../components/language-row';
 import { RemoveRequestsRow } from '../components/remove-requests-row';
 import { SignOutButton } from '../components/sign-out-button';
@@ -24,11 +22,7 @@ import { SupportButton } from '../components/support-button';
 import { TrainingRow } from '../components/training-row';
 import { useUserRefresh } from '../data/use-user-refresh';
 
-const TOPICS = [
-  { topic: 'ranking', icon: ListOrdered },
-  { topic: 'privacy', icon: ShieldCheck },
-  { topic: 'credits', icon: Database },
-] as const;
+const TOPICS = ['ranking', 'privacy', 'credits'] as const;
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
@@ -78,10 +72,10 @@ export function AccountScreen(): ReactElement {
         <LanguageRow />
       </Menu>
       <Menu title={t('menus.information')}>
-        {TOPICS.map(({ topic, icon }) => (
+        {TOPICS.map((topic) => (
           <MenuRow
             key={topic}
-            icon={icon}
+            icon={INFORMATION_TOPICS[topic].icon}
             label={t(`information.${topic}.title`)}
             onPress={() => navigation.navigate('Information', { topic })}
           />
