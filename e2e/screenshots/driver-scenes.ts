@@ -89,6 +89,7 @@ export const DRIVER_SCENES: Scene[] = assignUser('driver', [
   { route: 'CaseDetail', variant: 'sent', params: getConfirmationParams('awaiting', 'sent') },
   { route: 'CaseDetail', variant: 'confirmed', params: getConfirmationParams('booked', 'booked') },
   { route: 'CaseDetail', variant: 'guest', user: 'bookingGuest', params: getGuestParams },
+  { route: 'CaseDetail', variant: 'guest-email', user: 'bookingGuest', params: ({ awaitingGuestCase }) => ({ requestId: awaitingGuestCase.request.id }) },
   { route: 'CaseDetail', variant: 'cancellation', params: getBookedParams, interact: pressButton('Cancel booking') },
   { route: 'SlotPicker', params: getAcceptedParams, call: '/repairers/*/slots', empty: { days: [] } },
   { route: 'SlotPicker', variant: 'move', params: getBookedParams },

@@ -6,6 +6,7 @@ import { getCurrentDate } from '../../src/core/format/calendar-date';
 import { getCredentialHeaders, type Session } from '../../src/core/session/session-store';
 import {
   createAcceptedCase,
+  createSubmittedCase,
   CURATOR_LOGIN,
   getCase,
   listSlots,
@@ -127,6 +128,7 @@ export async function createSamples(serverUrl: string) {
   return {
     sessions,
     guestCase,
+    awaitingGuestCase: await createSubmittedCase(guestApi),
     slot: findItem({ items: await listSlots(guestApi, guestCase) }),
     ...(await loadDriverSamples(createApi(sessions.driver))),
     ...(await loadShopSamples(createApi(sessions.repairer))),
