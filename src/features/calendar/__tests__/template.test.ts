@@ -1,4 +1,5 @@
-import { copyRanges, countSlots, rangeSchema, templateSchema } from '../domain/template';
+import { copyRanges } from '../domain/template';
+import { countSlots, rangeSchema, templateSchema } from '../domain/template-schema';
 
 const RANGE = { weekday: 1, start: '09:00', end: '17:00', lengthMin: '60', capacity: '1' };
 

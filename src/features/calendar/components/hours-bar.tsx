@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { rangeSchema, type RangeValues } from '../domain/template';
+import type { RangeValues } from '../domain/template';
+import { rangeSchema } from '../domain/template-schema';
 import { DAY_MINUTES } from '../domain/time-of-day';
 
 function convertToPercent(minutes: number): `${number}%` {

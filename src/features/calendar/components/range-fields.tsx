@@ -6,7 +6,8 @@ import { AppText } from '../../../components/app-text';
 import { FormTextField } from '../../../components/form-text-field';
 import { IconButton } from '../../../components/icon-button';
 import { Column, Divider, Row } from '../../../components/layout';
-import { countSlots, rangeSchema, type RangeValues, type TemplateValues } from '../domain/template';
+import type { RangeValues, TemplateValues } from '../domain/template';
+import { countSlots, rangeSchema } from '../domain/template-schema';
 import { formatMinutes } from '../domain/time-of-day';
 import { TimeField } from './time-field';
 

@@ -7,7 +7,8 @@ import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
 import { Column } from '../../../components/layout';
 import { colors, sizes, spacing } from '../../../theme/tokens';
-import { rangeSchema, type RangeValues, type Weekday } from '../domain/template';
+import type { RangeValues, Weekday } from '../domain/template';
+import { rangeSchema } from '../domain/template-schema';
 import { formatMinutes } from '../domain/time-of-day';
 import { HoursBar } from './hours-bar';
 

@@ -2,12 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Schemas } from '../../../core/api/types';
-import {
-  createRangeValues,
-  mergeRanges,
-  templateSchema,
-  type TemplateValues,
-} from '../domain/template';
+import { createRangeValues, mergeRanges, type TemplateValues } from '../domain/template';
+import { templateSchema } from '../domain/template-schema';
 
 /** Returns a form in which each weekday follows `savedRanges` until the repairer edits it. */
 export function useTemplateForm(
