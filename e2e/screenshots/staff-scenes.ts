@@ -1,6 +1,9 @@
+import type { Page } from '@playwright/test';
+import { addDays, getCurrentDate } from '../../src/core/format/calendar-date';
+import { createFormatter } from '../../src/core/format/formatter';
 import { SECTIONS } from '../../src/features/shop/domain/sections';
 import { convertShopToForm } from '../../src/features/shop/domain/shop-form';
-import { getField, getRadio } from '../harness';
+import { getButton, getField, getRadio } from '../harness';
 import type { Samples } from './samples';
 import { assignUser, EMPTY_LIST, pressButton, type Scene } from './scene';
 
@@ -48,6 +51,14 @@ function createOnboardingScene(section: string): Scene {
   };
 }
 
+const DAYS_OFF = [30, 60, 61, 62].map((dayCount) => addDays(getCurrentDate(), dayCount));
+
+async function openDaysOffForm(page: Page): Promise<void> {
+  await getButton(page, 'Add days off').click();
+  await getButton(page, createFormatter('en').formatLongDate(getCurrentDate())).click();
+  await getButton(page, /^Last day/).waitFor();
+}
+
 // prettier-ignore
 export const REPAIRER_SCENES: Scene[] = assignUser('repairer', [
   { route: 'RepairerTabs', user: 'newRepairer', call: '/shop' },
@@ -84,6 +95,7 @@ export const REPAIRER_SCENES: Scene[] = assignUser('repairer', [
   { route: 'ShopProfile', call: '/shop' },
   { route: 'ShopProfile', variant: 'rates', params: () => ({ section: 'rates' }) },
   { route: 'Calendar', call: '/shop/calendar', empty: { ranges: [], daysOff: [] } },
+  { route: 'Calendar', variant: 'days-off', override: { call: '/shop/calendar', fields: { daysOff: DAYS_OFF } }, interact: openDaysOffForm },
   { route: 'WeeklyTemplate', call: '/shop/calendar', empty: { ranges: [] } },
   { route: 'WeeklyTemplate', variant: 'day', interact: pressButton(/^Monday/) },
   { route: 'Offers', call: '/shop/offers', empty: EMPTY_LIST },

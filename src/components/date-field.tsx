@@ -14,6 +14,7 @@ interface DateFieldProps {
   /** Shown while `value` is undefined. */
   readonly placeholder?: string;
   readonly minimumDate: string;
+  readonly maximumDate?: string;
   readonly error?: string;
   readonly onChange: (date: string) => void;
 }
@@ -23,6 +24,7 @@ export function DateField({
   value,
   placeholder,
   minimumDate,
+  maximumDate,
   error,
   onChange,
 }: DateFieldProps): ReactElement {
@@ -61,6 +63,7 @@ export function DateField({
         title={label}
         value={value && value > minimumDate ? value : minimumDate}
         minimumDate={minimumDate}
+        maximumDate={maximumDate}
         onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}
       />

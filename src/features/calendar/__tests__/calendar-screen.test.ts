@@ -73,7 +73,7 @@ describe('slots', () => {
     expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
   });
 
-  test('a booking is named in its slot, and opens its case', async () => {
+  test('a booking in a slot opens its case', async () => {
     await openCalendar();
     await pressControl('radio', /14 January/);
 
@@ -94,14 +94,78 @@ describe('slots', () => {
 });
 
 describe('days off', () => {
-  test('the picked date is stored', async () => {
-    const { api } = await openCalendar();
+  const ADD_DAY_OFF = 'PUT /shop/calendar/days-off/{date}';
 
-    await pressButton('Add a day off');
+  function listAddedDates(api) {
+    return api.listCalls(ADD_DAY_OFF).map(({ params }) => params.date);
+  }
+
+  async function pickFirstDay() {
+    const app = await openCalendar();
+    await pressButton('Add days off');
     await pressButton(/^Thursday,? 14 January$/);
+    return app;
+  }
 
-    const [call] = api.listCalls('PUT /shop/calendar/days-off/{date}');
-    expect(call.params.date).toBe('2027-01-14');
+  async function pickThreeDays() {
+    const app = await pickFirstDay();
+    await pressButton(/^Last day/);
+    await pressButton(/^Saturday,? 16 January$/);
+    return app;
+  }
+
+  async function failAfterFirstDay() {
+    const app = await pickThreeDays();
+    const resumeCalls = app.api.pauseOperation(ADD_DAY_OFF);
+    await pressButton('Close for 3 days');
+    app.api.faults.add({
+      operation: ADD_DAY_OFF,
+      result: { status: 500, code: 'internal' },
+      count: 1,
+    });
+    resumeCalls();
+    await advanceTime(0);
+    return app;
+  }
+
+  test('one picked date is stored', async () => {
+    const { api } = await pickFirstDay();
+
+    await pressButton('Close for 1 day');
+
+    expect(listAddedDates(api)).toEqual(['2027-01-14']);
+  });
+
+  test('each date of a period is stored', async () => {
+    const { api } = await pickThreeDays();
+
+    await pressButton('Close for 3 days');
+
+    expect(listAddedDates(api)).toEqual(['2027-01-14', '2027-01-15', '2027-01-16']);
+  });
+
+  test('a partial failure counts the days that are still open', async () => {
+    await failAfterFirstDay();
+
+    expect(await screen.findByText('2 days are still open')).toBeOnTheScreen();
+  });
+
+  test('a retry resumes at the date that failed', async () => {
+    const { api } = await failAfterFirstDay();
+
+    await pressButton('Close for 3 days');
+
+    expect(listAddedDates(api).slice(2)).toEqual(['2027-01-15', '2027-01-16']);
+  });
+
+  test('a period is reopened as a whole', async () => {
+    await pickThreeDays();
+    await pressButton('Close for 3 days');
+
+    await pressButton('Reopen 14 Jan to 16 Jan');
+    await pressButton('Reopen these days');
+
+    expect(await screen.findByText(/^Add your holidays/)).toBeOnTheScreen();
   });
 
   test('a day off replaces the slots of its day', async () => {

@@ -12,7 +12,7 @@ import type { Schemas } from '../../../core/api/types';
 import { useFormatter } from '../../../core/format/use-formatter';
 import { useIsOnline } from '../../../core/query/use-is-online';
 import { spacing } from '../../../theme/tokens';
-import { useSetDayOff } from '../data/calendar-queries';
+import { useSetDaysOff } from '../data/calendar-queries';
 import { getDayState, listSlotJobs } from '../domain/slot-usage';
 import { SlotRow } from './slot-row';
 
@@ -25,7 +25,7 @@ export function DaySchedule({ day, jobs }: DayScheduleProps): ReactElement {
   const { t } = useTranslation('calendar');
   const { formatLongDate } = useFormatter();
   const isOnline = useIsOnline();
-  const setDayOff = useSetDayOff();
+  const setDaysOff = useSetDaysOff();
   const longDate = formatLongDate(day.date);
   const state = getDayState(day);
   const slots = day.isDayOff ? [] : day.slots;
@@ -46,7 +46,7 @@ export function DaySchedule({ day, jobs }: DayScheduleProps): ReactElement {
           </Fragment>
         ))}
       </Card>
-      <ErrorNotice error={setDayOff.error} />
+      <ErrorNotice error={setDaysOff.error} />
       {state !== 'closed' && (
         <Button
           compact
@@ -54,8 +54,8 @@ export function DaySchedule({ day, jobs }: DayScheduleProps): ReactElement {
           icon={day.isDayOff ? CalendarCheck : CalendarOff}
           label={t(day.isDayOff ? 'day.reopen' : 'day.close')}
           disabled={!isOnline}
-          loading={setDayOff.isPending}
-          onPress={() => setDayOff.mutate({ date: day.date, isDayOff: !day.isDayOff })}
+          loading={setDaysOff.isPending}
+          onPress={() => setDaysOff.mutate({ dates: [day.date], isDayOff: !day.isDayOff })}
         />
       )}
     </>

@@ -53,20 +53,32 @@ export function useSaveTemplate(): (body: Schemas['TemplateInput']) => Promise<v
   return (body) => unwrapResponse(api.PUT('/shop/calendar/template', { body })).then(storeCalendar);
 }
 
-interface DayOffChange {
-  readonly date: string;
+interface DaysOffChange {
+  readonly dates: readonly string[];
   readonly isDayOff: boolean;
 }
 
-export function useSetDayOff(): UseMutationResult<Calendar, Error, DayOffChange> {
+/** Writes `dates` in order. A failure stops it, and the dates before it stay written. */
+export function useSetDaysOff(): UseMutationResult<void, Error, DaysOffChange> {
   const { api } = useServices();
+  const storeCalendar = useStoreCalendar();
   return useMutation({
-    mutationFn: ({ date, isDayOff }) => {
+    mutationFn: async ({ dates, isDayOff }) => {
       const path = '/shop/calendar/days-off/{date}';
-      const options = { params: { path: { date } } };
-      return unwrapResponse(isDayOff ? api.PUT(path, options) : api.DELETE(path, options));
+      let calendar: Calendar | undefined;
+      try {
+        for (const date of dates) {
+          const options = { params: { path: { date } } };
+          calendar = await unwrapResponse(
+            isDayOff ? api.PUT(path, options) : api.DELETE(path, options),
+          );
+        }
+      } finally {
+        if (calendar) {
+          await storeCalendar(calendar);
+        }
+      }
     },
-    onSuccess: useStoreCalendar(),
   });
 }
 

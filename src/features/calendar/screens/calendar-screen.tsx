@@ -31,6 +31,11 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
     }
   }, [conflictCount]);
 
+  // The form for days off opens below the screen's edge, and is laid out by the next frame.
+  function scrollToEnd(): void {
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
   return (
     <Screen
       scrollRef={scrollRef}
@@ -65,7 +70,9 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
                 message={t('empty.message')}
               />
             )}
-            {(hasTemplate || daysOff.length > 0) && <DaysOffSection daysOff={daysOff} />}
+            {(hasTemplate || daysOff.length > 0) && (
+              <DaysOffSection daysOff={daysOff} onFormOpen={scrollToEnd} />
+            )}
           </>
         )}
       </QueryState>
