@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
-import { ChoiceRow } from '../../../components/choice-row';
-import { Column } from '../../../components/layout';
 import { Section } from '../../../components/section';
 import { SegmentedControl } from '../../../components/segmented-control';
 import { Sheet } from '../../../components/sheet';
 import { useFormatter } from '../../../core/format/use-formatter';
-import { SERVICE_ICONS } from '../../repairers/components/service-badge';
+import { ServiceCheckboxes } from '../../repairers/components/service-checkboxes';
 import {
   DEFAULT_RADIUS_KM,
   FILTER_SERVICES,
@@ -50,19 +48,11 @@ export function FilterSheet({
         />
       </Section>
       <Section title={t('repairers:servicesTitle')}>
-        <Column gap="none">
-          {FILTER_SERVICES.map((service) => (
-            <ChoiceRow
-              key={service}
-              role="checkbox"
-              icon={SERVICE_ICONS[service]}
-              label={t(`repairers:services.${service}`)}
-              description={t(`repairers:serviceHints.${service}`)}
-              checked={search.services.includes(service)}
-              onPress={() => onChange(toggleService(search, service))}
-            />
-          ))}
-        </Column>
+        <ServiceCheckboxes
+          services={FILTER_SERVICES}
+          checkedServices={search.services}
+          onToggle={(service) => onChange(toggleService(search, service))}
+        />
       </Section>
     </Sheet>
   );

@@ -3,17 +3,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/app-text';
 import { Card } from '../../../components/card';
-import { ChoiceRow } from '../../../components/choice-row';
 import { FieldError } from '../../../components/field-error';
 import { Column } from '../../../components/layout';
 import type { Schemas } from '../../../core/api/types';
 import { toggleItem } from '../../../core/forms/toggle-item';
-import { SERVICE_ICONS } from '../../repairers/components/service-badge';
+import { ServiceCheckboxes } from '../../repairers/components/service-checkboxes';
 import { useShopFormContext } from '../data/use-shop-form';
 import { EXTRA_SERVICES, MAIN_SERVICES } from '../domain/shop-form';
 
 export function ServicesSection(): ReactElement {
-  const { t } = useTranslation(['shop', 'repairers']);
+  const { t } = useTranslation('shop');
   const { control } = useShopFormContext();
   const { field, fieldState } = useController({ control, name: 'services' });
 
@@ -21,17 +20,11 @@ export function ServicesSection(): ReactElement {
     return (
       <Column gap="none">
         <AppText variant="heading">{title}</AppText>
-        {services.map((service) => (
-          <ChoiceRow
-            key={service}
-            role="checkbox"
-            icon={SERVICE_ICONS[service]}
-            label={t(`repairers:services.${service}`)}
-            description={t(`repairers:serviceHints.${service}`)}
-            checked={field.value.includes(service)}
-            onPress={() => field.onChange(toggleItem(field.value, service))}
-          />
-        ))}
+        <ServiceCheckboxes
+          services={services}
+          checkedServices={field.value}
+          onToggle={(service) => field.onChange(toggleItem(field.value, service))}
+        />
       </Column>
     );
   }
