@@ -13,16 +13,7 @@ import { SkeletonCard } from '../../../components/skeleton-card';
 import type { Schemas } from '../../../core/api/types';
 import type { ScreenProps } from '../../../core/navigation/routes';
 import { useIsOnline } from '../../../core/query/use-is-online';
-import { BeforeAfterCard } from '../../cases/components/before-after-card';
-import { CaseTimeline } from '../../cases/components/case-timeline';
-import { PriceHistoryCard } from '../../cases/components/price-history-card';
-import { ThreadPreview } from '../../messages/components/thread-preview';
-import { ReviewCard } from '../../reviews/components/review-card';
-import { BookingCard } from '../components/booking-card';
-import { PriceCard } from '../components/price-card';
-import { RequestDetailsCard } from '../components/request-details-card';
-import { StatusCard } from '../components/status-card';
-import { SubmittedItemCard } from '../components/submitted-item-card';
+import { ShopCaseContent } from '../components/shop-case-content';
 import { useCommandSheet } from '../components/use-command-sheet';
 import { useShopCase } from '../data/shop-case-queries';
 import { useCaseTexts } from '../data/use-case-texts';
@@ -35,32 +26,6 @@ const SKELETON = (
     <SkeletonCard lineCount={3} />
   </>
 );
-
-function CaseContent({ shopCase }: { readonly shopCase: Schemas['ShopCase'] }): ReactElement {
-  const { formatDriver } = useCaseTexts();
-  const { submission, items, customer, city, review, events } = shopCase;
-  return (
-    <>
-      <StatusCard shopCase={shopCase} />
-      {review && <ReviewCard review={review} />}
-      <BeforeAfterCard items={items} afterPhotos={submission.afterPhotos} />
-      <PriceHistoryCard submission={submission} changes={submission.priceChanges} />
-      <BookingCard shopCase={shopCase} />
-      <RequestDetailsCard shopCase={shopCase} />
-      {items.map((item, index) => (
-        <SubmittedItemCard
-          key={item.id}
-          item={item}
-          position={index + 1}
-          proposal={submission.decline?.proposals.find(({ itemId }) => itemId === item.id)}
-        />
-      ))}
-      <PriceCard submission={submission} />
-      <ThreadPreview submission={submission} title={formatDriver(customer?.name, city)} />
-      <CaseTimeline events={events} viewer="repairer" />
-    </>
-  );
-}
 
 export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): ReactElement {
   const { submissionId } = route.params;
@@ -129,7 +94,7 @@ export function ShopCaseScreen({ navigation, route }: ScreenProps<'ShopCase'>): 
       }
     >
       <QueryState query={caseQuery} skeleton={SKELETON}>
-        {(loadedCase) => <CaseContent shopCase={loadedCase} />}
+        {(loadedCase) => <ShopCaseContent shopCase={loadedCase} />}
       </QueryState>
       {otherActions.map((action) => renderButton(action, { variant: 'danger' }))}
       {sheet}
