@@ -86,16 +86,22 @@ test('sign-out erases the draft and its photos', async () => {
   expect(readStorage(app.platform)).not.toContain('left_door');
 });
 
-test('sign-out erases the last postcode and keeps the language', async () => {
+/** Returns the preferences that are stored after a sign-out. */
+async function signOutWithPreferences(state) {
   const environment = await createSignedInEnvironment();
   const { storage } = environment.platform;
-  const state = { postcode: '69003', language: 'en' };
   await storage.setItem('preferences', JSON.stringify({ state, version: 1 }));
   await renderApp(environment);
-
   await signOut();
+  return JSON.parse(await storage.getItem('preferences')).state;
+}
 
-  expect(JSON.parse(await storage.getItem('preferences')).state).toEqual({ language: 'en' });
+test('sign-out erases the last postcode', async () => {
+  expect(await signOutWithPreferences({ postcode: '69003' })).not.toHaveProperty('postcode');
+});
+
+test('sign-out keeps the language', async () => {
+  expect(await signOutWithPreferences({ language: 'en' })).toEqual({ language: 'en' });
 });
 
 test('a response that is pending at sign-out never reaches the next user', async () => {

@@ -99,9 +99,14 @@ test('offline, the account cannot be created', async () => {
   expect(screen.getByRole('button', { name: 'Create my account' })).toBeDisabled();
 });
 
-test('the password is hidden until its button is pressed', async () => {
+test('the password is hidden at first', async () => {
   await openSignUp();
+
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
+
+test('"Show password" reveals the password', async () => {
+  await openSignUp();
 
   await pressButton('Show password');
 

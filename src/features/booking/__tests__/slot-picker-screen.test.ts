@@ -49,13 +49,19 @@ test('an adjusted price shows the old price, the new price and the reason', asyn
   );
 });
 
-test('21 days are listed, and the first free one is selected', async () => {
+test('21 days are listed', async () => {
+  await openSlotPicker();
+  await screen.findByRole('radio', { checked: true });
+
+  expect(getOptions('Day')).toHaveLength(21);
+});
+
+test('the first free day is selected', async () => {
   await openSlotPicker();
 
   const selectedDay = await screen.findByRole('radio', { checked: true });
 
   expect(selectedDay).toHaveAccessibleName(/^Wednesday,? 13 January, 3 free/);
-  expect(getOptions('Day')).toHaveLength(21);
 });
 
 test.each([/12 January, Too soon/, /14 January, Full/, /17 January, Closed/])(

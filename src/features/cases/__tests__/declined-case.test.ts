@@ -30,10 +30,15 @@ test('the reason and the repairer’s words are shown', async () => {
   );
 });
 
-test('the next quote is sent only when the driver confirms', async () => {
+test('the next quote is not sent without the driver', async () => {
   const { api } = await openCaseDetail(createDeclinedCase());
   await screen.findByText('Atelier du Rhône');
+
   expect(api.listCalls(SUBMIT)).toHaveLength(0);
+});
+
+test('the next quote is sent when the driver confirms', async () => {
+  const { api } = await openCaseDetail(createDeclinedCase());
 
   await pressButton('Request this repairer');
 

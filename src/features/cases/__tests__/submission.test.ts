@@ -99,9 +99,14 @@ test('the request is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Request this repairer' })).toBeDisabled();
 });
 
-test('the notification permission is asked for only once a request is sent', async () => {
+test('the notification permission is not asked for before a request', async () => {
   const { platform } = await openRepairer();
+
   expect(platform.reminders.permissionRequestCount).toBe(0);
+});
+
+test('the notification permission is asked for once a request is sent', async () => {
+  const { platform } = await openRepairer();
 
   await pressButton('Request this repairer');
 

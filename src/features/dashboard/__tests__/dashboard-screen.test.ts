@@ -31,11 +31,16 @@ test.each([
   expect(await screen.findByLabelText(label)).toHaveTextContent(expected, { exact: false });
 });
 
-test('a zero denominator shows a dash, and a zero numerator 0%', async () => {
+test('a zero denominator shows a dash', async () => {
   await openDashboard({ ...EMPTY_DASHBOARD, quotedRequestCount: 4 });
 
   expect(await screen.findAllByText('–')).toHaveLength(3);
-  expect(screen.getByLabelText('Quotes to bookings')).toHaveTextContent(/0%/);
+});
+
+test('a zero numerator shows 0%', async () => {
+  await openDashboard({ ...EMPTY_DASHBOARD, quotedRequestCount: 4 });
+
+  expect(await screen.findByLabelText('Quotes to bookings')).toHaveTextContent(/0%/);
 });
 
 test('the chart states the values of the last six months', async () => {

@@ -99,11 +99,20 @@ test('an upload timeout offers a retry that completes the analysis', async () =>
   expect(await screen.findByLabelText('Result 1')).toBeOnTheScreen();
 });
 
-test('a failed assessment blocks the prices until the driver describes the damage', async () => {
+async function openFailedAnalysis() {
   const { api } = await renderApp();
   api.faults.add({ operation: ANALYSE, result: INTERNAL_ERROR });
   await openAnalysis();
+}
+
+test('a failed assessment blocks the prices', async () => {
+  await openFailedAnalysis();
+
   expect(await screen.findByRole('button', { name: 'See prices' })).toBeDisabled();
+});
+
+test('describing an unassessed damage unblocks the prices', async () => {
+  await openFailedAnalysis();
 
   await pressButton('Describe the damage');
   await pressControl('radio', /^Crack/);

@@ -122,13 +122,21 @@ test('Analyse with a missing photo asks for it, and uploads nothing', async () =
   expect(api.listCalls('POST /media')).toHaveLength(0);
 });
 
-test('offline, a banner shows and Analyse is disabled', async () => {
+test('a banner shows offline', async () => {
   const { setOnline } = await renderApp();
   await createDraft();
 
   await setOnline(false);
 
   expect(screen.getByText('You are offline.')).toBeOnTheScreen();
+});
+
+test('Analyse is disabled offline', async () => {
+  const { setOnline } = await renderApp();
+  await createDraft();
+
+  await setOnline(false);
+
   expect(screen.getByRole('button', { name: 'Analyse' })).toBeDisabled();
 });
 
