@@ -7,11 +7,11 @@ import (
 
 const (
 	// minimumPeakProbability is the damage probability below which nothing is marked.
-	minimumPeakProbability = 0.8
+	minimumPeakProbability = 0.6
 	// extentFraction is the share of the peak's probability that a cell needs to join its region.
 	extentFraction = 0.8
 	// centreSharpness scales the logits that weight the cells when locating a region's centre.
-	centreSharpness = 2
+	centreSharpness = 12
 	// minimumRegionSide keeps the mark around a small damage visible on a phone.
 	minimumRegionSide = 0.08
 )

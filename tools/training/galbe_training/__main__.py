@@ -5,18 +5,21 @@ import logging
 from pathlib import Path
 
 import torch
+from joblib import Parallel, delayed
 
+from .averaging import average_networks
 from .calibration import Calibration
-from .ensemble import Ensemble
+from .ensemble import Ensemble, Scores
 from .export import ServingModel, export_model
-from .holdout import format_holdout_report, load_holdout_images, split_holdout
-from .inference import run_network
+from .folds import Fold, load_holdout_images, split_folds
+from .inference import compute_global_features, compute_outputs, concatenate_rows
 from .manifest import Photo, read_manifest
 from .network import DamageNetwork
-from .pretrained import ConvolutionWeights, load_pretrained_convolutions
-from .training import train_network
+from .pretrained import load_pretrained_convolutions
+from .report import format_report
+from .runs import RUNS, Run, train_fold_networks
 
-DEFAULT_UNSEEN_SOURCES = ["car_scratch"]
+DEFAULT_UNSEEN_SOURCES = ["car_scratch", "rust_and_scratch"]
 
 logger = logging.getLogger(__name__)
 
@@ -29,10 +32,11 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--unseen-source",
         action="append",
-        help=f"a source that the calibration network does not see; repeatable (default: {DEFAULT_UNSEEN_SOURCES[0]})",
+        help=f"a source that one fold holds out entirely; repeatable (default: {', '.join(DEFAULT_UNSEEN_SOURCES)})",
     )
-    parser.add_argument("--steps", type=int, default=2100, help="training steps of the final network")
-    parser.add_argument("--calibration-steps", type=int, default=1300, help="training steps of the calibration network")
+    parser.add_argument("--trial-steps", type=int, help="for a quick trial: one run of this many steps per fold")
+    parser.add_argument("--jobs", type=int, default=3, help="processes that train at the same time")
+    parser.add_argument("--checkpoint-directory", type=Path, help="where finished runs are saved and reused")
     parser.add_argument(
         "--cache-directory",
         type=Path,
@@ -42,6 +46,12 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
+def configure_process() -> None:
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
+    # Subnormal gradients slow CPU training down.
+    torch.set_flush_denormal(True)
+
+
 def select_training_photos(photos: list[Photo], excluded_sources: list[str]) -> list[Photo]:
     # A misspelt name would silently keep photos that must not be used.
     if unknown_sources := set(excluded_sources) - {photo.source for photo in photos}:
@@ -49,38 +59,35 @@ def select_training_photos(photos: list[Photo], excluded_sources: list[str]) -> 
     return [photo for photo in photos if photo.split == "train" and photo.source not in excluded_sources]
 
 
-def train_ensemble(
-    photos: list[Photo], convolutions: list[ConvolutionWeights], step_count: int
-) -> tuple[DamageNetwork, Ensemble]:
-    logger.info("training on %d photos", len(photos))
-    network = train_network(photos, convolutions, step_count)
-    outputs = run_network(network, (photo.load_image() for photo in photos))
-    return network, Ensemble(outputs.global_features, photos)
+def combine_networks(networks: list[DamageNetwork], photos: list[Photo]) -> tuple[DamageNetwork, Ensemble]:
+    network = average_networks(networks, photos)
+    features = compute_global_features(network, (photo.load_image() for photo in photos))
+    return network, Ensemble(features, photos)
 
 
-def fit_calibration(
-    photos: list[Photo], unseen_sources: list[str], convolutions: list[ConvolutionWeights], step_count: int
-) -> Calibration:
-    """Trains a network without the holdout, since the final network's scores on its own photos are overconfident."""
-    training_photos, holdout_photos = split_holdout(photos, unseen_sources)
-    network, ensemble = train_ensemble(training_photos, convolutions, step_count)
-    scores = ensemble(run_network(network, load_holdout_images(holdout_photos)))
-    calibration = Calibration(scores, holdout_photos)
-    logger.info("holdout results:\n%s", format_holdout_report(calibration(scores), holdout_photos, unseen_sources))
-    return calibration
+def score_holdout(networks: list[DamageNetwork], fold: Fold) -> Scores:
+    network, ensemble = combine_networks(networks, fold.training_photos)
+    return ensemble(compute_outputs(network, load_holdout_images(fold.holdout_photos)))
 
 
 def main() -> None:
     arguments = parse_arguments()
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
-    # Subnormal gradients slow CPU training down.
-    torch.set_flush_denormal(True)
-
+    configure_process()
     photos = select_training_photos(read_manifest(arguments.manifest), arguments.exclude_source)
-    convolutions = load_pretrained_convolutions(arguments.cache_directory)
     unseen_sources = arguments.unseen_source or DEFAULT_UNSEEN_SOURCES
-    calibration = fit_calibration(photos, unseen_sources, convolutions, arguments.calibration_steps)
-    network, ensemble = train_ensemble(photos, convolutions, arguments.steps)
+    folds = split_folds(photos, unseen_sources)
+    parallel = Parallel(arguments.jobs, initializer=configure_process)
+    runs = [Run(arguments.trial_steps, allows_transpose=False)] if arguments.trial_steps else RUNS
+    convolutions = load_pretrained_convolutions(arguments.cache_directory)
+    fold_networks = train_fold_networks(folds, runs, convolutions, parallel, arguments.checkpoint_directory)
+
+    # Calibration uses held-out scores only, since a network is overconfident on its own training photos.
+    scores = concatenate_rows(parallel(map(delayed(score_holdout), fold_networks, folds)))
+    holdout_photos = [photo for fold in folds for photo in fold.holdout_photos]
+    calibration = Calibration(scores, holdout_photos)
+    logger.info("cross-validation:\n%s", format_report(calibration(scores), holdout_photos, unseen_sources))
+
+    network, ensemble = combine_networks([network for networks in fold_networks for network in networks], photos)
     export_model(ServingModel(network, ensemble, calibration), arguments.output)
     logger.info("wrote %s", arguments.output)
 

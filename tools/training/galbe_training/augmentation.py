@@ -1,32 +1,24 @@
-"""Random views of a photo: crops around its damage, mirroring, and changes of colour and sharpness."""
+"""Random views of a photo: crops, synthetic dents, flips, and changes of colour and sharpness."""
 
 import io
 import math
 import random
-from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from PIL import Image, ImageEnhance
 
+from .crop import MAXIMUM_CROP_SIDE, Crop, choose_crop, choose_intact_crop, crop_boxes
 from .manifest import Box, Photo
+from .synthetic_dent import add_dent
 
-WHOLE_PHOTO_PROBABILITY = 0.4
-MINIMUM_CROP_SIDE = 0.3
-# A box with less of its area in the crop neither proves nor excludes its damage type.
-MINIMUM_VISIBLE_FRACTION = 0.4
-# Close-ups of dents are what the sources lack most.
-ANCHOR_TYPE_WEIGHTS = {"scratch": 1, "dent": 3, "crack": 3, "broken_glass": 2, "paint": 1, "other": 1}
+# These apply to photos of scratches, whose panels also give close-ups without damage and close-ups of dents.
+INTACT_CROP_PROBABILITY = 0.3
+DENT_ON_INTACT_PANEL_PROBABILITY = 0.5
+DENT_BESIDE_SCRATCH_PROBABILITY = 0.22
+INTACT_PANEL_BOX = Box("other", 0.3, 0.3, 0.7, 0.7)
 
-
-@dataclass(frozen=True)
-class Crop:
-    """A window on a photo. Coordinates run from 0 to 1."""
-
-    x: float
-    y: float
-    width: float
-    height: float
+TRANSPOSE_PROBABILITY = 0.4
 
 
 @dataclass(frozen=True)
@@ -40,74 +32,61 @@ class View:
     truncated_boxes: tuple[Box, ...]
 
 
-def create_view(photo: Photo, size: int, generator: random.Random) -> View:
+def create_view(photo: Photo, size: int, generator: random.Random, *, allows_transpose: bool) -> View:
+    if photo.damage_types == ("scratch",) and photo.boxes:
+        view = create_scratch_view(photo, size, generator)
+    else:
+        view = crop_photo(photo, choose_crop(photo, generator), size)
+    view = replace(view, image=distort_image(view.image, generator))
+
+    is_close_up = view.crop.width * view.crop.height < MAXIMUM_CROP_SIDE**2
+    if allows_transpose and is_close_up and generator.random() < TRANSPOSE_PROBABILITY:
+        view = transpose_view(view)
+    return mirror_view(view) if generator.random() < 0.5 else view
+
+
+def create_scratch_view(photo: Photo, size: int, generator: random.Random) -> View:
+    """Shows the scratch or an intact part of the photo, sometimes with a synthetic dent."""
+    if generator.random() < INTACT_CROP_PROBABILITY and (crop := choose_intact_crop(photo.boxes, generator)):
+        view, dent_probability = crop_photo(photo, crop, size), DENT_ON_INTACT_PANEL_PROBABILITY
+    else:
+        view, dent_probability = crop_photo(photo, choose_crop(photo, generator), size), DENT_BESIDE_SCRATCH_PROBABILITY
+
+    panel_box = generator.choice(view.boxes) if view.boxes else INTACT_PANEL_BOX
+    if generator.random() < dent_probability and (dent := add_dent(view.image, panel_box, generator)):
+        image, box = dent
+        return replace(view, photo=replace(photo, severity=None), image=image, boxes=(*view.boxes, box))
+    return view
+
+
+def crop_photo(photo: Photo, crop: Crop, size: int) -> View:
     image = photo.load_image()
-    crop = choose_crop(photo, generator)
     pixel_box = (
         crop.x * image.width,
         crop.y * image.height,
         min(crop.x + crop.width, 1) * image.width,
         min(crop.y + crop.height, 1) * image.height,
     )
-    image = distort_image(image.resize((size, size), Image.Resampling.BILINEAR, box=pixel_box), generator)
-    boxes, truncated_boxes = crop_boxes(photo.boxes, crop)
-    if generator.random() < 0.5:
-        image = image.transpose(Image.Transpose.FLIP_LEFT_RIGHT)
-        boxes, truncated_boxes = mirror_boxes(boxes), mirror_boxes(truncated_boxes)
-    return View(photo, image, crop, boxes, truncated_boxes)
+    resized_image = image.resize((size, size), Image.Resampling.BILINEAR, box=pixel_box)
+    return View(photo, resized_image, crop, *crop_boxes(photo.boxes, crop))
 
 
-def choose_crop(photo: Photo, generator: random.Random) -> Crop:
-    """Returns most of the photo, or a close-up that contains one of its boxes if it has any."""
-    # Without boxes, a close-up could miss the damage that the photo is labelled with.
-    is_damage_unlocated = photo.is_vehicle and not photo.is_undamaged and not photo.boxes
-    if is_damage_unlocated or generator.random() < WHOLE_PHOTO_PROBABILITY:
-        width, height = generator.uniform(0.75, 1), generator.uniform(0.75, 1)
-    else:
-        side = generator.uniform(MINIMUM_CROP_SIDE, 0.75)
-        aspect = math.exp(generator.uniform(-0.25, 0.25))
-        width, height = side * aspect, side / aspect
-
-    anchor = choose_anchor(photo.boxes, generator) if photo.boxes else Box("other", 0.45, 0.45, 0.55, 0.55)
-    x, width = _choose_interval(anchor.x0, anchor.x1, width, generator)
-    y, height = _choose_interval(anchor.y0, anchor.y1, height, generator)
-    return Crop(x, y, width, height)
+def mirror_view(view: View) -> View:
+    boxes, truncated_boxes = (
+        tuple(Box(box.damage_type, 1 - box.x1, box.y0, 1 - box.x0, box.y1) for box in group)
+        for group in (view.boxes, view.truncated_boxes)
+    )
+    image = view.image.transpose(Image.Transpose.FLIP_LEFT_RIGHT)
+    return replace(view, image=image, boxes=boxes, truncated_boxes=truncated_boxes)
 
 
-def choose_anchor(boxes: tuple[Box, ...], generator: random.Random) -> Box:
-    """Picks a damage type by its weight, then one of its boxes, favouring large ones."""
-    sizes = [math.sqrt(box.area) + 1e-6 for box in boxes]
-    type_sizes: Counter[str] = Counter()
-    for box, size in zip(boxes, sizes, strict=True):
-        type_sizes[box.damage_type] += size
-    weights = [
-        ANCHOR_TYPE_WEIGHTS[box.damage_type] * size / type_sizes[box.damage_type]
-        for box, size in zip(boxes, sizes, strict=True)
-    ]
-    return generator.choices(boxes, weights)[0]
-
-
-def _choose_interval(start: float, end: float, length: float, generator: random.Random) -> tuple[float, float]:
-    """Returns the offset and length of an interval within 0..1 that contains start..end."""
-    length = min(1, max(length, end - start))
-    return max(0, generator.uniform(max(0, end - length), min(start, 1 - length))), length
-
-
-def crop_boxes(boxes: tuple[Box, ...], crop: Crop) -> tuple[tuple[Box, ...], tuple[Box, ...]]:
-    """Returns the visible and the truncated boxes, clipped and in the crop's coordinates."""
-    visible, truncated = [], []
-    for box in boxes:
-        x0, x1 = (min(1, max(0, (x - crop.x) / crop.width)) for x in (box.x0, box.x1))
-        y0, y1 = (min(1, max(0, (y - crop.y) / crop.height)) for y in (box.y0, box.y1))
-        clipped = Box(box.damage_type, x0, y0, x1, y1)
-        if clipped.area > 0:
-            is_visible = clipped.area * crop.width * crop.height >= MINIMUM_VISIBLE_FRACTION * box.area
-            (visible if is_visible else truncated).append(clipped)
-    return tuple(visible), tuple(truncated)
-
-
-def mirror_boxes(boxes: tuple[Box, ...]) -> tuple[Box, ...]:
-    return tuple(Box(box.damage_type, 1 - box.x1, box.y0, 1 - box.x0, box.y1) for box in boxes)
+def transpose_view(view: View) -> View:
+    boxes, truncated_boxes = (
+        tuple(Box(box.damage_type, box.y0, box.x0, box.y1, box.x1) for box in group)
+        for group in (view.boxes, view.truncated_boxes)
+    )
+    image = view.image.transpose(Image.Transpose.TRANSPOSE)
+    return replace(view, image=image, boxes=boxes, truncated_boxes=truncated_boxes)
 
 
 def distort_image(image: Image.Image, generator: random.Random) -> Image.Image:

@@ -79,7 +79,7 @@ class InvertedResidual(nn.Module):
 
 
 class Backbone(nn.Module):
-    """Maps uint8 RGB images of shape (batch, height, width, 3), with sides that are multiples of 32, to features."""
+    """Maps RGB images from 0 to 255, of shape (batch, height, width, 3), to features. Sides are multiples of 32."""
 
     def __init__(self, convolutions: list[ConvolutionWeights]) -> None:
         super().__init__()

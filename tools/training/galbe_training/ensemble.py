@@ -1,4 +1,4 @@
-"""Averages the network's heads with linear probes on its global features.
+"""Gathers the evidence of the network's heads, on both passes, and of linear probes on its global features.
 
 The heads look at the damage and the probes at the whole photo, so their errors differ.
 """
@@ -9,11 +9,13 @@ import torch
 from torch import nn
 from torch.nn import functional
 
+from .inference import PassOutputs
 from .manifest import DAMAGE_TYPES, Photo
-from .network import NetworkOutputs
 from .regression import fit_binary_classifiers, fit_classifier
 
 INVERSE_REGULARIZATION = 0.004
+# Bounds the logits of a type that training hardly saw, and of a saturated sigmoid.
+LOGIT_LIMIT = 6
 SEVERITY_TYPE_INDICES = [DAMAGE_TYPES.index(damage_type) for damage_type in ("scratch", "dent", "other")]
 
 
@@ -21,8 +23,8 @@ class Scores(NamedTuple):
     """Uncalibrated scores, one row per image."""
 
     vehicle: torch.Tensor
-    damage_type: torch.Tensor
-    presence: torch.Tensor
+    presence: torch.Tensor  # The mean logit of each damage type
+    type_features: torch.Tensor
     severity_features: torch.Tensor
 
 
@@ -41,19 +43,19 @@ class Ensemble(nn.Module):
         self.presence = fit_binary_classifiers(global_features, presence_labels, INVERSE_REGULARIZATION)
         self.primary_type = fit_classifier(global_features, primary_labels, len(DAMAGE_TYPES), INVERSE_REGULARIZATION)
 
-    def forward(self, outputs: NetworkOutputs) -> Scores:
-        probe_presence = self.presence(outputs.global_features)
-        type_log_probabilities = [
-            functional.logsigmoid(outputs.presence),
-            functional.logsigmoid(probe_presence),
-            outputs.damage_type.log_softmax(1),
-            self.primary_type(outputs.global_features).log_softmax(1),
-        ]
-        damaged_areas = outputs.heat_maps.sigmoid().mean((2, 3))[:, SEVERITY_TYPE_INDICES]
+    def forward(self, outputs: PassOutputs) -> Scores:
+        overview, close_up = outputs
+        probe_presence = self.presence(overview.global_features).clamp(-LOGIT_LIMIT, LOGIT_LIMIT)
+        presence = torch.stack([overview.presence, close_up.presence, probe_presence])
+        primary = torch.stack([overview.damage_type, close_up.damage_type, self.primary_type(overview.global_features)])
+        votes = torch.cat([functional.logsigmoid(presence), primary.log_softmax(2)])
+        type_log_probabilities = votes.mean(0).log_softmax(1).clamp(min=-LOGIT_LIMIT)
+        log_areas = overview.heat_maps.sigmoid().mean((2, 3)).clamp(min=1e-6).log()
+        peaks = overview.heat_maps.amax((2, 3))
+        severity_evidence = [values[:, SEVERITY_TYPE_INDICES] for values in (log_areas, type_log_probabilities)]
         return Scores(
-            vehicle=(outputs.vehicle + self.vehicle(outputs.global_features)[:, 0]) / 2,
-            # The floor keeps a saturated sigmoid from giving minus infinity.
-            damage_type=torch.stack(type_log_probabilities).clamp(min=-20).mean(0),
-            presence=(outputs.presence + probe_presence) / 2,
-            severity_features=torch.cat([outputs.severity, damaged_areas.clamp(min=1e-6).log()], dim=1),
+            vehicle=(overview.vehicle + self.vehicle(overview.global_features)[:, 0]) / 2,
+            presence=presence.mean(0),
+            type_features=torch.cat([*presence, type_log_probabilities, log_areas, peaks], dim=1),
+            severity_features=torch.cat([overview.severity, *severity_evidence], dim=1),
         )

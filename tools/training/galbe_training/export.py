@@ -9,10 +9,11 @@ import onnxslim
 import torch
 from onnx import TensorProto, compose, helper, numpy_helper
 from torch import nn
+from torch.nn import functional
 
 from .calibration import Calibration, Predictions
 from .ensemble import Ensemble
-from .inference import INPUT_SIZE
+from .inference import INPUT_SIZE, run_passes
 from .network import DamageNetwork
 
 # Opset 18 introduced antialiasing in Resize.
@@ -31,8 +32,14 @@ class ServingModel(nn.Module):
         self.calibration = calibration
 
     def forward(self, pixels: torch.Tensor) -> tuple[torch.Tensor, ...]:
-        outputs = self.network(pixels)
-        return *self.calibration(self.ensemble(outputs)), outputs.heat_maps.amax(1)
+        outputs = run_passes(self.network, pixels)
+        return *self.calibration(self.ensemble(outputs)), merge_heat_maps(outputs.overview.heat_maps)
+
+
+def merge_heat_maps(heat_maps: torch.Tensor) -> torch.Tensor:
+    """Adds up the types. A light blur first moves the peak away from the edge of a damage."""
+    blurred = functional.avg_pool2d(heat_maps, 3, stride=1, padding=1, count_include_pad=False)
+    return ((heat_maps + blurred) / 2).logsumexp(1)
 
 
 def export_model(model: ServingModel, output_path: Path) -> None:
@@ -49,10 +56,24 @@ def export_model(model: ServingModel, output_path: Path) -> None:
     )
     # Folding each Pad into its Conv saves a fifth of the inference time.
     network = onnxslim.slim(onnx.load_from_string(buffer.getvalue()))
+    merge_equal_initializers(network.graph)
     resize = build_resize_model(network.ir_version)
     merged = compose.merge_models(resize, network, io_map=[("resized_pixels", "resized_pixels")])
     onnx.checker.check_model(merged)
     onnx.save(merged, output_path)
+
+
+def merge_equal_initializers(graph: onnx.GraphProto) -> None:
+    """Keeps one copy of each weight. The exporter writes one per pass, and onnxslim merges only small tensors."""
+    kept_names: dict[tuple[int, tuple[int, ...], bytes], str] = {}
+    replacements = {}
+    for tensor in list(graph.initializer):
+        key = (tensor.data_type, tuple(tensor.dims), numpy_helper.to_array(tensor).tobytes())
+        if kept_names.setdefault(key, tensor.name) != tensor.name:
+            replacements[tensor.name] = kept_names[key]
+            graph.initializer.remove(tensor)
+    for node in graph.node:
+        node.input[:] = [replacements.get(name, name) for name in node.input]
 
 
 def build_resize_model(ir_version: int) -> onnx.ModelProto:

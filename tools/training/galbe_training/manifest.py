@@ -36,7 +36,7 @@ class Photo:
     duplicate_group: str
     is_vehicle: bool
     is_undamaged: bool
-    damage_types: frozenset[str]
+    damage_types: tuple[str, ...]
     primary_type: str | None
     severity: int | None
     boxes: tuple[Box, ...]
@@ -63,7 +63,7 @@ def _read_rows(path: Path) -> list[dict[str, str]]:
 
 
 def _parse_row(row: dict[str, str], base_directory: Path, duplicate_group: str) -> Photo:
-    damage_types = frozenset(row["damage_types"].split("|")) - {"", "none"}
+    damage_types = set(row["damage_types"].split("|")) - {"", "none"}
     if unknown_types := damage_types.difference(DAMAGE_TYPES):
         raise ValueError(f"{row['path']}: unknown damage_types {sorted(unknown_types)}")
     return Photo(
@@ -73,7 +73,7 @@ def _parse_row(row: dict[str, str], base_directory: Path, duplicate_group: str) 
         duplicate_group=duplicate_group,
         is_vehicle=row["is_vehicle"] == "1",
         is_undamaged=row["damage_types"] == "none" or row["presumed_undamaged"] == "1",
-        damage_types=damage_types,
+        damage_types=tuple(sorted(damage_types)),
         primary_type=row["primary_type"] if damage_types else None,
         severity=int(row["severity"]) if row["severity"] else None,
         boxes=tuple(Box(*values) for values in json.loads(row["boxes"] or "[]")),

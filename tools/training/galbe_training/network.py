@@ -48,7 +48,7 @@ def pool_features(feature_map: torch.Tensor) -> torch.Tensor:
 
 
 class DamageNetwork(nn.Module):
-    """Takes uint8 RGB images of shape (batch, height, width, 3)."""
+    """Takes RGB images from 0 to 255, of shape (batch, height, width, 3)."""
 
     def __init__(self, backbone: Backbone) -> None:
         super().__init__()

@@ -24,7 +24,7 @@ def build_targets(view: View) -> Targets:
     grid_size = view.image.width // HEAT_MAP_STRIDE
     is_labelled = bool(photo.damage_types) or photo.is_undamaged or not photo.is_vehicle
     heat_maps = torch.full((len(DAMAGE_TYPES), grid_size, grid_size), 0.0 if is_labelled else math.nan)
-    for damage_type in photo.damage_types - {box.damage_type for box in photo.boxes}:
+    for damage_type in set(photo.damage_types) - {box.damage_type for box in photo.boxes}:
         heat_maps[DAMAGE_TYPES.index(damage_type)] = math.nan
     for box in view.truncated_boxes:
         fill_box(heat_maps, box, math.nan)

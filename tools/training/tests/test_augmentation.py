@@ -1,35 +1,18 @@
-import random
-from dataclasses import astuple
+from collections.abc import Callable
 
 import pytest
 from factories import create_photo
+from PIL import Image
 
-from galbe_training.augmentation import Crop, choose_crop, crop_boxes, mirror_boxes
+from galbe_training.augmentation import View, mirror_view, transpose_view
+from galbe_training.crop import Crop
 from galbe_training.manifest import Box
 
 
-def test_crop_keeps_the_only_box_whole() -> None:
-    box = Box("dent", 0.8, 0.05, 0.95, 0.2)
-    generator = random.Random(0)
+@pytest.mark.parametrize("flip_view", [mirror_view, transpose_view])
+def test_box_follows_its_pixels(flip_view: Callable[[View], View]) -> None:
+    image = Image.new("RGB", (8, 8))
+    image.paste("white", (0, 4, 2, 7))
+    view = flip_view(View(create_photo(), image, Crop(0, 0, 1, 1), (Box("dent", 0, 4 / 8, 2 / 8, 7 / 8),), ()))
 
-    for _ in range(200):
-        crop = choose_crop(create_photo(boxes=(box,)), generator)
-        (visible,), _ = crop_boxes((box,), crop)
-
-        assert visible.area * crop.width * crop.height == pytest.approx(box.area)
-
-
-def test_boxes_move_to_the_coordinates_of_the_crop() -> None:
-    (actual,), _ = crop_boxes((Box("dent", 0.6, 0.1, 0.7, 0.3),), Crop(x=0.5, y=0, width=0.5, height=0.5))
-
-    assert astuple(actual)[1:] == pytest.approx((0.2, 0.2, 0.4, 0.6))
-
-
-def test_box_mostly_outside_the_crop_is_truncated() -> None:
-    visible, truncated = crop_boxes((Box("dent", 0.1, 0.1, 0.55, 0.3),), Crop(x=0.5, y=0, width=0.5, height=0.5))
-
-    assert (len(visible), len(truncated)) == (0, 1)
-
-
-def test_mirroring_swaps_left_and_right() -> None:
-    assert mirror_boxes((Box("dent", 0, 0.5, 0.25, 1),)) == (Box("dent", 0.75, 0.5, 1, 1),)
+    assert view.boxes == (Box("dent", *(side / 8 for side in view.image.getbbox())),)

@@ -1,7 +1,8 @@
 from factories import create_photo
 from PIL import Image
 
-from galbe_training.augmentation import Crop, View, crop_boxes
+from galbe_training.augmentation import View
+from galbe_training.crop import Crop, crop_boxes
 from galbe_training.manifest import DAMAGE_TYPES, Box, Photo
 from galbe_training.targets import Targets, build_targets
 
@@ -20,7 +21,7 @@ def test_box_smaller_than_a_cell_marks_one_cell() -> None:
 
 
 def test_vehicle_of_unknown_type_is_not_treated_as_undamaged() -> None:
-    targets = build_photo_targets(create_photo(damage_types=frozenset(), primary_type=None))
+    targets = build_photo_targets(create_photo(damage_types=(), primary_type=None))
 
     assert targets.presence.isnan().all()
 
