@@ -9,10 +9,10 @@ import onnxslim
 import torch
 from onnx import TensorProto, compose, helper, numpy_helper
 from torch import nn
-from torch.nn import functional
 
 from .calibration import Calibration, Predictions
 from .ensemble import Ensemble
+from .heat_map import merge_heat_maps
 from .inference import INPUT_SIZE, run_passes
 from .network import DamageNetwork
 
@@ -34,12 +34,6 @@ class ServingModel(nn.Module):
     def forward(self, pixels: torch.Tensor) -> tuple[torch.Tensor, ...]:
         outputs = run_passes(self.network, pixels)
         return *self.calibration(self.ensemble(outputs)), merge_heat_maps(outputs.overview.heat_maps)
-
-
-def merge_heat_maps(heat_maps: torch.Tensor) -> torch.Tensor:
-    """Adds up the types. A light blur first moves the peak away from the edge of a damage."""
-    blurred = functional.avg_pool2d(heat_maps, 3, stride=1, padding=1, count_include_pad=False)
-    return ((heat_maps + blurred) / 2).logsumexp(1)
 
 
 def export_model(model: ServingModel, output_path: Path) -> None:

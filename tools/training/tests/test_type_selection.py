@@ -15,8 +15,8 @@ def select_type(feature: float) -> str:
 
 
 def test_dent_wins_over_the_scratch_on_it() -> None:
-    assert select_type(1) == "dent"
+    assert select_type(1.0) == "dent"
 
 
 def test_scratch_alone_stays_a_scratch() -> None:
-    assert select_type(-1) == "scratch"
+    assert select_type(-1.0) == "scratch"
